@@ -1,0 +1,25 @@
+import type { ImageSize, SheetPoint } from '../model/points';
+
+export function lengthPx(points: readonly SheetPoint[], { widthPx, heightPx }: ImageSize): number {
+  let length = 0;
+  for (let i = 1; i < points.length; i++) {
+    const dx = (points[i].x - points[i - 1].x) * widthPx;
+    const dy = (points[i].y - points[i - 1].y) * heightPx;
+    length += Math.sqrt(dx * dx + dy * dy);
+  }
+  return length;
+}
+
+/** Positive when the ring runs clockwise on screen. */
+export function signedArea(ring: readonly { x: number; y: number }[]): number {
+  let doubled = 0;
+  // Measured from the first vertex, so a small area far from the origin keeps its digits.
+  for (let i = 2; i < ring.length; i++) {
+    const { x, y } = ring[0];
+    doubled += (ring[i - 1].x - x) * (ring[i].y - y) - (ring[i].x - x) * (ring[i - 1].y - y);
+  }
+  return doubled / 2;
+}
+
+export const areaPx = (ring: readonly SheetPoint[], size: ImageSize): number =>
+  Math.abs(signedArea(ring)) * size.widthPx * size.heightPx;

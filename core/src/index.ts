@@ -1,0 +1,5 @@
+export * from './breakdown';
+export * from './geometry';
+export * from './marks';
+export * from './model';
+export * from './quantities';

@@ -1,0 +1,29 @@
+export type ApiErrorCode =
+  | 'bad-request'
+  | 'not-found'
+  | 'too-large'
+  | 'server-error'
+  | 'storage-full'
+  | 'signed-out'
+  | 'wrong-password'
+  | 'too-many-attempts'
+  | 'account-disabled'
+  | 'email-unverified'
+  | 'admin-only'
+  | 'email-taken'
+  | 'last-admin'
+  | 'mail-failed'
+  | 'not-an-image'
+  | 'image-damaged'
+  | 'image-too-large'
+  | 'image-too-many-pixels'
+  | 'not-a-pdf'
+  | 'pdf-protected'
+  | 'pdf-damaged'
+  | 'pdf-too-large'
+  | 'pdf-too-complex';
+
+export interface ApiErrorBody {
+  code: ApiErrorCode;
+  message: string;
+}

@@ -1,0 +1,5 @@
+export * from './readNumber';
+export * from './rounding';
+export * from './settlement';
+export * from './totals';
+export * from './units';

@@ -1,0 +1,147 @@
+import Big from 'big.js';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import {
+  formatDecimal,
+  formatQuantity,
+  plotQuantity,
+  readNumber,
+  readUnit,
+  settle,
+  settleProperty,
+  sumTotals,
+  totalsByType,
+} from '../src';
+import settlementCases from './cases/settlement.json';
+import totalsCases from './cases/totals.json';
+
+describe('totals', () => {
+  test.each(totalsCases)('$name', ({ types, drawings, plots, expected }) => {
+    const totals = totalsByType(types, drawings, plots);
+    const shown = totals.map(({ repairTypeId, quantity, ...rest }) => [
+      repairTypeId,
+      {
+        shown: formatQuantity(quantity, types.find((type) => type.id === repairTypeId).unit),
+        ...rest,
+      },
+    ]);
+    expect(Object.fromEntries(shown)).toEqual(expected);
+    const perDrawing = drawings.map((drawing) => totalsByType(types, [drawing], plots));
+    expect(sumTotals(types, perDrawing)).toEqual(totals);
+  });
+
+  test('plots on a deleted drawing do not count', () => {
+    const { types, drawings, plots } = totalsCases[0];
+    expect(totalsByType(types, [{ ...drawings[0], deleted: true }], plots)).toEqual([]);
+  });
+
+  const drawing = { widthPx: 2400, heightPx: 1700, metresPerPixel: 0.013 };
+  const half = fc.double({ min: 0, max: 0.5, noNaN: true });
+  const point = fc.record({ x: half, y: half });
+  const outline = fc.array(point, { minLength: 3, maxLength: 30 });
+  const measure = (shape, points) =>
+    plotQuantity({ shape, unit: shape === 'line' ? 'm' : 'm2' }, drawing, { points, count: 1 });
+
+  test.each(['line', 'area'])('a %s measures the same reversed or moved', (shape) => {
+    fc.assert(
+      fc.property(outline, point, (points, shift) => {
+        const moved = points.map(({ x, y }) => ({ x: x + shift.x, y: y + shift.y }));
+        expect(measure(shape, points.toReversed())).toBeCloseTo(measure(shape, points), 9);
+        expect(measure(shape, moved)).toBeCloseTo(measure(shape, points), 9);
+      }),
+      { seed: 1 },
+    );
+  });
+
+  test('an area measures the same from any starting vertex', () => {
+    fc.assert(
+      fc.property(outline, fc.nat(), (points, turn) => {
+        const turned = points.map((_, i) => points[(i + turn) % points.length]);
+        expect(measure('area', turned)).toBeCloseTo(measure('area', points), 9);
+      }),
+      { seed: 2 },
+    );
+  });
+
+  test('a negative that rounds to nothing has no sign', () => {
+    expect(formatDecimal('-0.004', 2)).toBe('0.00');
+    expect(formatDecimal('-0.005', 2)).toBe('-0.01');
+  });
+});
+
+describe('settlement', () => {
+  const byValue = (decimal) => decimal && new Big(decimal).toFixed();
+  test.each(settlementCases)('$name', ({ item, actual, expected }) => {
+    const { difference, amount } = settle(item, actual);
+    expect({ difference: byValue(difference), amount: byValue(amount) }).toEqual(expected);
+  });
+
+  test('rows and the total carry their flags, and unbilled types are listed', () => {
+    const types = ['crack', 'tile', 'spall', 'unused'].map((id) => ({
+      id,
+      unit: id === 'crack' ? 'm' : 'sheet',
+    }));
+    const total = (repairTypeId, quantity, unscaledDrawingIds = []) => ({
+      repairTypeId,
+      quantity,
+      plotCount: 1,
+      unscaledDrawingIds,
+    });
+    const item = (repairTypeId, unit) => ({
+      repairTypeId,
+      unit,
+      contractQty: '1',
+      unitPrice: '100',
+    });
+    const settlement = settleProperty(
+      [
+        item('crack', 'ｍ'),
+        item('crack', '㎡'),
+        item('tile', '枚'),
+        item('unused', ''),
+        item(null, '式'),
+      ],
+      types,
+      [total('crack', 2.5, ['north']), total('tile', 4), total('spall', 1)],
+    );
+    expect(
+      settlement.rows.map((row) => [row.actual, row.amount, row.unitMismatch, row.linkedTwice]),
+    ).toEqual([
+      [2.5, '250', false, true],
+      [2.5, '250', true, true],
+      [4, '400', false, false],
+      [0, '0', false, false],
+      [null, null, false, false],
+    ]);
+    expect(settlement.total).toEqual({
+      amount: '900',
+      unscaledDrawingIds: ['north'],
+      unitMismatch: true,
+      linkedTwice: true,
+    });
+    expect(settlement.unbilled.map(({ type }) => type.id)).toEqual(['spall']);
+  });
+});
+
+test.each([
+  ['㎡', 'm2'],
+  ['M²', 'm2'],
+  ['ヶ所', 'count'],
+  ['ｹ所', 'count'],
+  ['Nos.', 'count'],
+  ['枚', 'sheet'],
+  ['式', null],
+])('the unit %s is %s', (written, unit) => expect(readUnit(written)).toBe(unit));
+
+test.each([
+  ['３．６', { value: '3.6' }],
+  [' ￥１，２００ ', { value: '1200' }],
+  ['1,200.50円', { value: '1200.5' }],
+  ['▲3', { value: '-3' }],
+  ['-¥40', { value: '-40' }],
+  ['', { value: null }],
+  ['12,5', { problem: 'ambiguous-number' }],
+  ['1.234,5', { problem: 'ambiguous-number' }],
+  ['1e3', { problem: 'not-a-number' }],
+  ['TBC', { problem: 'not-a-number' }],
+])('the number "%s"', (text, reading) => expect(readNumber(text)).toEqual(reading));

@@ -1,0 +1,4 @@
+import { buildWebApp, installPackages } from './lib/setup.js';
+
+installPackages();
+buildWebApp();

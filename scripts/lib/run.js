@@ -1,0 +1,36 @@
+import { spawn, spawnSync } from 'node:child_process';
+import { delimiter, join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
+
+const options = ({ cwd = '.', env } = {}) => ({
+  cwd: join(ROOT, cwd),
+  stdio: 'inherit',
+  env: {
+    ...process.env,
+    PATH: join(ROOT, 'node_modules', '.bin') + delimiter + process.env.PATH,
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    ...env,
+  },
+});
+
+export function succeeds(command, args, settings) {
+  // On Windows, npm and its tools are batch files, which only a shell can start.
+  const shell = process.platform === 'win32';
+  const quoted = shell ? args.map((arg) => `"${arg}"`) : args;
+  return spawnSync(command, quoted, { ...options(settings), shell }).status === 0;
+}
+
+/** Runs a tool to its end, and ends this process if it fails. */
+export function run(command, args, settings) {
+  if (!succeeds(command, args, settings)) process.exit(1);
+}
+
+/** Hands over to a TypeScript program: signals reach it, and its exit code becomes ours. */
+export function handOver(file, args = [], settings) {
+  const child = spawn(process.execPath, ['--import', 'tsx', file, ...args], options(settings));
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => child.kill(signal));
+  child.on('exit', (code) => process.exit(code ?? 1));
+}
