@@ -1,0 +1,3 @@
+export function ExportingRoute() {
+  return null;
+}

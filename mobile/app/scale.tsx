@@ -1,0 +1,3 @@
+export function ScaleRoute() {
+  return null;
+}

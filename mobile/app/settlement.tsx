@@ -1,0 +1,3 @@
+export function SettlementRoute() {
+  return null;
+}

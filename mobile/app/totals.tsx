@@ -1,0 +1,3 @@
+export function TotalsRoute() {
+  return null;
+}

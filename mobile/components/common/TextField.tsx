@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { colours, fonts, sizes, textSizes } from '@/constants/theme';
+import { IconButton } from './IconButton';
+import { fieldBoxStyle, Labelled, type LabelProps } from './Labelled';
+
+export type TextFieldProps = LabelProps & Omit<TextInputProps, 'style'>;
+
+export function TextField({
+  label,
+  hideLabel,
+  error,
+  style,
+  secureTextEntry,
+  ...input
+}: TextFieldProps) {
+  const { t } = useTranslation();
+  const [revealed, setRevealed] = useState(false);
+  return (
+    <Labelled label={label} hideLabel={hideLabel} error={error} style={style}>
+      <View style={fieldBoxStyle}>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colours.secondaryText}
+          secureTextEntry={secureTextEntry && !revealed}
+          style={[styles.input, input.multiline && styles.multiline]}
+          {...input}
+        />
+        {secureTextEntry && (
+          <IconButton
+            icon={revealed ? 'eye-outline' : 'eye-off-outline'}
+            label={t(revealed ? 'common.conceal' : 'common.reveal')}
+            tone="secondaryText"
+            onPress={() => setRevealed(!revealed)}
+          />
+        )}
+      </View>
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.field,
+    paddingHorizontal: sizes.gap,
+    borderRadius: sizes.radius,
+    color: colours.text,
+    fontFamily: fonts.regular,
+    fontSize: textSizes.body,
+  },
+  multiline: {
+    minHeight: 96,
+    maxHeight: 240,
+    paddingVertical: sizes.gap,
+    textAlignVertical: 'top',
+  },
+});

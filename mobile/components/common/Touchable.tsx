@@ -1,0 +1,34 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { sizes } from '@/constants/theme';
+
+interface Props extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Whatever can be tapped: large enough for a thumb, and visibly pressed. */
+export function Touchable({ style, ...rest }: Props) {
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        rest.disabled && styles.disabled,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: sizes.touch, minHeight: sizes.touch },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/common/IconButton';
+import { Inline } from '@/components/common/Inline';
+import { Text } from '@/components/common/Text';
+import { colours, sizes } from '@/constants/theme';
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** A top-level tab has no way back. */
+  isTab?: boolean;
+  onBack?: () => void;
+  actions?: ReactNode;
+}
+
+export function Header({ title, subtitle, isTab, onBack, actions }: HeaderProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.bar, { paddingTop: top, minHeight: top + sizes.header }]}>
+      <Inline style={styles.side}>
+        {!isTab && (
+          <IconButton
+            icon="chevron-left"
+            label={t('common.back')}
+            onPress={onBack ?? navigation.goBack}
+          />
+        )}
+      </Inline>
+      <View style={styles.titles}>
+        <Text role="heading" weight="medium" numberOfLines={1}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text size="label" tone="secondaryText" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <View style={styles.actionSide}>
+        <Inline style={styles.actions}>{actions}</Inline>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 8,
+    backgroundColor: colours.card,
+  },
+  side: { flex: 1, minWidth: sizes.touch },
+  titles: { flexShrink: 1, alignItems: 'center' },
+  actionSide: { flex: 1, minWidth: 'auto', alignItems: 'flex-end' },
+  actions: { gap: 8 },
+});

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EmptyState } from '@/components/common/EmptyState';
+import { colours, sizes } from '@/constants/theme';
+import { Header, type HeaderProps } from './Header';
+
+interface Props extends HeaderProps {
+  children: ReactNode;
+  loading?: boolean;
+  /** For content that scrolls or fills the page by itself, such as a FlatList or the canvas. */
+  fixed?: boolean;
+  /** Keeps a form to a readable width. */
+  narrow?: boolean;
+  /** Stays in view below the content. */
+  footer?: ReactNode;
+}
+
+export function Page({ children, loading, fixed, narrow, footer, ...header }: Props) {
+  const { t } = useTranslation();
+  const { bottom, left, right } = useSafeAreaInsets();
+  const insets = header.isTab
+    ? null
+    : { marginBottom: bottom, marginLeft: left, marginRight: right };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <Header {...header} />
+      <View style={[styles.body, insets]}>
+        {fixed ? (
+          children
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[pageContentStyle, narrow && styles.narrow]}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer && <View style={[pageContentStyle, narrow && styles.narrow]}>{footer}</View>}
+        {loading && (
+          <View style={styles.loading}>
+            <ProgressBar indeterminate aria-label={t('common.loading')} />
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** What a link to a deleted or unknown row opens. */
+export function GonePage() {
+  const { t } = useTranslation();
+  return (
+    <Page title={t('common.appName')}>
+      <EmptyState text={t('common.gone')} />
+    </Page>
+  );
+}
+
+export const pageContentStyle = { padding: sizes.page, gap: sizes.gap } as const;
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colours.page },
+  body: { flex: 1 },
+  narrow: { width: '100%', maxWidth: sizes.formWidth, alignSelf: 'center' },
+  loading: { position: 'absolute', top: 0, left: 0, right: 0, height: 4 },
+});
