@@ -1,4 +1,4 @@
-import type { ImageSize, SheetPoint } from '../model/points';
+import type { ImageSize, Point, SheetPoint } from '../model/points';
 
 export function lengthPx(points: readonly SheetPoint[], { widthPx, heightPx }: ImageSize): number {
   let length = 0;
@@ -23,3 +23,11 @@ export function signedArea(ring: readonly { x: number; y: number }[]): number {
 
 export const areaPx = (ring: readonly SheetPoint[], size: ImageSize): number =>
   Math.abs(signedArea(ring)) * size.widthPx * size.heightPx;
+
+export const distance = <P extends Point>(a: P, b: P): number => Math.hypot(a.x - b.x, a.y - b.y);
+
+/** The middle of the box around the points. */
+export function centreOf(points: readonly SheetPoint[]): SheetPoint {
+  const middle = (values: number[]) => (Math.min(...values) + Math.max(...values)) / 2;
+  return { x: middle(points.map(({ x }) => x)), y: middle(points.map(({ y }) => y)) };
+}
