@@ -1,0 +1,53 @@
+import { rivalsOf, type Styled } from './conflicts';
+import {
+  appearanceOf,
+  COMPARED_VISIONS,
+  distance,
+  separation,
+  type Appearance,
+  type ComparedVision,
+} from './vision';
+
+/** What types with one symbol keep between their colours, under each kind of colour blindness too. */
+const SHARED_SYMBOL_GAP = 11;
+/** Under this, two strokes or tints pass for one colour, and only a small symbol differs. */
+const SHARED_SHAPE_GAP = 6;
+
+export type Seen<T extends Styled = Styled> = T & { appearance: Appearance };
+
+export const seen = <T extends Styled>(type: T): Seen<T> => ({
+  ...type,
+  appearance: appearanceOf(type.colour),
+});
+
+/** To whom two types look alike, if to anyone. */
+export function confusedIn(a: Seen, b: Seen): ComparedVision | undefined {
+  const within = (gap: number, vision: ComparedVision): boolean =>
+    distance(a.appearance, b.appearance, vision) < gap;
+  if (a.symbol === b.symbol) {
+    return COMPARED_VISIONS.find((vision) => within(SHARED_SYMBOL_GAP, vision));
+  }
+  return a.shape === b.shape && within(SHARED_SHAPE_GAP, 'colour') ? 'colour' : undefined;
+}
+
+export interface NearClash<T> {
+  other: T;
+  vision: ComparedVision;
+}
+
+/** The active type that `type` is most easily mistaken for, if there is one. */
+export function nearClash<T extends Styled>(
+  type: Styled,
+  types: readonly T[],
+): NearClash<T> | null {
+  const own = seen(type);
+  const clashes = rivalsOf(type, types).flatMap((other) => {
+    const theirs = seen(other);
+    const vision = confusedIn(own, theirs);
+    if (!vision) return [];
+    const shared = Number(other.shape === type.shape) + Number(other.symbol === type.symbol);
+    return { other, vision, shared, gap: separation(own.appearance, theirs.appearance) };
+  });
+  const [worst] = clashes.sort((a, b) => b.shared - a.shared || a.gap - b.gap);
+  return worst ? { other: worst.other, vision: worst.vision } : null;
+}

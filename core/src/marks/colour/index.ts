@@ -1,0 +1,5 @@
+export { nearClash, type NearClash } from './clashes';
+export { rivalsOf, sameColour, sameLook, typeConflict, type Look } from './conflicts';
+export { isFaint, readColour, SUGGESTED_COLOURS, typedColourField } from './palette';
+export { clearLook, suggestLook } from './suggest';
+export { colourAsSeen, VISIONS, type Vision } from './vision';
