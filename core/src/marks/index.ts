@@ -1,1 +1,6 @@
-export {};
+export { symbolAnchors } from './anchors';
+export type { Hatch, MarkLook, ScenePath } from './inks';
+export * from './legend';
+export * from './metrics';
+export * from './scene';
+export * from './swatch';

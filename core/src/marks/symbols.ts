@@ -1,0 +1,73 @@
+import type { MarkSymbol } from '../model/entities';
+import { numbers } from './pathText';
+
+type Corner = readonly [x: number, y: number];
+
+const quarterTurns = (corners: Corner[]): Corner[] => [
+  ...corners,
+  ...corners.map(([x, y]): Corner => [-y, x]),
+  ...corners.map(([x, y]): Corner => [-x, -y]),
+  ...corners.map(([x, y]): Corner => [y, -x]),
+];
+
+// Clockwise, beside a circle one unit across. Pointed figures look larger, so they cover a little less.
+const CORNERS: Record<Exclude<MarkSymbol, 'circle'>, Corner[]> = {
+  triangle: [
+    [0, -0.68],
+    [0.63, 0.42],
+    [-0.63, 0.42],
+  ],
+  square: quarterTurns([[0.44, -0.44]]),
+  cross: quarterTurns([
+    [0, -0.27],
+    [0.27, -0.54],
+    [0.54, -0.27],
+  ]),
+  diamond: [
+    [0, -0.7],
+    [0.51, 0],
+    [0, 0.7],
+    [-0.51, 0],
+  ],
+};
+
+function outwardNormal([fromX, fromY]: Corner, [toX, toY]: Corner): Corner {
+  const length = Math.hypot(toX - fromX, toY - fromY);
+  return [(toY - fromY) / length, (fromX - toX) / length];
+}
+
+/** Moves every edge outward by `margin`. */
+const grown = (corners: Corner[], size: number, margin: number): Corner[] =>
+  corners.map((corner, index) => {
+    const [ax, ay] = outwardNormal(corners[(index || corners.length) - 1], corner);
+    const [bx, by] = outwardNormal(corner, corners[(index + 1) % corners.length]);
+    const reach = margin / (1 + ax * bx + ay * by);
+    return [corner[0] * size + (ax + bx) * reach, corner[1] * size + (ay + by) * reach];
+  });
+
+/** Relative path commands that start at the symbol's centre and end at its first corner. */
+function contour(symbol: MarkSymbol, size: number, margin: number, from: Corner, isHole: boolean) {
+  if (symbol === 'circle') {
+    const radius = size / 2 + margin;
+    const half = (dx: number) => `a${numbers(radius, radius, 0, 0, isHole ? 0 : 1, dx, 0)}`;
+    const d = `m${numbers(-radius - from[0], -from[1])}${half(2 * radius)}${half(-2 * radius)}z`;
+    return { d, end: [-radius, 0] as Corner };
+  }
+  const corners = grown(CORNERS[symbol], size, margin);
+  if (isHole) corners.reverse();
+  const steps = corners.flatMap(([x, y], index) => {
+    const [lastX, lastY] = corners[index - 1] ?? from;
+    return [x - lastX, y - lastY];
+  });
+  return { d: `m${numbers(...steps)}z`, end: corners[0] };
+}
+
+/** The solid symbol, as path commands to follow a move to its centre. */
+export const solidSymbol = (symbol: MarkSymbol, size: number, margin = 0): string =>
+  contour(symbol, size, margin, [0, 0], false).d;
+
+/** The symbol's outline as a shape to fill, which is far quicker to paint than a stroke. */
+export function outlinedSymbol(symbol: MarkSymbol, size: number, width: number): string {
+  const outer = contour(symbol, size, 0, [0, 0], false);
+  return outer.d + contour(symbol, size, -width, outer.end, true).d;
+}

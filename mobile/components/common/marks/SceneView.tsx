@@ -1,0 +1,54 @@
+import {
+  FADED_OPACITY,
+  type Hatch,
+  type Scene,
+  type ScenePath,
+  type Viewport,
+} from '@repair-record/core';
+import { memo, useId } from 'react';
+import Svg, { Defs, G, Path, Pattern } from 'react-native-svg';
+
+interface Props {
+  scene: Scene;
+  viewport: Viewport;
+}
+
+export function SceneView({ scene, viewport }: Props) {
+  // On the web all pictures share one set of ids, and a hidden screen's hatch paints nothing.
+  const scope = useId().replace(/\W/g, '');
+  const draw = (path: ScenePath) => <MarkPath key={path.key} path={path} scope={scope} />;
+  return (
+    <Svg width={viewport.width} height={viewport.height}>
+      <Defs>
+        {scene.hatches.map((hatch) => (
+          <HatchPattern key={hatch.key} hatch={hatch} scope={scope} />
+        ))}
+      </Defs>
+      {scene.faded.length > 0 && <G opacity={FADED_OPACITY}>{scene.faded.map(draw)}</G>}
+      <G>{scene.paths.map(draw)}</G>
+    </Svg>
+  );
+}
+
+const MarkPath = memo(function MarkPath({ path, scope }: { path: ScenePath; scope: string }) {
+  const { d, fill = 'none', hatch, stroke, strokeWidth, opacity } = path;
+  return (
+    <Path
+      d={d}
+      fill={hatch ? `url(#${scope}-${hatch})` : fill}
+      {...(stroke && { stroke, strokeWidth, strokeLinecap: 'round', strokeLinejoin: 'round' })}
+      {...(opacity && { fillOpacity: opacity, strokeOpacity: opacity })}
+    />
+  );
+});
+
+const HatchPattern = memo(function HatchPattern({ hatch, scope }: { hatch: Hatch; scope: string }) {
+  const { key, size, paths } = hatch;
+  return (
+    <Pattern id={`${scope}-${key}`} width={size} height={size} patternUnits="userSpaceOnUse">
+      {paths.map((path) => (
+        <MarkPath key={path.key} path={path} scope={scope} />
+      ))}
+    </Pattern>
+  );
+});
