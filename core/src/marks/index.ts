@@ -1,4 +1,5 @@
 export { symbolAnchors } from './anchors';
+export * from './colour';
 export type { Hatch, MarkLook, ScenePath } from './inks';
 export * from './legend';
 export * from './metrics';
