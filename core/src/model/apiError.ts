@@ -4,6 +4,7 @@ export type ApiErrorCode =
   | 'too-large'
   | 'server-error'
   | 'storage-full'
+  | 'new-epoch'
   | 'signed-out'
   | 'wrong-password'
   | 'too-many-attempts'

@@ -5,7 +5,21 @@ export type Payload<E extends Entity> = E extends 'plot'
   ? Row<E>
   : Partial<Row<E>> & { id: string };
 
-export type Change = { [E in Entity]: { id: string; entity: E; payload: Payload<E> } }[Entity];
+interface ChangeOf<E extends Entity> {
+  id: string;
+  entity: E;
+  payload: Payload<E>;
+  /** A whole row sent again after a restore. It applies only if newer than the server's. */
+  resent?: boolean;
+}
+
+export type Change = { [E in Entity]: ChangeOf<E> }[Entity];
+
+export interface PushRequest {
+  changes: Change[];
+  /** The epoch last pulled. If the server's differs, nothing applies and it answers `new-epoch`. */
+  epoch?: string;
+}
 
 export type PulledRow = { [E in Entity]: { entity: E; payload: Row<E> } }[Entity];
 

@@ -1,0 +1,60 @@
+import Sqlite from 'better-sqlite3';
+import {
+  CamelCasePlugin,
+  Kysely,
+  Migrator,
+  PostgresDialect,
+  SqliteAdapter,
+  SqliteDialect,
+  type Dialect,
+} from 'kysely';
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import pg from 'pg';
+import type { Config } from '../config';
+import { logError } from '../log';
+import { MIGRATIONS } from './migrations';
+import type { Database, Tables } from './tables';
+
+export const SQLITE_FILE = 'database.sqlite';
+
+/** SQLite can roll back schema changes, so a start that is killed leaves no half-made tables. */
+class AtomicSqliteAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+function sqliteDialect(dataDir: string): Dialect {
+  const database = new Sqlite(join(dataDir, SQLITE_FILE), { timeout: 30_000 });
+  database.pragma('journal_mode = WAL');
+  database.pragma('synchronous = FULL');
+  const dialect = new SqliteDialect({ database });
+  dialect.createAdapter = () => new AtomicSqliteAdapter();
+  return dialect;
+}
+
+function postgresDialect(connectionString: string): Dialect {
+  pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({ connectionString });
+  // Unheard, a connection that the database drops would end the process.
+  pool.on('connect', (client) => client.on('error', (error) => logError('Database', error)));
+  pool.on('error', () => {});
+  return new PostgresDialect({ pool });
+}
+
+export async function openDatabase({
+  dataDir,
+  databaseUrl,
+}: Pick<Config, 'dataDir' | 'databaseUrl'>): Promise<Database> {
+  await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  const dialect = databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(dataDir);
+  const db = new Kysely<Tables>({ dialect, plugins: [new CamelCasePlugin()] });
+  const provider = { getMigrations: async () => MIGRATIONS };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) {
+    await db.destroy();
+    throw error;
+  }
+  return db;
+}

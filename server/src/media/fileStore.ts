@@ -1,0 +1,82 @@
+import { idField } from '@repair-record/core';
+import { randomUUID } from 'node:crypto';
+import { mkdir, readdir, rm, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+import * as v from 'valibot';
+import type { Database, FileKind, Tables } from '../db/tables';
+import { notFound } from '../http/apiError';
+import { logError } from '../log';
+import { timestamp } from '../time';
+import { writeDurably, type FileContent } from './durableFile';
+
+type FileRow = Tables['files'];
+type NewFile = Pick<FileRow, 'companyId' | 'kind' | 'contentType'> & Partial<FileRow>;
+export type StoredFile = FileRow & { path: string };
+
+/** Files never change. Each is written before its row and erased after it. */
+export class FileStore {
+  private constructor(
+    private readonly db: Database,
+    private readonly folder: string,
+  ) {}
+
+  static async open(db: Database, dataDir: string): Promise<FileStore> {
+    const folder = join(dataDir, 'files');
+    await mkdir(folder, { recursive: true });
+    return new FileStore(db, folder);
+  }
+
+  pathOf(ref: string): string {
+    return join(this.folder, ref);
+  }
+
+  async save({ ref = randomUUID(), ...file }: NewFile, content: FileContent): Promise<StoredFile> {
+    const path = this.pathOf(ref);
+    await writeDurably(path, content);
+    const row = { name: null, widthPx: null, heightPx: null, createdAt: timestamp(), ...file, ref };
+    await this.db
+      .insertInto('files')
+      .values(row)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    return { ...row, path };
+  }
+
+  /** Throws `not-found` unless the company has that file. */
+  async get(companyId: string, ref: string, kinds: FileKind[]): Promise<StoredFile> {
+    if (!v.is(idField, ref)) throw notFound();
+    const row = await this.db
+      .selectFrom('files')
+      .selectAll()
+      .where('ref', '=', ref)
+      .where('companyId', '=', companyId)
+      .where('kind', 'in', kinds)
+      .executeTakeFirstOrThrow(notFound);
+    return { ...row, path: this.pathOf(ref) };
+  }
+
+  async remove(ref: string): Promise<void> {
+    await this.db.deleteFrom('files').where('ref', '=', ref).execute();
+    await this.erase([ref]);
+  }
+
+  /** For files whose rows are gone. One that resists is erased later, as a stray. */
+  async erase(refs: string[]): Promise<void> {
+    for (const ref of refs) {
+      await rm(this.pathOf(ref), { force: true }).catch((error) => logError('Erasing', error));
+    }
+  }
+
+  /** Erases what a crash left without a row. A newer file may be about to get one. */
+  async eraseStrays(olderThanMs: number): Promise<void> {
+    const rows = await this.db.selectFrom('files').select('ref').execute();
+    // An empty database beside a full folder is a wrong setting, not a folder of strays.
+    if (rows.length === 0) return;
+    const known = new Set(rows.map(({ ref }) => ref));
+    for (const name of await readdir(this.folder)) {
+      if (known.has(name)) continue;
+      const stats = await stat(this.pathOf(name)).catch(() => undefined);
+      if (stats && stats.mtimeMs < Date.now() - olderThanMs) await this.erase([name]);
+    }
+  }
+}
