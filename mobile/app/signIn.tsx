@@ -1,3 +1,1 @@
-export function SignInRoute() {
-  return null;
-}
+export { SignInScreen as SignInRoute } from '@/components/pages/account/SignInScreen';

@@ -6,6 +6,10 @@ export const problems = defineText(
     unexpected: 'Something went wrong. Try again.',
     offline: 'The server cannot be reached. Check the connection.',
     'device-storage-failed': 'This device could not save the change. Free some storage space.',
+    'device-storage-unreadable':
+      'The data on this device could not be read. It has been left as it is.',
+    'app-too-old': 'The data on this device is from a newer release. Update the app.',
+    'not-a-server-address': 'Enter an address such as https://repairs.example.com.',
     'name-required': 'Enter a name.',
     'name-too-long': 'Use at most {{nameLength}} characters.',
     'note-too-long': 'Use at most {{noteLength, number}} characters.',
@@ -56,6 +60,10 @@ export const problems = defineText(
     unexpected: '問題が発生しました。もう一度お試しください。',
     offline: 'サーバーに接続できません。通信状況を確認してください。',
     'device-storage-failed': '端末に保存できませんでした。空き容量を確保してください。',
+    'device-storage-unreadable':
+      '端末のデータを読み取れませんでした。データはそのまま残っています。',
+    'app-too-old': '端末のデータは新しいバージョンのものです。アプリを更新してください。',
+    'not-a-server-address': 'https://repairs.example.com のようなアドレスを入力してください。',
     'name-required': '名称を入力してください。',
     'name-too-long': '{{nameLength}}文字以内で入力してください。',
     'note-too-long': '{{noteLength, number}}文字以内で入力してください。',

@@ -1,0 +1,99 @@
+import { signInSchema } from '@repair-record/core';
+import { revalidateLogic, useForm } from '@tanstack/react-form';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
+import { Button } from '@/components/common/Button';
+import { FormText } from '@/components/common/FormText';
+import { Notice } from '@/components/common/Notice';
+import { openSheets } from '@/components/common/overlays/sheets';
+import { asksForServer, defaultServerUrl } from '@/services/api/serverAddress';
+import { describeError } from '@/services/describeError';
+import { useSession } from '@/services/session/hooks';
+import { serverUrlField } from '@/services/session/serverUrlField';
+import { resumeSession, signIn } from '@/services/session/session';
+import { readPreference } from '@/services/storage/preferences';
+import { StorageError } from '@/services/storage/StorageError';
+import { AccountPage } from './AccountPage';
+
+const schema = v.object({ ...signInSchema.entries, serverUrl: serverUrlField });
+const EMPTY = { serverUrl: defaultServerUrl, email: '', password: '' };
+const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
+
+export function SignInScreen() {
+  const { t } = useTranslation();
+  const session = useSession();
+  const [failure, setFailure] = useState<unknown>();
+  const form = useForm({
+    defaultValues: EMPTY,
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: schema },
+    async onSubmit({ value }) {
+      const { serverUrl, ...credentials } = v.parse(schema, value);
+      setFailure(undefined);
+      await signIn(serverUrl, credentials).catch(setFailure);
+    },
+  });
+
+  useEffect(() => {
+    // A sheet that was open when the session ended shows the last member's data.
+    for (const { dismiss } of openSheets.get()) dismiss();
+    if (!asksForServer) return;
+    void readPreference('serverUrl').then((url) => url && form.setFieldValue('serverUrl', url));
+  }, [form]);
+
+  const error = failure ?? session.error;
+  return (
+    <AccountPage title={t('common.appName')}>
+      {asksForServer && (
+        <form.Field name="serverUrl">
+          {(field) => (
+            <FormText
+              field={field}
+              label={t('accounts.server')}
+              placeholder="https://repairs.example.com"
+              inputMode="url"
+              {...AS_TYPED}
+            />
+          )}
+        </form.Field>
+      )}
+      <form.Field name="email">
+        {(field) => (
+          <FormText
+            field={field}
+            label={t('accounts.email')}
+            inputMode="email"
+            autoComplete="email"
+            {...AS_TYPED}
+          />
+        )}
+      </form.Field>
+      <form.Field name="password">
+        {(field) => (
+          <FormText
+            field={field}
+            label={t('accounts.password')}
+            secureTextEntry
+            autoComplete="current-password"
+            returnKeyType="go"
+            onSubmitEditing={() => form.handleSubmit()}
+            {...AS_TYPED}
+          />
+        )}
+      </form.Field>
+      {!!error && (
+        <Notice tone="danger" text={describeError(error)}>
+          {!failure && error instanceof StorageError && (
+            <Button look="outlined" label={t('common.retry')} onPress={resumeSession} />
+          )}
+        </Notice>
+      )}
+      <form.Subscribe selector={(state) => state.isSubmitting}>
+        {(busy) => (
+          <Button large label={t('accounts.signIn')} busy={busy} onPress={form.handleSubmit} />
+        )}
+      </form.Subscribe>
+    </AccountPage>
+  );
+}

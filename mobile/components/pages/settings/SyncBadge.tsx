@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Badge } from '@/components/common/Badge';
+import { Touchable } from '@/components/common/Touchable';
+import { useReplica } from '@/services/sync/hooks';
+
+/** For headers: what has not reached the server. A problem leads to Settings. */
+export function SyncBadge() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const waiting = useReplica((replica) => replica.waiting);
+  const refused = useReplica((replica) => replica.refused().length);
+  const writeFailed = useReplica((replica) => replica.writeFailed);
+  return (
+    <>
+      {(writeFailed || refused > 0) && (
+        <Touchable
+          onPress={() => navigation.navigate('Tabs', { screen: 'Settings' }, { pop: true })}
+          style={styles.problem}
+        >
+          <Badge
+            tone="danger"
+            label={writeFailed ? t('sync.notSaved') : t('sync.refused', { count: refused })}
+          />
+        </Touchable>
+      )}
+      {waiting > 0 && <Badge tone="waiting" label={t('sync.toSend', { count: waiting })} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  problem: { flexDirection: 'row', alignItems: 'center' },
+});

@@ -1,0 +1,3 @@
+import type { PickedFile } from './files';
+
+export const filePart = async ({ uri }: PickedFile): Promise<Blob> => (await fetch(uri)).blob();

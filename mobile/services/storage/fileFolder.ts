@@ -1,0 +1,31 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import type { FileFolder } from './types';
+
+export function fileFolder(path: string): FileFolder {
+  const folder = () => new Directory(Paths.document, path);
+  const fileAt = (name: string) => new File(folder(), name);
+
+  /** A write can stop halfway, so a file gets its name only once it is whole. */
+  async function place(name: string, fill: (partial: File) => void | Promise<void>) {
+    folder().create({ intermediates: true, idempotent: true });
+    const partial = fileAt(`${name}.partial`);
+    await fill(partial);
+    await partial.move(fileAt(name), { overwrite: true });
+  }
+
+  return {
+    names: async () =>
+      folder().exists
+        ? folder()
+            .list()
+            .map((file) => file.name)
+        : [],
+    uriOf: async (name) => (fileAt(name).exists ? fileAt(name).uri : undefined),
+    write: (name, bytes) => place(name, (partial) => partial.write(new Uint8Array(bytes))),
+    copyIn: (name, sourceUri) =>
+      place(name, (partial) => new File(sourceUri).copy(partial, { overwrite: true })),
+    async remove(name) {
+      if (fileAt(name).exists) fileAt(name).delete();
+    },
+  };
+}

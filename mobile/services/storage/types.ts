@@ -1,0 +1,21 @@
+/** A key and its text. Null stands for no value, so writing it removes the key. */
+export type Entry = readonly [key: string, value: string | null];
+
+export interface KeyValueStore {
+  keys(prefix: string): Promise<string[]>;
+  read(keys: readonly string[]): Promise<Entry[]>;
+  /**
+   * No step is stored before the one ahead of it is complete. Resolves false, having written
+   * nothing, if another browser tab has changed `expected`.
+   */
+  write(steps: readonly (readonly Entry[])[], expected?: Entry): Promise<boolean>;
+}
+
+/** Files are known by folder and name, never by address: iOS moves the app's folder on update. */
+export interface FileFolder {
+  names(): Promise<string[]>;
+  uriOf(name: string): Promise<string | undefined>;
+  write(name: string, bytes: ArrayBuffer): Promise<void>;
+  copyIn(name: string, sourceUri: string): Promise<void>;
+  remove(name: string): Promise<void>;
+}

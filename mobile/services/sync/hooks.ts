@@ -1,0 +1,45 @@
+import { useSyncExternalStore } from 'react';
+import { useObservable } from '../observable';
+import { currentReplica, currentWorkspace } from './current';
+import type { Replica } from './replica/Replica';
+
+/** `select` must give the same value for as long as the data is unchanged. */
+export function useReplica<Value>(select: (replica: Replica) => Value): Value {
+  const replica = currentReplica();
+  return useSyncExternalStore(replica.subscribe, () => select(replica));
+}
+
+export const useRepairTypes = () => useReplica((replica) => replica.types());
+
+export const useProperties = () => useReplica((replica) => replica.properties());
+
+export const useProperty = (id: string) => useReplica((replica) => replica.property(id));
+
+export const useDrawings = (propertyId: string) =>
+  useReplica((replica) => replica.drawingsOf(propertyId));
+
+export const useDrawing = (id: string) => useReplica((replica) => replica.drawing(id));
+
+export const usePlots = (drawingId: string) => useReplica((replica) => replica.plotsOf(drawingId));
+
+export const useSettlementItems = (propertyId: string) =>
+  useReplica((replica) => replica.settlementItemsOf(propertyId));
+
+export const useFeedback = () => useReplica((replica) => replica.feedback());
+
+export const useIsWaiting = (rowId: string) => useReplica((replica) => replica.isWaiting(rowId));
+
+/** False until the first download has finished. Unlike the whole status, it then stays still. */
+export const useDownloaded = () => useReplica((replica) => replica.position.downloaded);
+
+/** Changes with every round of sync, so it suits small components. */
+export function useSyncStatus() {
+  return {
+    ...useObservable(currentWorkspace().schedule.activity),
+    waiting: useReplica((replica) => replica.waiting),
+    lastSyncedAt: useReplica((replica) => replica.lastSyncedAt),
+    downloaded: useDownloaded(),
+    refused: useReplica((replica) => replica.refused().length),
+    writeFailed: useReplica((replica) => replica.writeFailed),
+  };
+}

@@ -1,0 +1,98 @@
+import {
+  ENTITIES,
+  ENTITY_SCHEMAS,
+  mergeFields,
+  type Entity,
+  type Plot,
+  type PulledRow,
+  type Row,
+} from '@repair-record/core';
+import * as v from 'valibot';
+import { isDeleted } from './lostRows';
+import { Outbox } from './Outbox';
+import { ServerRows } from './ServerRows';
+import type { Contents } from './storedFormat';
+import { View } from './View';
+
+/** Shows the server's rows with the outbox laid over them. */
+export class Overlay extends View {
+  protected readonly serverRows: ServerRows;
+  protected readonly outbox = new Outbox();
+
+  constructor({ chunks, outbox }: Contents) {
+    super();
+    this.serverRows = new ServerRows(chunks);
+    this.outbox.merge(outbox);
+    for (const entity of ENTITIES) {
+      for (const { id } of this.serverRows.all(entity)) this.refresh(entity, id);
+      for (const id of this.outbox.rowIds(entity)) this.refresh(entity, id);
+    }
+  }
+
+  /** The newest version that this device knows, also of a deleted row. */
+  latest<E extends Entity>(entity: E, id: string): Row<E> | undefined {
+    let row: Row | undefined = this.serverRows.get(entity, id);
+    for (const { payload } of this.outbox.changesTo(entity, id)) {
+      row = entity === 'plot' ? (payload as Plot) : mergeFields<Row>(row, payload);
+    }
+    return row as Row<E> | undefined;
+  }
+
+  isWaiting(rowId: string): boolean {
+    return ENTITIES.some((entity) => this.outbox.changesTo(entity, rowId).length > 0);
+  }
+
+  protected refresh(entity: Entity, id: string): void {
+    if (entity === 'plot') return this.refreshPlot(id);
+    const shapeBefore = this.row('repairType', id)?.shape;
+    // The schema fills in the defaults of a row that the server has not seen yet.
+    const latest = v.safeParse(ENTITY_SCHEMAS[entity], this.latest(entity, id));
+    const row = latest.success ? latest.output : this.serverRows.get(entity, id);
+    this.showRow(entity, id, isDeleted(row) ? undefined : row);
+    if (shapeBefore && shapeBefore !== this.row('repairType', id)?.shape) {
+      for (const plotId of this.outbox.rowIds('plot')) this.refreshPlot(plotId);
+    }
+  }
+
+  protected takeRows(rows: readonly PulledRow[]): void {
+    let parentDeleted = false;
+    for (const row of rows) {
+      const { entity, payload } = row;
+      this.serverRows.put(row);
+      this.refresh(entity, payload.id);
+      parentDeleted ||= (entity === 'property' || entity === 'drawing') && isDeleted(payload);
+    }
+    if (parentDeleted) this.dropOrphans();
+  }
+
+  protected dropRow(entity: Entity, row: Row): void {
+    this.serverRows.remove(entity, row.id);
+    if ('drawingId' in row && !this.latest('plot', row.id)) this.hidePlot(row);
+    else this.refresh(entity, row.id);
+  }
+
+  private refreshPlot(id: string): void {
+    const plot = this.latest('plot', id);
+    if (!plot) return;
+    // An unsent line must not be counted as a point because its type has changed shape.
+    const misfit =
+      this.outbox.changesTo('plot', id).length > 0 &&
+      plot.shape !== this.row('repairType', plot.repairTypeId)?.shape;
+    if (plot.deleted || misfit) this.hidePlot(plot);
+    else this.showPlot(plot);
+  }
+
+  /** Unsent plots stay in the outbox, so that the server's refusal lets them be put back. */
+  private dropOrphans(): void {
+    const rows = this.serverRows;
+    const inDeletedProperty = (row: { propertyId: string }) =>
+      isDeleted(rows.get('property', row.propertyId));
+    const gone = new Set(
+      rows.all('drawing').flatMap((row) => (row.deleted || inDeletedProperty(row) ? row.id : [])),
+    );
+    for (const plot of rows.all('plot')) if (gone.has(plot.drawingId)) this.dropRow('plot', plot);
+    for (const item of rows.all('settlementItem').filter(inDeletedProperty)) {
+      this.dropRow('settlementItem', item);
+    }
+  }
+}

@@ -1,0 +1,75 @@
+import NetInfo from '@react-native-community/netinfo';
+import type { StoredImage } from '@repair-record/core';
+import type { AxiosInstance } from 'axios';
+import { AppState } from 'react-native';
+import { TRANSFER_TIMEOUT_MS, uploadFile } from '../api/files';
+import { reportFailure } from '../crashReports';
+import { newId } from '../newId';
+import { fileFolder } from '../storage/fileFolder';
+import { keyValue } from '../storage/keyValue';
+import { scoped } from '../storage/scoped';
+import { ImageCache } from './ImageCache';
+import { Replica } from './replica/Replica';
+import { SyncEngine } from './SyncEngine';
+import { SyncSchedule } from './SyncSchedule';
+import { httpTransport } from './transport';
+import { UploadQueue } from './UploadQueue';
+
+// Left alone, NetInfo probes a third party. Our own requests tell whether the server is there.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+export type Workspace = Awaited<ReturnType<typeof openWorkspace>>;
+
+/** Opens what one member has on this device for one server, and keeps it in sync until closed. */
+export async function openWorkspace(scope: string, client: AxiosInstance, afterSync: () => void) {
+  const store = scoped(keyValue, scope);
+  const replica = await Replica.open({ store, now: Date.now, newId });
+  const engine = new SyncEngine(replica, httpTransport(client));
+
+  const images = new ImageCache(fileFolder(`${scope}/images`), async (imageRef) => {
+    const options = { responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS } as const;
+    return (await client.get<ArrayBuffer>(`/files/${encodeURIComponent(imageRef)}`, options)).data;
+  });
+  if (replica.position.downloaded) {
+    const drawings = replica.properties().flatMap(({ id }) => replica.drawingsOf(id));
+    await images
+      .removeAllBut(new Set(drawings.map(({ imageRef }) => imageRef)))
+      .catch((error: unknown) => reportFailure('storage', error));
+  }
+
+  const uploadQueue = new UploadQueue({
+    store: scoped(store, 'uploads'),
+    folder: fileFolder(`${scope}/uploads`),
+    replica,
+    send: (file) => uploadFile<StoredImage>('/images', file, client),
+  });
+  await uploadQueue.load();
+
+  const schedule = new SyncSchedule(
+    async () => {
+      const result = await engine.sync();
+      void uploadQueue.retryOffline();
+      void images.retryMissing();
+      afterSync();
+      return result;
+    },
+    (error) => reportFailure('sync', error),
+  );
+  const foreground = AppState.addEventListener('change', (state) => {
+    if (state === 'active') schedule.inBackground();
+  });
+  const stopListening = [
+    replica.subscribe(() => replica.waiting > 0 && schedule.soon()),
+    NetInfo.addEventListener(schedule.soon),
+    () => foreground.remove(),
+  ];
+  schedule.inBackground();
+
+  async function close() {
+    stopListening.forEach((stop) => stop());
+    [schedule, engine, uploadQueue].forEach((part) => part.stop());
+    await replica.flush();
+  }
+
+  return { scope, replica, schedule, images, uploadQueue, close };
+}
