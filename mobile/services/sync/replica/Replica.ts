@@ -96,7 +96,7 @@ export class Replica extends Overlay {
       const updatedAt = stampAfter(this.latest(entity, draft.id)?.updatedAt, now());
       const payload = {
         ...draft,
-        ...(entity === 'plot' && this.shapeOf(draft as Plot)),
+        ...(entity === 'plot' && this.shapeOf(draft)),
         updatedAt,
       };
       const change = {
@@ -199,8 +199,8 @@ export class Replica extends Overlay {
     if (this.writeFailed !== failedBefore) this.listeners.forEach((listener) => listener());
   }
 
-  private shapeOf(plot: Plot): Pick<Plot, 'shape'> {
-    return { shape: plot.shape ?? this.latest('repairType', plot.repairTypeId)?.shape };
+  private shapeOf({ shape, repairTypeId = '' }: Partial<Plot>): Pick<Plot, 'shape'> {
+    return { shape: shape ?? this.latest('repairType', repairTypeId)?.shape };
   }
 
   private setRefusal(change: Change, refusal: Refusal | undefined): void {
