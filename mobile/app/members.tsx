@@ -1,3 +1,1 @@
-export function MembersRoute() {
-  return null;
-}
+export { MembersScreen as MembersRoute } from '@/components/pages/members/MembersScreen';

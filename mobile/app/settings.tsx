@@ -1,3 +1,1 @@
-export function SettingsRoute() {
-  return null;
-}
+export { SettingsScreen as SettingsRoute } from '@/components/pages/settings/SettingsScreen';

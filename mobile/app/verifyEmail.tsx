@@ -1,3 +1,1 @@
-export function VerifyEmailRoute() {
-  return null;
-}
+export { VerifyEmailScreen as VerifyEmailRoute } from '@/components/pages/account/VerifyEmailScreen';

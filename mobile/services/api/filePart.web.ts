@@ -1,3 +1,3 @@
-import type { PickedFile } from './files';
+import type { FileToSend } from './files';
 
-export const filePart = async ({ uri }: PickedFile): Promise<Blob> => (await fetch(uri)).blob();
+export const filePart = async ({ uri }: FileToSend): Promise<Blob> => (await fetch(uri)).blob();

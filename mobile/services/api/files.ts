@@ -1,4 +1,4 @@
-import type { AxiosInstance } from 'axios';
+import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 import { api } from './client';
 import { filePart } from './filePart';
 
@@ -9,19 +9,21 @@ export interface PickedFile {
   size: number;
 }
 
+export type FileToSend = Pick<PickedFile, 'uri' | 'mimeType'>;
+
 export const TRANSFER_TIMEOUT_MS = 600_000;
 
-export async function uploadFile<Reply>(
-  path: string,
-  file: PickedFile,
-  client: AxiosInstance = api,
+export async function sendFile<Reply>(
+  client: AxiosInstance,
+  request: AxiosRequestConfig,
+  file: FileToSend,
 ): Promise<Reply> {
-  const form = new FormData();
-  // The server goes by content, and a member's own file name may not survive a header.
-  form.append('file', await filePart({ ...file, name: 'file' }));
-  const reply = await client.post<Reply>(path, form, {
-    headers: { 'Content-Type': 'multipart/form-data' },
-    timeout: TRANSFER_TIMEOUT_MS,
-  });
-  return reply.data;
+  const data = new FormData();
+  data.append('file', await filePart(file));
+  const headers = { 'Content-Type': 'multipart/form-data' };
+  return (await client.request<Reply>({ ...request, data, headers, timeout: TRANSFER_TIMEOUT_MS }))
+    .data;
 }
+
+export const uploadFile = <Reply>(path: string, file: PickedFile): Promise<Reply> =>
+  sendFile(api, { method: 'POST', url: path }, file);

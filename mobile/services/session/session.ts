@@ -64,18 +64,15 @@ async function show(owner: Active): Promise<void> {
   }
   try {
     owner.workspace ??= closing.then(() =>
-      // A changed role arrives this way. The next sync meets any failure again.
-      openWorkspace(
-        scopeOf(owner.session),
-        owner.client,
-        () => void checkAccount().catch(() => null),
-      ),
+      // Checking after each sync brings a changed role.
+      openWorkspace(scopeOf(owner.session), owner.client, checkAccountQuietly),
     );
     const workspace = await owner.workspace;
     if (active !== owner) return;
     setCurrentWorkspace(workspace);
     sessionState.set({ status: 'ready', member: owner.session.member });
   } catch (error) {
+    if (active !== owner) return;
     active = undefined;
     showUnreadable(error, owner.session.member);
   }
@@ -137,6 +134,9 @@ export async function checkAccount(): Promise<Member | undefined> {
   }
   return member;
 }
+
+/** For checks that repeat, where a failure only means waiting for the next. */
+export const checkAccountQuietly = (): void => void checkAccount().catch(() => null);
 
 export async function signOut(): Promise<void> {
   const client = active?.client;

@@ -1,4 +1,4 @@
-import { LIMITS, type Change, type PullReply } from '@repair-record/core';
+import { LIMITS, type Change, type Drawing, type PullReply } from '@repair-record/core';
 import { ApiError, hasCode } from '../api/ApiError';
 import type { Answer, Replica } from './replica/Replica';
 import type { Queued } from './replica/types';
@@ -7,7 +7,8 @@ import type { Transport } from './transport';
 /** In characters of JSON. Small enough to get through on a weak signal. */
 const BATCH_SIZE = 400_000;
 
-const toChange = ({ id, entity, payload }: Queued) => ({ id, entity, payload }) as Change;
+const toChange = ({ id, entity, payload, resent }: Queued) =>
+  ({ id, entity, payload, resent }) as Change;
 
 /** Exchanges changes between a replica and the server, one round at a time. */
 export class SyncEngine {
@@ -40,12 +41,12 @@ export class SyncEngine {
     const refusedBefore = new Set(replica.refused());
     await replica.flush();
     await replica.adoptForeignChanges();
-    // Pulling first finds a restored server before changes are sent to rows that it has lost.
+    await this.pushAll().catch((error: unknown) => {
+      if (!hasCode(error, 'new-epoch')) throw error;
+    });
     await this.pull();
-    if (replica.waiting > 0) {
-      for (let batch; (batch = this.nextBatch()).length > 0;) await this.push(batch);
-      await this.pull();
-    }
+    // A restored server takes nothing until it has been pulled from.
+    await this.pushAll();
     replica.markSynced();
     await replica.flush();
     return { refused: replica.refused().filter((refusal) => !refusedBefore.has(refusal)).length };
@@ -75,6 +76,17 @@ export class SyncEngine {
     return { ...page, changes: pages.flat() };
   }
 
+  private async pushAll(): Promise<void> {
+    for (let batch = this.nextBatch(); batch.length > 0; batch = this.nextBatch()) {
+      for (const { entity, payload, resent } of batch) {
+        if (resent && entity === 'drawing' && !payload.deleted) {
+          await this.transport.restoreImage(payload as Drawing);
+        }
+      }
+      await this.push(batch);
+    }
+  }
+
   private nextBatch(): Queued[] {
     const batch: Queued[] = [];
     let size = 0;
@@ -87,9 +99,13 @@ export class SyncEngine {
   }
 
   private async push(batch: Queued[]): Promise<void> {
+    const request = {
+      changes: batch.map(toChange),
+      epoch: this.replica.position.epoch ?? undefined,
+    };
     let answers: Answer[];
     try {
-      const { results } = await this.call(() => this.transport.push(batch.map(toChange)));
+      const { results } = await this.call(() => this.transport.push(request));
       const byId = new Map(results.map((result) => [result.id, result]));
       answers = batch.map((change) => {
         const result = byId.get(change.id);

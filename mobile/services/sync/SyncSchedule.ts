@@ -4,7 +4,7 @@ import { createObservable } from '../observable';
 /** With the wait after a change, this brings a colleague's plot within 15 seconds. */
 const PERIOD_MS = 8000;
 const AFTER_CHANGE_MS = 500;
-const LONGEST_WAIT_MS = 120_000;
+const LONGEST_WAIT_MS = 60_000;
 
 export interface Activity {
   online: boolean;

@@ -1,6 +1,6 @@
 import { LIMITS, nextSortOrder, type Drawing, type StoredImage } from '@repair-record/core';
 import { ApiError } from '../api/ApiError';
-import type { PickedFile } from '../api/files';
+import type { FileToSend, PickedFile } from '../api/files';
 import { createObservable } from '../observable';
 import { StorageError } from '../storage/StorageError';
 import type { FileFolder, KeyValueStore } from '../storage/types';
@@ -10,7 +10,7 @@ import { parsed } from './replica/storedFormat';
 export type NewDrawing = Pick<Drawing, 'id' | 'propertyId' | 'name' | 'kind'>;
 
 export interface Upload extends NewDrawing {
-  file: Omit<PickedFile, 'uri'>;
+  mimeType: string;
   /** A problem code, once an attempt has failed. */
   problem?: string;
 }
@@ -19,7 +19,7 @@ interface Surroundings {
   store: KeyValueStore;
   folder: FileFolder;
   replica: Replica;
-  send: (file: PickedFile) => Promise<StoredImage>;
+  send: (file: FileToSend) => Promise<StoredImage>;
 }
 
 /** Drawings whose image has yet to reach the server. They outlast a restart. */
@@ -36,10 +36,10 @@ export class UploadQueue {
     this.uploads.set(uploads.map((upload) => ({ ...upload, problem: 'offline' })));
   }
 
-  async add(drawing: NewDrawing, { uri, ...file }: PickedFile): Promise<void> {
-    if (file.size > LIMITS.imageBytes) throw new ApiError('image-too-large');
+  async add(drawing: NewDrawing, { uri, mimeType, size }: PickedFile): Promise<void> {
+    if (size > LIMITS.imageBytes) throw new ApiError('image-too-large');
     const { folder, store } = this.surroundings;
-    const upload = { ...drawing, file };
+    const upload = { ...drawing, mimeType };
     try {
       await folder.copyIn(upload.id, uri);
       await store.write([[[upload.id, JSON.stringify(upload)]]]);
@@ -71,14 +71,14 @@ export class UploadQueue {
     this.stopped = true;
   }
 
-  private async attempt({ id, propertyId, name, kind, file }: Upload): Promise<void> {
+  private async attempt({ id, propertyId, name, kind, mimeType }: Upload): Promise<void> {
     const { folder, replica, send } = this.surroundings;
     this.setProblem(id, undefined);
     try {
       if (!replica.latest('drawing', id)) {
         const uri = await folder.uriOf(id);
         if (!uri) throw new ApiError('not-found');
-        const image = await send({ ...file, uri });
+        const image = await send({ uri, mimeType });
         if (this.stopped || !this.find(id)) return;
         const sortOrder = nextSortOrder(replica.drawingsOf(propertyId));
         replica.saveAll('drawing', [{ id, propertyId, name, kind, sortOrder, ...image }]);

@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import type { StoredImage } from '@repair-record/core';
 import type { AxiosInstance } from 'axios';
 import { AppState } from 'react-native';
-import { TRANSFER_TIMEOUT_MS, uploadFile } from '../api/files';
+import { sendFile, TRANSFER_TIMEOUT_MS } from '../api/files';
 import { reportFailure } from '../crashReports';
 import { newId } from '../newId';
 import { fileFolder } from '../storage/fileFolder';
@@ -18,15 +18,20 @@ import { UploadQueue } from './UploadQueue';
 // Left alone, NetInfo probes a third party. Our own requests tell whether the server is there.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
+/** Replicas that storage had no room for when their member was signed out. */
+const unstored = new Map<string, Replica>();
+
 export type Workspace = Awaited<ReturnType<typeof openWorkspace>>;
 
 /** Opens what one member has on this device for one server, and keeps it in sync until closed. */
 export async function openWorkspace(scope: string, client: AxiosInstance, afterSync: () => void) {
   const store = scoped(keyValue, scope);
-  const replica = await Replica.open({ store, now: Date.now, newId });
-  const engine = new SyncEngine(replica, httpTransport(client));
+  const replica = unstored.get(scope) ?? (await Replica.open({ store, now: Date.now, newId }));
+  unstored.delete(scope);
+  const imageFolder = fileFolder(`${scope}/images`);
+  const engine = new SyncEngine(replica, httpTransport(client, imageFolder));
 
-  const images = new ImageCache(fileFolder(`${scope}/images`), async (imageRef) => {
+  const images = new ImageCache(imageFolder, async (imageRef) => {
     const options = { responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS } as const;
     return (await client.get<ArrayBuffer>(`/files/${encodeURIComponent(imageRef)}`, options)).data;
   });
@@ -41,7 +46,7 @@ export async function openWorkspace(scope: string, client: AxiosInstance, afterS
     store: scoped(store, 'uploads'),
     folder: fileFolder(`${scope}/uploads`),
     replica,
-    send: (file) => uploadFile<StoredImage>('/images', file, client),
+    send: (file) => sendFile<StoredImage>(client, { method: 'POST', url: '/images' }, file),
   });
   await uploadQueue.load();
 
@@ -69,6 +74,7 @@ export async function openWorkspace(scope: string, client: AxiosInstance, afterS
     stopListening.forEach((stop) => stop());
     [schedule, engine, uploadQueue].forEach((part) => part.stop());
     await replica.flush();
+    if (replica.writeFailed) unstored.set(scope, replica);
   }
 
   return { scope, replica, schedule, images, uploadQueue, close };

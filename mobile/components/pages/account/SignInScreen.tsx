@@ -10,15 +10,18 @@ import { openSheets } from '@/components/common/overlays/sheets';
 import { asksForServer, defaultServerUrl } from '@/services/api/serverAddress';
 import { describeError } from '@/services/describeError';
 import { useSession } from '@/services/session/hooks';
-import { serverUrlField } from '@/services/session/serverUrlField';
+import { serverUrlField, typedServerUrlField } from '@/services/session/serverUrlField';
 import { resumeSession, signIn } from '@/services/session/session';
 import { readPreference } from '@/services/storage/preferences';
 import { StorageError } from '@/services/storage/StorageError';
 import { AccountPage } from './AccountPage';
+import { AS_TYPED } from './inputs';
 
-const schema = v.object({ ...signInSchema.entries, serverUrl: serverUrlField });
+const schema = v.object({
+  ...signInSchema.entries,
+  serverUrl: asksForServer ? typedServerUrlField : serverUrlField,
+});
 const EMPTY = { serverUrl: defaultServerUrl, email: '', password: '' };
-const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
 
 export function SignInScreen() {
   const { t } = useTranslation();

@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/common/Badge';
+import { toastProblem } from '@/components/common/overlays/toasts';
 import { Touchable } from '@/components/common/Touchable';
+import { describeProblem } from '@/services/describeError';
 import { useReplica } from '@/services/sync/hooks';
 
 /** For headers: what has not reached the server. A problem leads to Settings. */
@@ -12,6 +15,9 @@ export function SyncBadge() {
   const waiting = useReplica((replica) => replica.waiting);
   const refused = useReplica((replica) => replica.refused().length);
   const writeFailed = useReplica((replica) => replica.writeFailed);
+  useEffect(() => {
+    if (writeFailed) toastProblem(describeProblem('device-storage-failed'));
+  }, [writeFailed]);
   return (
     <>
       {(writeFailed || refused > 0) && (

@@ -55,14 +55,14 @@ export class Overlay extends View {
   }
 
   protected takeRows(rows: readonly PulledRow[]): void {
-    let parentDeleted = false;
+    let drawingDeleted = false;
     for (const row of rows) {
       const { entity, payload } = row;
       this.serverRows.put(row);
       this.refresh(entity, payload.id);
-      parentDeleted ||= (entity === 'property' || entity === 'drawing') && isDeleted(payload);
+      drawingDeleted ||= entity === 'drawing' && payload.deleted;
     }
-    if (parentDeleted) this.dropOrphans();
+    if (drawingDeleted) this.dropOrphans();
   }
 
   protected dropRow(entity: Entity, row: Row): void {
@@ -82,17 +82,13 @@ export class Overlay extends View {
     else this.showPlot(plot);
   }
 
-  /** Unsent plots stay in the outbox, so that the server's refusal lets them be put back. */
+  /**
+   * A deleted drawing's plots get no markers of their own. Unsent ones stay in the outbox, so that
+   * the server's refusal lets them be put back.
+   */
   private dropOrphans(): void {
-    const rows = this.serverRows;
-    const inDeletedProperty = (row: { propertyId: string }) =>
-      isDeleted(rows.get('property', row.propertyId));
-    const gone = new Set(
-      rows.all('drawing').flatMap((row) => (row.deleted || inDeletedProperty(row) ? row.id : [])),
-    );
-    for (const plot of rows.all('plot')) if (gone.has(plot.drawingId)) this.dropRow('plot', plot);
-    for (const item of rows.all('settlementItem').filter(inDeletedProperty)) {
-      this.dropRow('settlementItem', item);
+    for (const plot of this.serverRows.all('plot')) {
+      if (this.serverRows.get('drawing', plot.drawingId)?.deleted) this.dropRow('plot', plot);
     }
   }
 }

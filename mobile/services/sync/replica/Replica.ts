@@ -1,5 +1,4 @@
 import {
-  ENTITIES,
   stampAfter,
   type Change,
   type Entity,
@@ -27,8 +26,13 @@ export interface Answer extends Pick<PushResult, 'status' | 'row'> {
   reason?: RefusalReason;
 }
 
-/** A plot travels whole, so only its last refused version matters. */
-const refusalKey = ({ id, entity, payload }: Change) => (entity === 'plot' ? payload.id : id);
+/** Of a row that travels whole, only the last refused version matters. */
+const refusalKey = ({ id, entity, payload, resent }: Change) =>
+  entity === 'plot' || resent ? payload.id : id;
+
+/** A deletion holds no work to give back, and a lost type is for an administrator to resend. */
+const isWorthListing = ({ change, reason }: Refusal) =>
+  !isDeleted(change.payload) && !(change.resent && reason === 'admin-only');
 
 /** One member's copy of the company's data: read and written in memory, and stored behind. */
 export class Replica extends Overlay {
@@ -120,8 +124,7 @@ export class Replica extends Overlay {
   takeAnswers(answers: readonly Answer[]): void {
     for (const { change, status, reason = 'invalid' } of answers) {
       this.outbox.remove(change);
-      // A refused deletion holds no work to give back.
-      const refused = status === 'rejected' && !isDeleted(change.payload);
+      const refused = status === 'rejected' && isWorthListing({ change, reason });
       this.setRefusal(change, refused ? { change, reason } : undefined);
       if (status === 'rejected') this.writer.setRecord(KEYS.outbox + change.id, undefined);
       else this.writer.retireChange(change);
@@ -150,6 +153,13 @@ export class Replica extends Overlay {
       return;
     }
     this.takeRows(changes);
+    for (const { payload } of changes) {
+      // Another device has resent what this one could not.
+      const refused = this.refusals.get(payload.id)?.change;
+      if (refused?.resent && payload.updatedAt >= (refused.payload.updatedAt ?? '')) {
+        this.setRefusal(refused, undefined);
+      }
+    }
     this.position = { cursor, epoch, downloaded };
     this.writer.setPosition(this.position);
     this.publish();
@@ -160,16 +170,12 @@ export class Replica extends Overlay {
     const lost = lostRows(this.serverRows, everything.changes);
     const [first] = this.outbox.changes();
     const start = (first?.order ?? 0) - lost.length;
-    const changes = lost.map((row, index) => {
-      const shape = row.entity === 'plot' && this.shapeOf(row.payload);
-      const payload = { ...row.payload, ...shape };
-      return {
-        id: this.surroundings.newId(),
-        entity: row.entity,
-        payload,
-        order: start + index,
-      } as Queued;
-    });
+    const changes = lost.map((row, index): Queued => ({
+      ...row,
+      id: this.surroundings.newId(),
+      resent: true,
+      order: start + index,
+    }));
     this.outbox.merge(changes);
     for (const change of changes) this.writer.addChange(change);
     for (const { entity, payload } of lost) this.dropRow(entity, payload);
@@ -182,8 +188,7 @@ export class Replica extends Overlay {
     const changes = await this.writer.foreignChanges().catch(() => []);
     if (changes.length === 0) return;
     this.outbox.merge(changes);
-    for (const entity of ENTITIES)
-      for (const id of this.outbox.rowIds(entity)) this.refresh(entity, id);
+    for (const { entity, payload } of changes) this.refresh(entity, payload.id);
     this.publish();
   }
 
