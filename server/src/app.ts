@@ -8,6 +8,7 @@ import { verificationRoutes } from './accounts/verificationRoutes';
 import type { AppContext } from './context';
 import { allow, guardRoutes } from './http/access';
 import { sendError } from './http/apiError';
+import { drainOnClose } from './http/drain';
 import { serveWebApp } from './http/webApp';
 import { mediaRoutes } from './media/routes';
 import { syncRoutes } from './sync/routes';
@@ -32,6 +33,7 @@ export function buildApp(context: AppContext): FastifyInstance {
     frameworkErrors: sendError,
   });
   app.setErrorHandler(sendError);
+  drainOnClose(app);
   app.register(helmet, {
     contentSecurityPolicy: {
       directives: {

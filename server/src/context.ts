@@ -1,3 +1,4 @@
+import { mkdir } from 'node:fs/promises';
 import type { Config } from './config';
 import { openDatabase } from './db/open';
 import type { Database } from './db/tables';
@@ -12,5 +13,7 @@ export interface AppContext {
 /** Opens the data, creating and migrating it as needed. Close it with `db.destroy()`. */
 export async function openContext(config: Config): Promise<AppContext> {
   const db = await openDatabase(config);
-  return { config, db, files: await FileStore.open(db, config.dataDir) };
+  const files = new FileStore(db, config.dataDir);
+  await mkdir(files.folder, { recursive: true });
+  return { config, db, files };
 }

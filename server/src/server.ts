@@ -7,8 +7,6 @@ import { startHousekeeping } from './housekeeping';
 import { publicUrl } from './http/publicUrl';
 import { logError } from './log';
 
-const STOP_GRACE_MS = 10_000;
-
 export interface RunningServer {
   url: string;
   app: FastifyInstance;
@@ -25,9 +23,7 @@ export async function startServer(config: Config): Promise<RunningServer> {
   const stopHousekeeping = startHousekeeping(context);
 
   async function close() {
-    const cutOff = setTimeout(() => app.server.closeAllConnections(), STOP_GRACE_MS);
     await app.close();
-    clearTimeout(cutOff);
     await stopHousekeeping();
     await context.db.destroy();
   }

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { createTransport } from 'nodemailer';
 import type { Config } from '../config';
 import { writeDurably } from '../media/durableFile';
-import { timestamp } from '../time';
+import { fileTimestamp } from '../time';
 
 interface Mail {
   from: string;
@@ -24,7 +24,7 @@ export async function sendMail({ smtpUrl, dataDir }: Config, mail: Mail): Promis
   }
   const folder = join(dataDir, 'mail');
   await mkdir(folder, { recursive: true, mode: 0o700 });
-  const name = `${timestamp().replaceAll(':', '')}-${randomUUID().slice(0, 8)}.txt`;
+  const name = `${fileTimestamp()}-${randomUUID().slice(0, 8)}.txt`;
   const text = `To: ${mail.to}\nSubject: ${mail.subject}\n\n${mail.text}\n`;
   await writeDurably(join(folder, name), Buffer.from(text));
 }

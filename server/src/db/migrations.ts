@@ -71,6 +71,7 @@ async function createRecords({ schema }: Kysely<unknown>): Promise<void> {
   await schema
     .createTable('applied_changes')
     .addColumn('key', 'text', key)
+    .addColumn('company_id', 'text', ofCompany)
     .addColumn('row_id', 'text', required)
     .execute();
 }

@@ -45,7 +45,7 @@ export interface Tables {
     bytes: number;
     body: string;
   };
-  appliedChanges: { key: string; rowId: string };
+  appliedChanges: { key: string; companyId: string; rowId: string };
   files: {
     ref: string;
     companyId: string;
@@ -68,6 +68,7 @@ export interface Tables {
   };
 }
 
+export type Table = keyof Tables;
 export type Database = Kysely<Tables>;
 
 /** Keeps a statement well under both databases' limits on parameters. */

@@ -1,6 +1,6 @@
 import { idField } from '@repair-record/core';
 import { randomUUID } from 'node:crypto';
-import { mkdir, readdir, rm, stat } from 'node:fs/promises';
+import { open, readdir, rm, stat, type FileHandle } from 'node:fs/promises';
 import { join } from 'node:path';
 import * as v from 'valibot';
 import type { Database, FileKind, Tables } from '../db/tables';
@@ -15,15 +15,13 @@ export type StoredFile = FileRow & { path: string };
 
 /** Files never change. Each is written before its row and erased after it. */
 export class FileStore {
-  private constructor(
-    private readonly db: Database,
-    private readonly folder: string,
-  ) {}
+  readonly folder: string;
 
-  static async open(db: Database, dataDir: string): Promise<FileStore> {
-    const folder = join(dataDir, 'files');
-    await mkdir(folder, { recursive: true });
-    return new FileStore(db, folder);
+  constructor(
+    private readonly db: Database,
+    dataDir: string,
+  ) {
+    this.folder = join(dataDir, 'files');
   }
 
   pathOf(ref: string): string {
@@ -53,6 +51,14 @@ export class FileStore {
       .where('kind', 'in', kinds)
       .executeTakeFirstOrThrow(notFound);
     return { ...row, path: this.pathOf(ref) };
+  }
+
+  /** Undefined if the file is not on the disk. */
+  open(ref: string): Promise<FileHandle | undefined> {
+    return open(this.pathOf(ref)).catch((error: NodeJS.ErrnoException) => {
+      if (error.code !== 'ENOENT') throw error;
+      return undefined;
+    });
   }
 
   async remove(ref: string): Promise<void> {

@@ -1,6 +1,5 @@
 import { idField, LIMITS } from '@repair-record/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { open } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import * as v from 'valibot';
 import type { AppContext } from '../context';
@@ -48,9 +47,8 @@ export function mediaRoutes(api: FastifyInstance, context: AppContext): void {
 
   api.get<{ Params: { ref: string } }>('/files/:ref', async ({ member, params }, reply) => {
     const file = await files.get(member.companyId, params.ref, ['image', 'export']);
-    const handle = await open(file.path).catch((error: NodeJS.ErrnoException): never => {
-      throw error.code === 'ENOENT' ? notFound() : error;
-    });
+    const handle = await files.open(file.ref);
+    if (!handle) throw notFound();
     reply.type(file.contentType).header('content-length', (await handle.stat()).size);
     if (file.name) {
       reply.header('content-disposition', `attachment; filename*=UTF-8''${headerText(file.name)}`);

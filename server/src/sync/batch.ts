@@ -43,7 +43,7 @@ export function parseOrReject<S extends v.GenericSchema>(
 
 const ID_FIELDS = ['id', 'propertyId', 'drawingId', 'repairTypeId'];
 
-/** Consecutive changes to one entity, with every row that they name read in one query. */
+/** Consecutive changes to one entity, with the rows that they name read beforehand. */
 export class Batch {
   readonly now = Date.now();
   readonly written = new Map<string, StoredRow>();
@@ -63,11 +63,13 @@ export class Batch {
     if (ids.length === 0) return;
     const records = await this.tx
       .selectFrom('records')
-      .select(['id', 'entity', 'body'])
+      .select(['entity', 'body'])
       .where('id', 'in', ids)
       .execute();
-    for (const { id, entity, body } of records)
-      this.held.set(id, { entity, row: JSON.parse(body) });
+    const found = records.map(({ entity, body }) => ({ entity, row: JSON.parse(body) }));
+    for (const held of found) this.held.set(held.row.id, held);
+    // A change need not repeat its row's parents.
+    await this.load(found.map(({ row }) => row));
   }
 
   /** Refuses an id that another company, or another kind of row, has. */

@@ -6,6 +6,7 @@ import {
   nextSortOrder,
   stampAfter,
   timeField,
+  typeConflict,
   type AssignmentFeedback,
   type Drawing,
   type Entity,
@@ -57,6 +58,8 @@ export async function decideRepairType(batch: Batch, change: IncomingChange) {
     if (stored && stored.shape !== type.shape && (await isPlotted(batch, type))) {
       throw new Rejection('shape-in-use');
     }
+    const conflict = typeConflict(type, others);
+    if (conflict) throw new Rejection(conflict);
   });
 }
 
@@ -74,15 +77,16 @@ function checkProperty(batch: Batch, row: PropertyChild, stored: PropertyChild |
 }
 
 async function checkImage({ tx, member }: Batch, drawing: Drawing): Promise<void> {
-  const image =
-    v.is(idField, drawing.imageRef) &&
-    (await tx
-      .selectFrom('files')
-      .select(['widthPx', 'heightPx'])
-      .where('ref', '=', drawing.imageRef)
-      .where('companyId', '=', member.companyId)
-      .where('kind', '=', 'image')
-      .executeTakeFirst());
+  if (!v.is(idField, drawing.imageRef)) throw new Rejection('not-found', 'imageRef');
+  // A deleted drawing's image may be gone.
+  if (drawing.deleted) return;
+  const image = await tx
+    .selectFrom('files')
+    .select(['widthPx', 'heightPx'])
+    .where('ref', '=', drawing.imageRef)
+    .where('companyId', '=', member.companyId)
+    .where('kind', '=', 'image')
+    .executeTakeFirst();
   if (!image) throw new Rejection('not-found', 'imageRef');
   if (image.widthPx !== drawing.widthPx || image.heightPx !== drawing.heightPx) {
     throw new Rejection('invalid', `widthPx: the image is ${image.widthPx}×${image.heightPx}`);
@@ -92,7 +96,7 @@ async function checkImage({ tx, member }: Batch, drawing: Drawing): Promise<void
 export const decideDrawing = (batch: Batch, change: IncomingChange) =>
   merge(batch, 'drawing', change, async (drawing, stored) => {
     checkProperty(batch, drawing, stored);
-    if (!drawing.deleted) await checkImage(batch, drawing);
+    await checkImage(batch, drawing);
   });
 
 export const decideSettlementItem = (batch: Batch, change: IncomingChange) =>
@@ -103,7 +107,8 @@ export const decideSettlementItem = (batch: Batch, change: IncomingChange) =>
     }
   });
 
-async function feedbackFor(batch: Batch, text: string): Promise<AssignmentFeedback | undefined> {
+async function feedbackFor(batch: Batch, text: unknown): Promise<AssignmentFeedback | undefined> {
+  if (typeof text !== 'string') return undefined;
   const record = await batch.tx
     .selectFrom('records')
     .select('id')
@@ -116,8 +121,9 @@ async function feedbackFor(batch: Batch, text: string): Promise<AssignmentFeedba
 
 /** One entry per company and text, whichever id a device gave it. */
 export async function decideFeedback(batch: Batch, { payload, resent }: IncomingChange) {
-  const text = batch.find('assignmentFeedback', payload.id)?.normalisedText;
-  const existing = await feedbackFor(batch, text ?? String(payload.normalisedText));
+  const existing =
+    batch.find('assignmentFeedback', payload.id) ??
+    (await feedbackFor(batch, payload.normalisedText));
   const fields = {
     ...payload,
     ...(existing && { id: existing.id, normalisedText: existing.normalisedText }),

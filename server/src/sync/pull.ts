@@ -34,7 +34,7 @@ export async function pull(db: Database, companyId: string, since: string): Prom
   const changes = rows.map(({ entity, body }) => `{"entity":"${entity}","payload":${body}}`);
   const page: Omit<PullReply, 'changes'> = {
     cursor: `${epoch}.${last}`,
-    more: count < sizes.length || rows.length < count,
+    more: count < sizes.length,
     epoch,
   };
   return `{"changes":[${changes.join()}],${JSON.stringify(page).slice(1)}`;

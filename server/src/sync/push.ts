@@ -1,7 +1,7 @@
 import { ENTITIES, type Entity, type Member, type PushResult } from '@repair-record/core';
 import * as v from 'valibot';
 import type { AppContext } from '../context';
-import type { Database } from '../db/tables';
+import type { Database, Tables } from '../db/tables';
 import { writeAsCompany } from '../db/transactions';
 import { digest } from '../digest';
 import { ApiError, describeIssue } from '../http/apiError';
@@ -64,11 +64,12 @@ async function readApplied(tx: Database, changes: Pending[]): Promise<Map<string
 
 async function applyBatch(tx: Database, member: Member, changes: Pending[], results: PushResult[]) {
   const [{ entity }] = changes;
+  const { companyId } = member;
   const applied = await readApplied(tx, changes);
   const batch = new Batch(tx, member);
   const appliedRows = [...applied.values()].map((id) => ({ id }));
   await batch.load([...changes.map(({ payload }) => payload), ...appliedRows]);
-  const newlyApplied: { key: string; rowId: string }[] = [];
+  const newlyApplied: Tables['appliedChanges'][] = [];
 
   async function settle(change: Pending): Promise<Omit<PushResult, 'id'>> {
     const appliedTo = applied.get(change.key);
@@ -76,7 +77,7 @@ async function applyBatch(tx: Database, member: Member, changes: Pending[], resu
     if (earlier) return { status: 'applied', row: earlier };
     const { status, row } = await RULES[entity](batch, change);
     if (status === 'superseded') return { status, row };
-    if (!appliedTo) newlyApplied.push({ key: change.key, rowId: row.id });
+    if (!appliedTo) newlyApplied.push({ key: change.key, companyId, rowId: row.id });
     applied.set(change.key, row.id);
     return { status, row: batch.write(entity, row) };
   }
@@ -90,7 +91,7 @@ async function applyBatch(tx: Database, member: Member, changes: Pending[], resu
   }
 
   const written = [...batch.written.values()];
-  await writeRows(tx, member.companyId, entity, written);
+  await writeRows(tx, companyId, entity, written);
   if (newlyApplied.length > 0) await tx.insertInto('appliedChanges').values(newlyApplied).execute();
   const unusedFiles: string[] = [];
   for (const row of written.filter(isDeleted))

@@ -2,6 +2,7 @@ import { LIMITS, type PushReply } from '@repair-record/core';
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
 import type { AppContext } from '../context';
+import { readConsistently } from '../db/transactions';
 import { ApiError, parseRequest } from '../http/apiError';
 import { pull } from './pull';
 import { push } from './push';
@@ -24,7 +25,8 @@ export function syncRoutes(api: FastifyInstance, context: AppContext): void {
   });
 
   api.get('/sync/pull', async ({ member, query }, reply) => {
-    const page = await pull(context.db, member.companyId, parseRequest(pullSchema, query).since);
+    const { since } = parseRequest(pullSchema, query);
+    const page = await readConsistently(context.db, (tx) => pull(tx, member.companyId, since));
     return reply.type('application/json').send(page);
   });
 }
