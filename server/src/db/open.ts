@@ -1,38 +1,11 @@
-import Sqlite from 'better-sqlite3';
-import {
-  CamelCasePlugin,
-  Kysely,
-  Migrator,
-  PostgresDialect,
-  SqliteAdapter,
-  SqliteDialect,
-  type Dialect,
-} from 'kysely';
+import { CamelCasePlugin, Kysely, Migrator, PostgresDialect, type Dialect } from 'kysely';
 import { mkdir } from 'node:fs/promises';
-import { join } from 'node:path';
 import pg from 'pg';
 import type { Config } from '../config';
 import { logError } from '../log';
 import { MIGRATIONS } from './migrations';
+import { sqliteDialect } from './sqlite';
 import type { Database, Tables } from './tables';
-
-export const SQLITE_FILE = 'database.sqlite';
-
-/** SQLite can roll back schema changes, so a start that is killed leaves no half-made tables. */
-class AtomicSqliteAdapter extends SqliteAdapter {
-  override get supportsTransactionalDdl() {
-    return true;
-  }
-}
-
-function sqliteDialect(dataDir: string): Dialect {
-  const database = new Sqlite(join(dataDir, SQLITE_FILE), { timeout: 30_000 });
-  database.pragma('journal_mode = WAL');
-  database.pragma('synchronous = FULL');
-  const dialect = new SqliteDialect({ database });
-  dialect.createAdapter = () => new AtomicSqliteAdapter();
-  return dialect;
-}
 
 function postgresDialect(connectionString: string): Dialect {
   pg.types.setTypeParser(pg.types.builtins.INT8, Number);

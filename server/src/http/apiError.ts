@@ -33,19 +33,24 @@ export function parseRequest<S extends v.GenericSchema>(
 // As the file system, SQLite and PostgreSQL each report it.
 const DISK_FULL = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100'];
 
+export const isDiskFull = (error: unknown): boolean =>
+  error instanceof Error && 'code' in error && DISK_FULL.includes(String(error.code));
+
 function asApiError(error: FastifyError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
-  const { statusCode = 500, code, message } = error;
+  const { statusCode = 500, message } = error;
   if (statusCode === 413) return new ApiError(413, 'too-large', 'The request is too large.');
   if (statusCode < 500) return new ApiError(statusCode, 'bad-request', message);
   // The route's pattern, since a real URL can hold a verification token.
   logError(`${request.method} ${request.routeOptions.url}`, error);
-  return DISK_FULL.includes(code)
+  return isDiskFull(error)
     ? new ApiError(507, 'storage-full', "The server's disk is full.")
     : new ApiError(500, 'server-error', 'The server had a problem.');
 }
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { status, code, message } = asApiError(error, request);
+  // Hanging up on a client that is still sending would reach it as a network fault, not a 413.
+  if (status === 413) reply.removeHeader('connection');
   reply.status(status).send({ code, message } satisfies ApiErrorBody);
 }

@@ -3,6 +3,16 @@ import type { Database } from '../db/tables';
 import { forgetUnusedImages } from '../media/unusedImages';
 import { liveChildren, writeRows, type StoredRow } from './records';
 
+async function forgetExports(tx: Database, propertyId: string): Promise<string[]> {
+  const results = tx
+    .selectFrom('exportJobs')
+    .select('fileRef')
+    .where('propertyId', '=', propertyId);
+  const files = await tx.deleteFrom('files').where('ref', 'in', results).returning('ref').execute();
+  await tx.deleteFrom('exportJobs').where('propertyId', '=', propertyId).execute();
+  return files.map(({ ref }) => ref);
+}
+
 /** Removes what a deleted row takes with it. Returns the files to erase after the commit. */
 export async function cascade(tx: Database, entity: Entity, row: StoredRow): Promise<string[]> {
   if ('imageRef' in row) {
@@ -12,7 +22,7 @@ export async function cascade(tx: Database, entity: Entity, row: StoredRow): Pro
   }
   if (entity !== 'property') return [];
 
-  const unusedFiles: string[] = [];
+  const unusedFiles = await forgetExports(tx, row.id);
   for (const childEntity of ['drawing', 'settlementItem'] as const) {
     const markers = (await liveChildren(tx, row.id, childEntity)).map((child) => ({
       ...child,
