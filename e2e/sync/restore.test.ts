@@ -1,0 +1,102 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { ROOT } from '../../scripts/lib/run.js';
+import { addMember } from '../support/accounts';
+import { blankImage, connect } from '../support/api';
+import { idsOf } from './support/device';
+import { useSite } from './support/site';
+
+vi.mock('@/services/api/filePart', () => import('@/services/api/filePart.web'));
+
+const site = useSite();
+
+const admin = (...args) =>
+  execFileSync(process.execPath, ['--import', 'tsx', 'server/src/admin/main.ts', ...args], {
+    cwd: ROOT,
+    env: site.server.env,
+  });
+
+/** Returns a way to restore the backup. */
+function backUp() {
+  const folder = mkdtempSync(join(tmpdir(), 'repair-record-'));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  admin('backup', join(folder, 'backup'));
+  return () => admin('restore', join(folder, 'backup'));
+}
+
+test('devices send again what was done since the backup', async () => {
+  const { a, b, api, property, drawing, tile } = site;
+  const [kept, edited, deleted] = [
+    await a.plot(drawing, tile),
+    await a.plot(drawing, tile),
+    await a.plot(drawing, tile),
+  ];
+  await a.sync();
+  const restore = backUp();
+
+  const newDrawing = await api.addDrawing(property, { name: 'Added since' });
+  a.images.set(newDrawing.imageRef, URL.createObjectURL(new Blob([await blankImage(500, 350)])));
+  await a.save('plot', { ...edited, count: 2 });
+  await a.save('drawing', { id: drawing.id, metresPerPixel: 0.5 });
+  await a.sync();
+  const onNewDrawing = await a.plot(newDrawing, tile);
+  await a.sync();
+  await b.sync();
+  const added = await a.plot(drawing, tile);
+  await a.save('plot', { ...edited, count: 3 });
+  await a.save('plot', { ...deleted, deleted: true });
+  await a.save('drawing', { id: drawing.id, metresPerPixel: 0.25 });
+  await a.sync();
+  const unsent = await a.plot(newDrawing, tile);
+
+  restore();
+  expect(await site.idsOnServer()).toEqual(idsOf([kept, edited, deleted]));
+
+  // B is first, with older versions and without the new drawing's image.
+  for (const device of [b, a, b]) await device.sync();
+  expect(await site.idsOnServer()).toEqual(idsOf([kept, edited, added]));
+  expect(await site.idsOnServer(newDrawing)).toEqual(idsOf([onNewDrawing, unsent]));
+  expect((await api.request('GET', `/files/${newDrawing.imageRef}`)).status).toBe(200);
+  for (const device of [a, b, await site.device()]) {
+    await device.restart();
+    expect(device.totals(property)).toMatchObject([{ quantity: 7 }]);
+    expect(device.replica.drawing(drawing.id).metresPerPixel).toBe(0.25);
+    expect([device.reasons(), device.replica.waiting]).toEqual([[], 0]);
+  }
+});
+
+test('a device killed while it recovers loses nothing, and revives nothing deleted', async () => {
+  const { server, api, property, drawing, tile } = site;
+  const member = await connect(
+    server.url,
+    await addMember(server, api, { email: 'm@example.com' }),
+  );
+  const gone = await api.addDrawing(property);
+  await api.addPlots(gone, [{ type: tile, at: [[1, 1]] }]);
+  const stale = await site.device({}, member.token);
+  await api.save('drawing', { id: gone.id, deleted: true });
+  const restore = backUp();
+  await api.save('repairType', { id: tile.id, name: 'Renamed since' });
+  const device = await site.device({}, member.token);
+  const plots = [await device.plot(drawing, tile), await device.plot(drawing, tile)];
+  await device.sync();
+  restore();
+
+  device.network.push = () => Promise.reject(new Error('cut off'));
+  for (let entries = 0; entries < 9; entries++) {
+    device.store.killAfter(entries);
+    await device.sync().catch((error) => expect(error.message).toBe('cut off'));
+    await device.restart();
+    expect(device.plotIds(drawing)).toEqual(idsOf(plots));
+  }
+  device.network = {};
+  for (const each of [device, stale]) {
+    await each.sync();
+    expect(each.reasons()).toEqual([]);
+    expect(each.totals(property)).toMatchObject([{ quantity: 2 }]);
+  }
+  expect(await site.idsOnServer()).toEqual(idsOf(plots));
+});

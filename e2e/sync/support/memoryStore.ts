@@ -1,0 +1,37 @@
+/** A key-value store that can fill up, become unreadable, or be cut off in the middle of a write. */
+export function memoryStore(contents = {}) {
+  const values = new Map(Object.entries(contents));
+  const disk = { values, full: false, unreadable: false, written: [], connect };
+
+  /** One run of the app. After `killAfter(n)` it stores n more entries and then nothing. */
+  function connect() {
+    let allowance = Infinity;
+    const check = () => {
+      if (disk.unreadable) throw new Error('The disk cannot be read');
+    };
+    return {
+      killAfter: (entries) => (allowance = entries),
+      async keys(prefix) {
+        check();
+        return [...values.keys()].filter((key) => key.startsWith(prefix)).sort();
+      },
+      async read(keys) {
+        check();
+        return keys.map((key) => [key, values.get(key) ?? null]);
+      },
+      async write(steps, expected) {
+        if (disk.full) throw new Error('The disk is full');
+        if (expected && (values.get(expected[0]) ?? null) !== expected[1]) return false;
+        for (const [key, value] of steps.flat()) {
+          if (allowance-- <= 0) throw new Error('The app was killed');
+          disk.written.push([key, value]);
+          if (value === null) values.delete(key);
+          else values.set(key, value);
+        }
+        return true;
+      },
+    };
+  }
+
+  return disk;
+}

@@ -1,0 +1,32 @@
+import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { connect } from '../../support/api';
+import { startServer } from '../../support/server';
+import { idsOf, openDevice } from './device';
+
+/** One server for the file. Each test has a new property and drawing, and devices `a` and `b`. */
+export function useSite() {
+  const site = {
+    async device(options, token = site.api.token) {
+      const device = await openDevice(site.server.url, token, options);
+      await device.sync();
+      return device;
+    },
+    plotsOnServer: async (drawing = site.drawing) =>
+      (await site.api.rows('plot')).filter(({ drawingId }) => drawingId === drawing.id),
+    idsOnServer: async (drawing) => idsOf(await site.plotsOnServer(drawing)),
+  };
+  beforeAll(async () => {
+    site.server = await startServer();
+    site.api = await connect(site.server.url);
+    site.types = await site.api.typesByName();
+    site.tile = site.types['Cracked tile'];
+  });
+  afterAll(() => site.server.remove());
+  beforeEach(async () => {
+    site.property = await site.api.addProperty();
+    site.drawing = await site.api.addDrawing(site.property);
+    site.a = await site.device();
+    site.b = await site.device();
+  });
+  return site;
+}
