@@ -44,7 +44,12 @@ function simulation(random) {
   }
   const editDrawing = (fields) => (device) =>
     device.save('drawing', { id: pick(drawings(device)).id, ...fields() });
-  const addDrawing = (device) => device.save('drawing', { ...first, id: crypto.randomUUID() });
+  const addDrawing = (device) =>
+    device.save('drawing', {
+      ...first,
+      id: crypto.randomUUID(),
+      sortOrder: Math.floor(random() * 1e9),
+    });
   async function deleteDrawing(device) {
     const drawing = pick(drawings(device).filter(({ id }) => id !== first.id));
     if (drawing) await device.save('drawing', { id: drawing.id, deleted: true });

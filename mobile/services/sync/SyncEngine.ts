@@ -126,7 +126,7 @@ export class SyncEngine {
 
   private async call<Reply>(request: () => Promise<Reply>): Promise<Reply> {
     const reply = this.stopped ? undefined : await request();
-    if (reply === undefined || this.stopped) throw new ApiError('offline');
+    if (reply === undefined || this.stopped) throw new ApiError('signed-out');
     return reply;
   }
 }

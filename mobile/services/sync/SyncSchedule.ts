@@ -37,7 +37,7 @@ export class SyncSchedule<Result> {
       return result;
     } catch (error) {
       const offline = hasCode(error, 'offline');
-      if (!offline && this.failures === 0) this.onFailure(error);
+      if (!offline && !this.stopped && this.failures === 0) this.onFailure(error);
       this.finish(offline ? { online: false } : { online: true, error });
       throw error;
     }
