@@ -4,9 +4,11 @@ import {
   needsFixing,
   parseBreakdown,
   proposeType,
+  settlementFigures,
   startReview,
 } from '../src/breakdown';
 import { starterTypes } from '../src/model';
+import { settle } from '../src/quantities';
 import pastes from './cases/paste.json';
 import proposals from './cases/proposals.json';
 
@@ -152,7 +154,7 @@ describe('proposals', () => {
   const taught = (normalisedText, repairTypeId) => [{ normalisedText, repairTypeId }];
   test.each([
     ['Wide crack repair', [], 'Wide crack', 'high'],
-    ['Cleaning', [], 'Peeling coating', 'low'],
+    ['Scaffolding', [], 'Efflorescence', 'low'],
     ['Crack', [], 'Fine crack', 'low'],
     ['足場', [], null, 'none'],
     ['Scaffolding', taught('scaffolding', null), null, 'learnt'],
@@ -221,4 +223,16 @@ describe('reviewing', () => {
       { normalisedText: 'scaffoldingtube', repairTypeId: null },
     ]);
   });
+});
+
+test.each([
+  ['count', '10', 12, ['10', '12', '2']],
+  ['count', '10.5', 12, ['10.5', '12', '1.5']],
+  ['m', '10', 9.996, ['10.00', '10.00', '0.00']],
+  ['m', '10.125', 5, ['10.125', '5.00', '-5.13']],
+  ['m', null, 5, [null, '5.00', null]],
+])('in %s, a contract of %s and an actual %s show as %j', (unit, contractQty, actual, shown) => {
+  const item = { contractQty, unitPrice: null };
+  const figures = settlementFigures({ item, type: { unit }, actual, ...settle(item, actual) });
+  expect([figures.contractQty, figures.actual, figures.difference]).toEqual(shown);
 });

@@ -9,3 +9,4 @@ export {
 export { parseBreakdown } from './parse';
 export { proposeType } from './propose';
 export * from './review';
+export { settlementFigures, type SettlementFigures } from './figures';

@@ -38,7 +38,10 @@ function fits(cells: Cells, columns: Columns): boolean {
 }
 
 const isWholeItem = (cells: Cells, columns: Columns): boolean =>
-  fits(cells, columns) && !!numberIn(cellAt(cells, columns, 'unitPrice'));
+  fits(cells, columns) &&
+  (['contractQty', 'unitPrice'] as const).every((column) =>
+    numberIn(cellAt(cells, columns, column)),
+  );
 
 /** Name, specification, unit, quantity and price, unless the cells put the quantity first. */
 function likeliestOrder(rows: readonly Cells[]): Columns & { unitPrice: number } {
@@ -53,7 +56,8 @@ function likeliestOrder(rows: readonly Cells[]): Columns & { unitPrice: number }
     if (!holdsReferences(severalCells, item)) break;
   }
   const fitting = (columns: Columns): number =>
-    rows.filter((cells) => fits(cells, columns)).length + rows.filter((cells) => isWholeItem(cells, columns)).length;
+    rows.filter((cells) => fits(cells, columns)).length +
+    rows.filter((cells) => isWholeItem(cells, columns)).length;
   return orders.reduce((best, next) => (fitting(next) > fitting(best) ? next : best));
 }
 

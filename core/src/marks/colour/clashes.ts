@@ -30,9 +30,22 @@ export function confusedIn(a: Seen, b: Seen): ComparedVision | undefined {
   return a.shape === b.shape && within(SHARED_SHAPE_GAP, 'colour') ? 'colour' : undefined;
 }
 
-export interface NearClash<T> {
+interface NearClash<T> {
   other: T;
   vision: ComparedVision;
+}
+
+/** The other active types, from the most like `type` to the least. */
+export function mostAlike<T extends Styled>(type: Styled, types: readonly T[]): T[] {
+  const own = appearanceOf(type.colour);
+  const gapTo = ({ colour, shape, symbol }: Styled): number =>
+    separation(own, appearanceOf(colour)) +
+    (symbol === type.symbol ? 0 : SHARED_SYMBOL_GAP) +
+    (shape === type.shape ? 0 : SHARED_SHAPE_GAP);
+  return rivalsOf(type, types)
+    .map((other) => ({ other, gap: gapTo(other) }))
+    .sort((a, b) => a.gap - b.gap)
+    .map(({ other }) => other);
 }
 
 /** The active type that `type` is most easily mistaken for, if there is one. */
@@ -41,13 +54,9 @@ export function nearClash<T extends Styled>(
   types: readonly T[],
 ): NearClash<T> | null {
   const own = seen(type);
-  const clashes = rivalsOf(type, types).flatMap((other) => {
-    const theirs = seen(other);
-    const vision = confusedIn(own, theirs);
-    if (!vision) return [];
-    const shared = Number(other.shape === type.shape) + Number(other.symbol === type.symbol);
-    return { other, vision, shared, gap: separation(own.appearance, theirs.appearance) };
-  });
-  const [worst] = clashes.sort((a, b) => b.shared - a.shared || a.gap - b.gap);
-  return worst ? { other: worst.other, vision: worst.vision } : null;
+  for (const other of mostAlike(type, types)) {
+    const vision = confusedIn(own, seen(other));
+    if (vision) return { other, vision };
+  }
+  return null;
 }

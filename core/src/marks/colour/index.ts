@@ -1,4 +1,4 @@
-export { nearClash, type NearClash } from './clashes';
+export { mostAlike, nearClash } from './clashes';
 export { rivalsOf, sameColour, sameLook, typeConflict, type Look } from './conflicts';
 export { isFaint, readColour, SUGGESTED_COLOURS, typedColourField } from './palette';
 export { clearLook, suggestLook } from './suggest';
