@@ -27,8 +27,8 @@ function backUp() {
   return () => admin('restore', join(folder, 'backup'));
 }
 
-test('devices send again what was done since the backup', async () => {
-  const { a, b, api, property, drawing, tile } = site;
+test('after a disk is lost, devices send again what was done since the backup', async () => {
+  const { a, b, server, api, property, drawing, tile } = site;
   const [kept, edited, deleted] = [
     await a.plot(drawing, tile),
     await a.plot(drawing, tile),
@@ -52,11 +52,15 @@ test('devices send again what was done since the backup', async () => {
   await a.sync();
   const unsent = await a.plot(newDrawing, tile);
 
+  await server.stop();
+  rmSync(server.dataDir, { recursive: true });
   restore();
+  await server.start();
   expect(await site.idsOnServer()).toEqual(idsOf([kept, edited, deleted]));
 
   // B is first, with older versions and without the new drawing's image.
-  for (const device of [b, a, b]) await device.sync();
+  expect(await b.sync()).toEqual({ refused: 2 });
+  for (const device of [a, b]) await device.sync();
   expect(await site.idsOnServer()).toEqual(idsOf([kept, edited, added]));
   expect(await site.idsOnServer(newDrawing)).toEqual(idsOf([onNewDrawing, unsent]));
   expect((await api.request('GET', `/files/${newDrawing.imageRef}`)).status).toBe(200);

@@ -18,6 +18,7 @@ import { View } from './View';
 export class Overlay extends View {
   protected readonly serverRows: ServerRows;
   protected readonly outbox = new Outbox();
+  private readonly lastPlotEdits = new Map<string, string>();
 
   constructor({ chunks, outbox }: Contents) {
     super();
@@ -37,6 +38,9 @@ export class Overlay extends View {
     }
     return row as Row<E> | undefined;
   }
+
+  /** When a plot on the drawing was last added, changed or deleted. Empty if never. */
+  lastPlotEditOf = (drawingId: string): string => this.lastPlotEdits.get(drawingId) ?? '';
 
   isWaiting(rowId: string): boolean {
     return ENTITIES.some((entity) => this.outbox.changesTo(entity, rowId).length > 0);
@@ -74,6 +78,8 @@ export class Overlay extends View {
   private refreshPlot(id: string): void {
     const plot = this.latest('plot', id);
     if (!plot) return;
+    if (plot.updatedAt > this.lastPlotEditOf(plot.drawingId))
+      this.lastPlotEdits.set(plot.drawingId, plot.updatedAt);
     // An unsent line must not be counted as a point because its type has changed shape.
     const misfit =
       this.outbox.changesTo('plot', id).length > 0 &&
