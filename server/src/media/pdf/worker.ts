@@ -1,0 +1,98 @@
+import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
+import { serveTask } from '../../workers/serveTask';
+import { allocateStruct, loadPdfium } from './pdfium';
+
+export interface PdfRequest {
+  path: string;
+  /** Without a page that the file has, its pages are only counted. */
+  page?: { number: number; longEdgePx: number };
+}
+
+export interface Bitmap {
+  /** RGBA, row by row. */
+  pixels: Uint8Array<ArrayBuffer>;
+  width: number;
+  height: number;
+}
+
+export type PdfProblem = 'not-a-pdf' | 'pdf-protected' | 'pdf-damaged';
+
+export type PdfReply = { problem: PdfProblem } | { pageCount: number; bitmap?: Bitmap };
+
+const ERROR_PASSWORD = 4;
+const ERROR_SECURITY = 5;
+const HEADER_WITHIN_BYTES = 1024;
+const DRAW_ANNOTATIONS = 0x01;
+const RGBA_ORDER = 0x10;
+const WHITE = 0xffffffff;
+
+const library = await loadPdfium();
+const { pdfium } = library;
+
+// PDFium reads only the blocks that it needs, so a large file is never in memory whole.
+const readBlock = pdfium.addFunction(
+  (file, position, buffer, size) =>
+    Number(readSync(file, pdfium.HEAPU8, buffer, size, position) === size),
+  'iiiii',
+);
+
+/** The page as a viewer shows it: PDFium applies the crop box and the rotation. */
+function drawPage(page: number, longEdgePx: number): Bitmap {
+  const size = [library.FPDF_GetPageWidthF(page), library.FPDF_GetPageHeightF(page)];
+  const scale = longEdgePx / Math.max(...size);
+  const [width, height] = size.map((points) => Math.max(1, Math.round(points * scale)));
+
+  const bitmap = library.FPDFBitmap_Create(width, height, 0);
+  library.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, WHITE);
+  library.FPDF_RenderPageBitmap(
+    bitmap,
+    page,
+    0,
+    0,
+    width,
+    height,
+    0,
+    DRAW_ANNOTATIONS | RGBA_ORDER,
+  );
+  const start = library.FPDFBitmap_GetBuffer(bitmap);
+  const pixels = pdfium.HEAPU8.slice(start, start + width * height * 4);
+  library.FPDFBitmap_Destroy(bitmap);
+  return { pixels, width, height };
+}
+
+function readDocument(document: number, wanted: PdfRequest['page']): PdfReply {
+  const pageCount = library.FPDF_GetPageCount(document);
+  if (pageCount < 1) return { problem: 'pdf-damaged' };
+  if (!wanted || wanted.number > pageCount) return { pageCount };
+
+  const page = library.FPDF_LoadPage(document, wanted.number - 1);
+  if (!page) return { problem: 'pdf-damaged' };
+  const bitmap = drawPage(page, wanted.longEdgePx);
+  library.FPDF_ClosePage(page);
+  return { pageCount, bitmap };
+}
+
+function whyUnreadable(file: number): PdfProblem {
+  if ([ERROR_PASSWORD, ERROR_SECURITY].includes(library.FPDF_GetLastError()))
+    return 'pdf-protected';
+  const start = Buffer.alloc(HEADER_WITHIN_BYTES);
+  readSync(file, start, 0, start.length, 0);
+  return start.includes('%PDF-') ? 'pdf-damaged' : 'not-a-pdf';
+}
+
+// Whatever throws here ends the thread, and Node closes the files that a thread leaves open.
+async function readPdf({ path, page }: PdfRequest): Promise<PdfReply> {
+  const file = openSync(path, 'r');
+  const access = allocateStruct(library, [fstatSync(file).size, readBlock, file]);
+  const document = library.FPDF_LoadCustomDocument(access, '');
+  const reply = document ? readDocument(document, page) : { problem: whyUnreadable(file) };
+
+  library.FPDF_CloseDocument(document);
+  pdfium.wasmExports.free(access);
+  closeSync(file);
+  return reply;
+}
+
+serveTask(readPdf, (reply) =>
+  'bitmap' in reply && reply.bitmap ? [reply.bitmap.pixels.buffer] : [],
+);
