@@ -61,6 +61,8 @@ export const problems = defineText(
     'pdf-damaged': 'This PDF is damaged and cannot be read.',
     'pdf-too-large': 'This PDF is larger than 100 MB.',
     'pdf-too-complex': 'This page needs too much time or memory. Add it as an image.',
+    'export-failed': 'The server could not make the spreadsheet.',
+    'export-too-large': 'The spreadsheet needs too much time or memory. Choose fewer drawings.',
   },
   {
     unexpected: '問題が発生しました。もう一度お試しください。',
@@ -122,5 +124,7 @@ export const problems = defineText(
     'pdf-too-large': 'PDFが100MBを超えています。',
     'pdf-too-complex':
       'このページは処理に時間またはメモリがかかりすぎます。画像として追加してください。',
+    'export-failed': 'サーバーでExcelファイルを作成できませんでした。',
+    'export-too-large': '処理に時間またはメモリがかかりすぎます。図面を減らしてください。',
   },
 );

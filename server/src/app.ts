@@ -6,10 +6,12 @@ import { memberRoutes } from './accounts/memberRoutes';
 import { sessionRoutes } from './accounts/sessionRoutes';
 import { verificationRoutes } from './accounts/verificationRoutes';
 import type { AppContext } from './context';
+import { exportRoutes } from './export/routes';
 import { allow, guardRoutes } from './http/access';
 import { sendError } from './http/apiError';
 import { drainOnClose } from './http/drain';
 import { serveWebApp } from './http/webApp';
+import { pdfRoutes } from './media/pdf/routes';
 import { mediaRoutes } from './media/routes';
 import { syncRoutes } from './sync/routes';
 import { MINUTE } from './time';
@@ -23,6 +25,8 @@ const ROUTE_MODULES: RouteModule[] = [
   memberRoutes,
   syncRoutes,
   mediaRoutes,
+  pdfRoutes,
+  exportRoutes,
 ];
 
 export function buildApp(context: AppContext): FastifyInstance {

@@ -1,0 +1,85 @@
+import {
+  sumTotals,
+  totalsByType,
+  type Drawing,
+  type ExportRequest,
+  type Language,
+  type Plot,
+} from '@repair-record/core';
+import writeExcelFile from 'write-excel-file/node';
+import { renderPrintSheet, renderSwatch } from '../print';
+import type { PropertySnapshot } from '../sync/snapshot';
+import type { ReportProgress } from '../workers/protocol';
+import { drawingSheet } from './sheets/drawingSheet';
+import type { Report } from './sheets/report';
+import { settlementSheet } from './sheets/settlementSheet';
+import { totalsSheet } from './sheets/totalsSheet';
+import { timeText, workbookWords } from './words';
+import { pictures } from './xlsx/pictures';
+import type { PrintedSheet } from './xlsx/printedSheet';
+import { printSetup } from './xlsx/printSetup';
+import { sheetNames } from './xlsx/sheetNames';
+import { FONT } from './xlsx/table';
+
+export interface WorkbookOrder {
+  request: ExportRequest & { language: Language };
+  snapshot: PropertySnapshot;
+  takenAt: string;
+  /** The drawings that get a sheet. */
+  printed: { drawing: Drawing; imagePath: string }[];
+}
+
+export async function makeWorkbook(
+  { request, snapshot, takenAt, printed }: WorkbookOrder,
+  reportProgress: ReportProgress,
+): Promise<Uint8Array> {
+  const { property, types, drawings } = snapshot;
+  const { language } = request;
+  const words = workbookWords(language);
+  const dateText = timeText(takenAt, language, request.timeZone);
+  const plotsByDrawing = new Map(drawings.map(({ id }) => [id, [] as Plot[]]));
+  for (const plot of snapshot.plots) plotsByDrawing.get(plot.drawingId)?.push(plot);
+  const plotsOf = ({ id }: Drawing) => plotsByDrawing.get(id) ?? [];
+
+  const sheets: PrintedSheet[] = [];
+  const tabs = sheetNames(
+    printed.map(({ drawing }) => drawing.name),
+    [words.totals, words.settlement],
+  );
+  for (const [index, { drawing, imagePath }] of printed.entries()) {
+    const picture = await renderPrintSheet({
+      propertyName: property.name,
+      drawing,
+      imagePath,
+      types,
+      plots: plotsOf(drawing),
+      language,
+      dateText,
+    });
+    sheets.push(drawingSheet(tabs[index], drawing, picture));
+    // The last step is the tables and the file itself.
+    reportProgress(sheets.length / (printed.length + 1));
+  }
+
+  const drawingTotals = drawings.map((drawing) => totalsByType(types, [drawing], plotsOf(drawing)));
+  const totals = sumTotals(types, drawingTotals);
+  const named = new Set([...totals, ...snapshot.settlementItems].map((row) => row.repairTypeId));
+  const swatches: Report['swatches'] = new Map();
+  for (const type of types) if (named.has(type.id)) swatches.set(type.id, await renderSwatch(type));
+
+  const someDrawings =
+    request.drawingIds.length > 0 && new Set(request.drawingIds).size < drawings.length;
+  const head = [
+    [property.name, property.siteLabel].filter(Boolean).join(' · '),
+    words.asOf(dateText),
+    ...(someDrawings ? [words.wholeProperty] : []),
+  ];
+  const report: Report = { ...snapshot, words, head, drawingTotals, totals, swatches };
+  if (request.sheets.includes('totals')) sheets.push(totalsSheet(report));
+  if (request.sheets.includes('settlement')) sheets.push(settlementSheet(report));
+
+  return writeExcelFile(sheets, {
+    ...FONT,
+    features: [pictures(sheets), printSetup(sheets)],
+  }).toBuffer();
+}

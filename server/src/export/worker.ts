@@ -1,0 +1,4 @@
+import { serveTask } from '../workers/serveTask';
+import { makeWorkbook } from './workbook';
+
+serveTask(makeWorkbook);
