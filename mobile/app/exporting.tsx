@@ -1,3 +1,6 @@
-export function ExportingRoute() {
-  return null;
+import type { RouteProps } from '@/components/layout/routes';
+import { ExportScreen } from '@/components/pages/exporting/ExportScreen';
+
+export function ExportingRoute({ route }: RouteProps<'Export'>) {
+  return <ExportScreen propertyId={route.params.propertyId} />;
 }
