@@ -1,3 +1,4 @@
 export * from './measure';
 export * from './validity';
 export * from './trace';
+export * from './hitTest';

@@ -25,9 +25,3 @@ export const areaPx = (ring: readonly SheetPoint[], size: ImageSize): number =>
   Math.abs(signedArea(ring)) * size.widthPx * size.heightPx;
 
 export const distance = <P extends Point>(a: P, b: P): number => Math.hypot(a.x - b.x, a.y - b.y);
-
-/** The middle of the box around the points. */
-export function centreOf(points: readonly SheetPoint[]): SheetPoint {
-  const middle = (values: number[]) => (Math.min(...values) + Math.max(...values)) / 2;
-  return { x: middle(points.map(({ x }) => x)), y: middle(points.map(({ y }) => y)) };
-}

@@ -1,6 +1,6 @@
-export { symbolAnchors } from './anchors';
+export { screenBounds, symbolAnchors } from './anchors';
 export * from './colour';
-export type { Hatch, MarkLook, ScenePath } from './inks';
+export { haloColour, type Hatch, type MarkLook, type ScenePath } from './inks';
 export * from './legend';
 export * from './metrics';
 export * from './scene';

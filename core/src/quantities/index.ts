@@ -3,3 +3,4 @@ export * from './rounding';
 export * from './settlement';
 export * from './totals';
 export * from './units';
+export * from './scale';
