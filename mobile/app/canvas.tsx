@@ -1,3 +1,9 @@
-export function CanvasRoute() {
-  return null;
+import { GonePage } from '@/components/layout/Page';
+import type { RouteProps } from '@/components/layout/routes';
+import { CanvasScreen } from '@/components/pages/canvas/CanvasScreen';
+import { useDrawing } from '@/services/sync/hooks';
+
+export function CanvasRoute({ route }: RouteProps<'Canvas'>) {
+  const drawing = useDrawing(route.params.drawingId);
+  return drawing ? <CanvasScreen drawing={drawing} /> : <GonePage />;
 }

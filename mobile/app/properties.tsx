@@ -1,3 +1,1 @@
-export function PropertiesRoute() {
-  return null;
-}
+export { PropertiesScreen as PropertiesRoute } from '@/components/pages/properties/PropertiesScreen';

@@ -1,3 +1,13 @@
-export function ScaleRoute() {
-  return null;
+import { GonePage } from '@/components/layout/Page';
+import type { RouteProps } from '@/components/layout/routes';
+import { ScaleScreen } from '@/components/pages/scale/ScaleScreen';
+import { useDrawing } from '@/services/sync/hooks';
+
+export function ScaleRoute({ route }: RouteProps<'Scale'>) {
+  const drawing = useDrawing(route.params.drawingId);
+  return drawing ? (
+    <ScaleScreen drawing={drawing} isNew={Boolean(route.params.isNew)} />
+  ) : (
+    <GonePage />
+  );
 }

@@ -1,3 +1,39 @@
 import { defineText } from './defineText';
 
-export const legend = defineText({}, {});
+export const legend = defineText(
+  {
+    title: 'Legend',
+    options: 'Legend options',
+    showAll: 'Show all types',
+    markSize: 'Mark size',
+    small: 'Small',
+    medium: 'Medium',
+    large: 'Large',
+    move: 'Move the legend to the next corner',
+    hide: 'Hide {{name}}',
+    show: 'Show {{name}}',
+    hidden_one: '{{count}} type hidden',
+    hidden_other: '{{count}} types hidden',
+    focused: '{{name}} in front',
+    previous: 'Previous plot',
+    next: 'Next plot',
+    position: '{{position, number}} of {{count, number}}',
+  },
+  {
+    title: '凡例',
+    options: '凡例の設定',
+    showAll: 'すべての種別を表示',
+    markSize: '記号の大きさ',
+    small: '小',
+    medium: '中',
+    large: '大',
+    move: '凡例を次の隅へ移動',
+    hide: '{{name}}を隠す',
+    show: '{{name}}を表示',
+    hidden_other: '{{count}}種別を非表示中',
+    focused: '{{name}}を強調中',
+    previous: '前のプロット',
+    next: '次のプロット',
+    position: '{{position, number}} / {{count, number}}',
+  },
+);

@@ -24,6 +24,7 @@ export function Page({ children, loading, fixed, narrow, footer, ...header }: Pr
   const insets = header.isTab
     ? null
     : { marginBottom: bottom, marginLeft: left, marginRight: right };
+  const contentStyle = narrow ? narrowContentStyle : pageContentStyle;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <Header {...header} />
@@ -31,14 +32,11 @@ export function Page({ children, loading, fixed, narrow, footer, ...header }: Pr
         {fixed ? (
           children
         ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[pageContentStyle, narrow && styles.narrow]}
-          >
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
             {children}
           </ScrollView>
         )}
-        {footer && <View style={[pageContentStyle, narrow && styles.narrow]}>{footer}</View>}
+        {footer && <View style={contentStyle}>{footer}</View>}
         {loading && (
           <View style={styles.loading}>
             <ProgressBar indeterminate aria-label={t('common.loading')} />
@@ -61,9 +59,15 @@ export function GonePage() {
 
 export const pageContentStyle = { padding: sizes.page, gap: sizes.gap } as const;
 
+export const narrowContentStyle = {
+  ...pageContentStyle,
+  width: '100%',
+  maxWidth: sizes.formWidth,
+  alignSelf: 'center',
+} as const;
+
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colours.page },
   body: { flex: 1 },
-  narrow: { width: '100%', maxWidth: sizes.formWidth, alignSelf: 'center' },
   loading: { position: 'absolute', top: 0, left: 0, right: 0, height: 4 },
 });

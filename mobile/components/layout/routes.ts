@@ -21,7 +21,7 @@ export type Routes = {
   Breakdown: { propertyId: string };
   Export: { propertyId: string };
   Canvas: { drawingId: string };
-  Scale: { drawingId: string };
+  Scale: { drawingId: string; isNew?: boolean };
 };
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

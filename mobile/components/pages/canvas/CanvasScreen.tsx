@@ -1,0 +1,60 @@
+import type { Drawing } from '@repair-record/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/common/Card';
+import { Page } from '@/components/layout/Page';
+import { useLandscape } from '@/components/layout/useLandscape';
+import { sizes } from '@/constants/theme';
+import { useProperty } from '@/services/sync/hooks';
+import { CanvasActions } from './CanvasActions';
+import { useCanvasPreferences } from './canvasPreferences';
+import { CanvasProvider } from './CanvasProvider';
+import { ModeBar } from './ModeBar';
+import { Palette } from './Palette';
+import { Stage } from './Stage';
+import { TotalsPanel } from './TotalsPanel';
+import { useDraftGuard } from './useDraftGuard';
+
+function DraftGuard() {
+  useDraftGuard();
+  return null;
+}
+
+export function CanvasScreen({ drawing }: { drawing: Drawing }) {
+  const { t } = useTranslation();
+  const landscape = useLandscape();
+  const { totalsShown } = useCanvasPreferences();
+  const property = useProperty(drawing.propertyId)?.name;
+  const subtitle = t(drawing.metresPerPixel === null ? 'canvas.scaleNotSet' : 'canvas.scaleSet', {
+    property,
+  });
+  return (
+    <CanvasProvider key={drawing.id} drawingId={drawing.id}>
+      <DraftGuard />
+      <Page
+        fixed
+        title={drawing.name}
+        subtitle={subtitle}
+        actions={<CanvasActions drawing={drawing} />}
+      >
+        <View style={styles.screen}>
+          <View style={[styles.panels, landscape && styles.sideBySide]}>
+            <Card style={styles.drawing}>
+              <Stage drawing={drawing} />
+              <ModeBar drawing={drawing} />
+            </Card>
+            {totalsShown && <TotalsPanel drawing={drawing} />}
+          </View>
+          <Palette drawingId={drawing.id} />
+        </View>
+      </Page>
+    </CanvasProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, padding: sizes.gap, gap: sizes.gap },
+  panels: { flex: 1, gap: sizes.gap },
+  sideBySide: { flexDirection: 'row' },
+  drawing: { flex: 1, padding: 0, gap: 0, overflow: 'hidden' },
+});

@@ -1,0 +1,143 @@
+import type { Drawing, Placement, ScreenPoint, Viewport } from '@repair-record/core';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { Notice } from '@/components/common/Notice';
+import { colours } from '@/constants/theme';
+import { useDrawingImage } from '@/services/sync/drawingImages';
+import { FIT, middleOf, transformBetween, type Camera } from './camera';
+import { DrawingImage } from './DrawingImage';
+import { ownLayer } from './ownLayer';
+import type { Drag } from './touchTracker';
+import { useCamera } from './useCamera';
+import { useViewerTouches } from './useViewerTouches';
+import { useWheelZoom } from './useWheelZoom';
+import { ZoomButtons } from './ZoomButtons';
+
+// The image is laid out once at this size, a whole number of pixels at every screen density, and
+// only transformed after that. A rounded layout would drift from the marks at high zoom.
+const SHEET: Placement = { left: 0, top: 0, width: 960, height: 960 };
+
+/** What a layer needs to draw in register with the drawing. */
+export interface Frame {
+  placement: Placement;
+  viewport: Viewport;
+}
+
+export interface ViewerHandle {
+  jump: (camera: Camera) => void;
+}
+
+interface Props {
+  drawing: Drawing;
+  onTap: (at: ScreenPoint, placement: Placement, long: boolean) => void;
+  claimDrag: (from: ScreenPoint, placement: Placement) => Drag | null;
+  children: (frame: Frame) => ReactNode;
+  ref?: Ref<ViewerHandle>;
+}
+
+function MeasuredViewer({
+  drawing,
+  onTap,
+  claimDrag,
+  children,
+  ref,
+  viewport,
+}: Props & { viewport: Viewport }) {
+  const { t } = useTranslation();
+  const image = useDrawingImage(drawing.imageRef);
+  const { resting, placement, live, controls } = useCamera(drawing, viewport);
+  const surface = useRef<View>(null);
+  useImperativeHandle(ref, () => controls, [controls]);
+  useWheelZoom(surface, controls);
+  const gesture = useViewerTouches({
+    tap: (at, long) => onTap(at, controls.current(), long),
+    claimDrag: (from) => claimDrag(from, controls.current()),
+    moveCamera: controls.move,
+    settleCamera: controls.settle,
+    restoreCamera: () => controls.follow(resting),
+  });
+  const followsFingers = useAnimatedStyle(() => ({
+    transform: transformBetween(SHEET, live.get()),
+  }));
+
+  const zoom = (scale: number) => {
+    controls.move({ from: middleOf(viewport), to: middleOf(viewport), scale });
+    controls.settle();
+  };
+
+  // The layers undo the sheet's transform as it stood when they were drawn. At rest the two cancel
+  // out; in a gesture the layers ride along; and a redraw swaps both in one frame, with no flicker.
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View
+          ref={surface}
+          testID="viewer"
+          aria-label={drawing.name}
+          collapsable={false}
+          style={styles.surface}
+        >
+          <Animated.View testID="sheet" style={[styles.sheet, followsFingers]}>
+            {image.uri ? <DrawingImage uri={image.uri} /> : <View style={styles.placeholder} />}
+            <View
+              testID="layers"
+              style={[styles.layers, viewport, { transform: transformBetween(placement, SHEET) }]}
+            >
+              {children({ placement, viewport })}
+            </View>
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      {image.status === 'missing' && (
+        <View style={styles.notice}>
+          <Notice text={t('drawings.notDownloaded')} />
+        </View>
+      )}
+      <ZoomButtons onZoom={zoom} onFit={() => controls.jump(FIT)} />
+    </>
+  );
+}
+
+/** The zoomable drawing, with whatever a screen draws over it. */
+export function Viewer(props: Props) {
+  const [viewport, setViewport] = useState<Viewport>();
+  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    const { width, height } = layout;
+    // A screen that another covers measures nothing; it keeps its camera for the way back.
+    if (width === 0 || height === 0) return;
+    setViewport((known) =>
+      known?.width === width && known.height === height ? known : { width, height },
+    );
+  };
+  return (
+    <View onLayout={measure} style={styles.surface}>
+      {viewport && <MeasuredViewer {...props} viewport={viewport} />}
+    </View>
+  );
+}
+
+const pinned = {
+  ...ownLayer,
+  position: 'absolute',
+  left: 0,
+  top: 0,
+  transformOrigin: 'left top',
+  pointerEvents: 'none',
+} as const;
+
+const styles = StyleSheet.create({
+  surface: { flex: 1, overflow: 'hidden' },
+  sheet: { ...pinned, width: SHEET.width, height: SHEET.height },
+  layers: pinned,
+  placeholder: { flex: 1, backgroundColor: colours.field },
+  notice: {
+    position: 'absolute',
+    top: 8,
+    alignSelf: 'center',
+    maxWidth: '70%',
+    pointerEvents: 'none',
+  },
+});

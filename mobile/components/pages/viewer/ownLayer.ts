@@ -1,0 +1,2 @@
+/** Native views already move without being painted again. */
+export const ownLayer = {};

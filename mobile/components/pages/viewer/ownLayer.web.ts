@@ -1,0 +1,2 @@
+/** Lets the browser move an element during a gesture without painting it again. */
+export const ownLayer = { willChange: 'transform' };

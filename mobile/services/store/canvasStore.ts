@@ -1,0 +1,37 @@
+import { configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+import type { Plot, RepairType } from '@repair-record/core';
+import { useDispatch, useSelector, useStore } from 'react-redux';
+import { canvasReducer, IDLE_CANVAS, type CanvasState, type Draft } from './canvasSlice';
+
+/** The open drawing, as the tools see it. */
+export interface CanvasWorld {
+  drawingId: string;
+  types: () => readonly RepairType[];
+  plots: () => readonly Plot[];
+  savePlot: (plot: Plot) => void;
+  newId: () => string;
+  /** Tells the member why a step was not taken, by problem code. */
+  refuse: (problem: string) => void;
+}
+
+export type CanvasThunk<Result = void> = ThunkAction<
+  Result,
+  CanvasState,
+  CanvasWorld,
+  UnknownAction
+>;
+
+/** Each open drawing has its own tool state and undo history. */
+export const createCanvasStore = (world: CanvasWorld, draft: Draft | null) =>
+  configureStore({
+    reducer: canvasReducer,
+    preloadedState: { ...IDLE_CANVAS, draft, typeId: draft?.repairTypeId ?? null },
+    middleware: (defaults) => defaults({ thunk: { extraArgument: world } }),
+    devTools: false,
+  });
+
+export type CanvasStore = ReturnType<typeof createCanvasStore>;
+
+export const useCanvasStore = useStore.withTypes<CanvasStore>();
+export const useCanvasDispatch = useDispatch.withTypes<CanvasStore['dispatch']>();
+export const useCanvas = useSelector.withTypes<CanvasState>();
