@@ -11,7 +11,7 @@ const APP = ['@/*', '@repair-record/mobile', '**/mobile/**'];
 const SERVER = ['@repair-record/server', '**/server/**'];
 
 export default defineConfig(
-  globalIgnores(['build', 'data', 'data-demo', 'test-results', 'mobile/{.expo,android,ios}']),
+  globalIgnores(['build', 'data', 'test-results', 'mobile/{.expo,android,ios}']),
   { files: ['mobile/**/*.{js,ts,tsx}'], extends: [expo] },
   { files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended] },
   {
