@@ -46,7 +46,7 @@ function besideLine(
   const last = toScreen(points[points.length - 1], placement);
   const dx = last.x - first.x;
   const dy = last.y - first.y;
-  const chord = Math.sqrt(dx * dx + dy * dy) * (dx < 0 ? -1 : 1);
+  const chord = Math.sqrt(dx * dx + dy * dy) * ((dx || dy) < 0 ? -1 : 1);
   // Above the line, whichever way it was drawn.
   const normalX = chord ? dy / chord : 0;
   const normalY = chord ? -dx / chord : -1;

@@ -1,7 +1,9 @@
 export { screenBounds, symbolAnchors } from './anchors';
+export * from './canvasScenes';
 export * from './colour';
 export { haloColour, type Hatch, type MarkLook, type ScenePath } from './inks';
 export * from './legend';
 export * from './metrics';
-export * from './scene';
+export { buildScene, FADED_OPACITY, type KeyLetters, type Scene, type SceneType } from './scene';
 export * from './swatch';
+export type { ScenePlot, Viewport } from './tiles';

@@ -26,7 +26,7 @@ export interface Hatch {
 }
 
 export const LIGHT_INK = '#FFFFFF';
-export const DARK_INK = '#1A1A1A';
+const DARK_INK = '#1A1A1A';
 
 const isPale = (colour: string): boolean => wcagContrast(colour, LIGHT_INK) < 2.4;
 
@@ -34,6 +34,10 @@ export const haloColour = (colour: string): string => (isPale(colour) ? DARK_INK
 
 const mix = (from: string, to: string, share: number): string =>
   formatHex(interpolate([from, to])(share));
+
+/** A deep shade of the mark's colour, so that in a crowd a label is seen to belong to it. */
+export const labelColour = (colour: string): string =>
+  isPale(colour) ? DARK_INK : mix(colour, DARK_INK, 0.45);
 
 function hatchFigure(symbol: MarkSymbol, size: number, ink: string, width: number) {
   const line = (...ends: number[]) => `M${numbers(...ends.map((end) => end * size))}`;

@@ -3,6 +3,7 @@ import { moveTo, numbers } from './pathText';
 // Labels are drawn as pen strokes, like a draughtsman's lettering. Thousands then merge into a
 // few paths, and screen and paper need no font to agree.
 
+const GLYPH_WIDTH = 5;
 const GLYPH_HEIGHT = 8;
 const ADVANCE = 7.4;
 
@@ -54,12 +55,26 @@ function relativeGlyph(glyph: string, scale: number): string {
   });
 }
 
-const scaledGlyphs = new Map<number, Record<string, string>>();
+export const labelWidth = (text: string, height: number): number =>
+  ((text.length * ADVANCE - (ADVANCE - GLYPH_WIDTH)) * height) / GLYPH_HEIGHT;
+
+interface Font {
+  readonly glyphs: Record<string, string>;
+  /** By the number of characters. */
+  readonly plates: string[];
+}
+
+const fonts = new Map<number, Font>();
+
+function fontOf(height: number): Font {
+  let font = fonts.get(height);
+  if (!font) fonts.set(height, (font = { glyphs: {}, plates: [] }));
+  return font;
+}
 
 /** The strokes of a count or key letter, from its top left corner. */
 export function labelPath(text: string, left: number, top: number, height: number): string {
-  const glyphs = scaledGlyphs.get(height) ?? {};
-  scaledGlyphs.set(height, glyphs);
+  const { glyphs } = fontOf(height);
   const scale = height / GLYPH_HEIGHT;
   let d = '';
   for (let i = 0; i < text.length; i++) {
@@ -68,3 +83,14 @@ export function labelPath(text: string, left: number, top: number, height: numbe
   }
   return d;
 }
+
+function relativePlate(width: number, height: number): string {
+  const margin = height * 0.22;
+  const edges = [width, 0, margin, margin, 0, height, -margin, margin];
+  return `m${numbers(0, -margin, ...edges, ...edges.slice(0, -2).map((step) => -step))}z`;
+}
+
+/** The label's halo: a plate with clipped corners, which keeps the drawing out of the letters. */
+export const labelPlate = (text: string, left: number, top: number, height: number): string =>
+  moveTo(left, top) +
+  (fontOf(height).plates[text.length] ??= relativePlate(labelWidth(text, height), height));

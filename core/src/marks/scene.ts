@@ -1,29 +1,19 @@
-import type { Plot, Shape } from '../model/entities';
-import type { Placement } from '../model/points';
-import { screenBounds, type Bounds } from './anchors';
+import type { Shape } from '../model/entities';
+import { skipBuried } from './crowd';
+import { drawTile, type TilePaths } from './drawTile';
 import type { Hatch, MarkLook, ScenePath } from './inks';
-import type { MarkMetrics } from './metrics';
-import { drawPlots, penFor, type Drawn, type Pen } from './pen';
+import { penFor, type Pen } from './pen';
+import { sortIntoTiles, type Framing, type ScenePlot, type Tile } from './tiles';
 
 export type SceneType = MarkLook & { readonly id: string };
-export type ScenePlot = Pick<Plot, 'id' | 'repairTypeId' | 'points' | 'count'>;
 export type KeyLetters = ReadonlyMap<string, string>;
 
-export interface Viewport {
-  readonly width: number;
-  readonly height: number;
-}
-
-export interface SceneInput {
+export interface SceneInput extends Framing {
   readonly types: readonly SceneType[];
   readonly plots: readonly ScenePlot[];
-  readonly placement: Placement;
-  readonly viewport: Viewport;
-  readonly metrics: MarkMetrics;
   readonly keyLetters?: KeyLetters;
   readonly hiddenTypeIds?: readonly string[];
   readonly focusTypeId?: string | null;
-  readonly exceptPlotId?: string | null;
 }
 
 /** Paths in output pixels, in painting order. `faded` goes first, at `FADED_OPACITY`. */
@@ -35,134 +25,98 @@ export interface Scene {
 
 export const FADED_OPACITY = 0.18;
 
-const TILE_SIZE = 300;
-/** How far a symbol and its longest label reach from a plot, in symbols. */
-const MARK_REACH = 6;
+const BOTTOM_TO_TOP: readonly Shape[] = ['area', 'line', 'point'];
+const PARTS: readonly (keyof TilePaths)[] = ['outlines', 'symbols', 'labels'];
 
-const PAINTING_ORDER: readonly (readonly [Shape, keyof Drawn])[] = [
-  ['area', 'outlines'],
-  ['area', 'symbols'],
-  ['line', 'outlines'],
-  ['line', 'symbols'],
-  ['point', 'symbols'],
-  ['area', 'labels'],
-  ['line', 'labels'],
-  ['point', 'labels'],
-];
-
-interface Tile {
-  readonly plots: readonly ScenePlot[];
-  readonly drawn: Drawn;
-}
-
-interface TypeLayer {
+interface Layer {
+  readonly typeId: string;
   readonly pen: Pen;
-  readonly tiles: ReadonlyMap<number, Tile>;
+  readonly tiles: readonly (Tile & { readonly paths: TilePaths })[];
 }
 
-/** Each type's plots in view, by the tile that holds their middle. */
-function sortIntoTiles(input: SceneInput, view: Bounds): Map<string, Map<number, ScenePlot[]>> {
-  const { types, plots, placement, viewport, hiddenTypeIds, exceptPlotId } = input;
-  const shown = types.filter(({ id }) => !hiddenTypeIds?.includes(id));
-  const byType = new Map(shown.map(({ id }) => [id, new Map<number, ScenePlot[]>()]));
-  const columns = Math.ceil(viewport.width / TILE_SIZE);
-  const rows = Math.ceil(viewport.height / TILE_SIZE);
-  const cell = (at: number, count: number) =>
-    Math.max(0, Math.min(count - 1, Math.floor(at / TILE_SIZE)));
-  for (const plot of plots) {
-    const { left, top, right, bottom } = screenBounds(plot.points, placement);
-    if (right < view.left || left > view.right || bottom < view.top || top > view.bottom) continue;
-    const tiles = byType.get(plot.repairTypeId);
-    if (!tiles || plot.id === exceptPlotId) continue;
-    const index = cell((top + bottom) / 2, rows) * columns + cell((left + right) / 2, columns);
-    const tile = tiles.get(index);
-    if (tile) tile.push(plot);
-    else tiles.set(index, [plot]);
-  }
-  return byType;
-}
-
-function inPaintingOrder(layers: readonly TypeLayer[]): ScenePath[] {
+function inPaintingOrder(layers: readonly Layer[]): ScenePath[] {
   const paths: ScenePath[] = [];
-  for (const [shape, part] of PAINTING_ORDER) {
-    for (const { pen, tiles } of layers) {
-      if (pen.shape !== shape) continue;
-      const pairs = [...tiles.values()].map((tile) => tile.drawn[part]);
-      // All of a type's halos go under all of its ink, so no seam shows between tiles.
-      for (const [halo] of pairs) if (halo) paths.push(halo);
-      for (const [, ink] of pairs) if (ink) paths.push(ink);
+  for (const shape of BOTTOM_TO_TOP) {
+    const ofShape = layers.filter(({ pen }) => pen.shape === shape);
+    for (const part of PARTS) {
+      for (const { tiles } of ofShape) {
+        // All of a type's halos go under all of its ink, so no seam shows between tiles.
+        const pairs = tiles.map((tile) => tile.paths[part]);
+        for (const [halo] of pairs) if (halo) paths.push(halo);
+        for (const [, ink] of pairs) if (ink) paths.push(ink);
+      }
     }
   }
   return paths;
 }
 
-const sameItems = <T>(a: readonly T[], b: readonly T[]): boolean =>
-  a.length === b.length && a.every((item, index) => item === b[index]);
+const same = <T>(a: readonly T[], b: readonly T[]): boolean =>
+  a === b || (a.length === b.length && a.every((item, index) => item === b[index]));
 
-const framing = ({ placement, viewport, metrics }: SceneInput) => [
-  placement.left,
-  placement.top,
-  placement.width,
-  placement.height,
-  viewport.width,
-  viewport.height,
-  metrics,
-];
-
-const drawsAs = (pen: Pen, { shape, colour, symbol }: MarkLook, keyLetter: string): boolean =>
-  sameItems([pen.shape, pen.colour, pen.symbol, pen.keyLetter], [shape, colour, symbol, keyLetter]);
+export const framingKey = ({ placement: p, viewport, metrics }: Framing): string =>
+  [p.left, p.top, p.width, p.height, viewport.width, viewport.height, metrics.symbolSize].join();
 
 /**
- * Gives a function from plots to a scene that remembers its last answer. Paths of tiles that
- * have not changed keep their identity, so a tap repaints one tile.
+ * Gives a function from plots to a scene that remembers its last answer. Whatever has not
+ * changed keeps its identity, so an edit repaints only the tiles that it touches.
  */
 export function createSceneBuilder(): (input: SceneInput) => Scene {
-  let lastFraming: unknown[] = [];
-  let lastLayers = new Map<string, TypeLayer>();
+  const pens = new Map<string, Pen>();
+  let last = {
+    framing: '',
+    settings: [] as unknown[],
+    plots: [] as readonly ScenePlot[],
+    layers: [] as Layer[],
+    scene: { hatches: [], faded: [], paths: [] } as Scene,
+  };
+
+  function penOf(type: SceneType, { keyLetters, metrics }: SceneInput): Pen {
+    const keyLetter = keyLetters?.get(type.id) ?? '';
+    const key = [type.shape, type.colour, type.symbol, keyLetter, metrics.symbolSize].join();
+    const pen = pens.get(key) ?? penFor(type, keyLetter, metrics);
+    pens.set(key, pen);
+    return pen;
+  }
 
   return (input) => {
-    const { types, placement, viewport, metrics, keyLetters, focusTypeId } = input;
-    const sameFraming = sameItems(lastFraming, framing(input));
-    const reach = metrics.symbolSize * MARK_REACH;
-    const view = {
-      left: -reach,
-      top: -reach,
-      right: viewport.width + reach,
-      bottom: viewport.height + reach,
-    };
-    const sorted = sortIntoTiles(input, view);
+    const { plots, hiddenTypeIds, focusTypeId } = input;
+    const types = input.types.filter(({ id }) => !hiddenTypeIds?.includes(id));
+    const typeIds = types.map(({ id }) => id);
+    const typePens = types.map((type) => penOf(type, input));
+    const framing = framingKey(input);
+    const settings = [framing, focusTypeId, ...typeIds, ...typePens];
+    if (same(settings, last.settings) && same(plots, last.plots)) return last.scene;
 
-    const layers = new Map<string, TypeLayer>();
-    for (const type of types) {
-      const plotsByTile = sorted.get(type.id);
-      if (!plotsByTile?.size) continue;
-      const keyLetter = keyLetters?.get(type.id) ?? '';
-      const last = lastLayers.get(type.id);
-      const samePen = last?.pen.metrics === metrics && drawsAs(last.pen, type, keyLetter);
-      const pen = samePen ? last.pen : penFor(type, keyLetter, metrics);
-      const tiles = new Map<number, Tile>();
-      for (const [index, plots] of [...plotsByTile].sort(([a], [b]) => a - b)) {
-        const kept = samePen && sameFraming ? last.tiles.get(index) : undefined;
-        tiles.set(
-          index,
-          kept && sameItems(kept.plots, plots)
+    const sorted = sortIntoTiles(typeIds, plots, input)
+      .map((tiles, index) => ({ typeId: typeIds[index], pen: typePens[index], tiles }))
+      .filter(({ tiles }) => tiles.length > 0);
+    const reusable = framing === last.framing ? last.layers : [];
+
+    const drawGroup = (group: typeof sorted): Layer[] => {
+      skipBuried(group, input);
+      return group.map(({ typeId, pen, tiles }) => {
+        const before = reusable.find((layer) => layer.typeId === typeId && layer.pen === pen);
+        const drawn = tiles.map((tile) => {
+          const kept = before?.tiles.find(({ index }) => index === tile.index);
+          return kept && same(kept.outlined, tile.outlined) && same(kept.marked, tile.marked)
             ? kept
-            : { plots, drawn: drawPlots(`${type.id}-${index}`, pen, plots, placement, view) },
-        );
-      }
-      layers.set(type.id, { pen, tiles });
-    }
-    lastFraming = framing(input);
-    lastLayers = layers;
-
-    const all = [...layers.values()];
-    const focused = focusTypeId ? all.filter((layer) => layer === layers.get(focusTypeId)) : all;
-    const hatches = all.flatMap(({ pen }) => pen.hatch ?? []);
-    return {
-      hatches: [...new Map(hatches.map((hatch) => [hatch.key, hatch])).values()],
-      faded: inPaintingOrder(all.filter((layer) => !focused.includes(layer))),
-      paths: inPaintingOrder(focused),
+            : { ...tile, paths: drawTile(typeId, pen, tile, input) };
+        });
+        return { typeId, pen, tiles: drawn };
+      });
     };
+    const isFaded = ({ typeId }: { typeId: string }) => !!focusTypeId && typeId !== focusTypeId;
+    const faded = drawGroup(sorted.filter(isFaded));
+    const forward = drawGroup(sorted.filter((layer) => !isFaded(layer)));
+
+    const hatches = sorted.flatMap(({ pen }) => pen.hatch ?? []);
+    const scene = {
+      hatches: [...new Map(hatches.map((hatch) => [hatch.key, hatch])).values()],
+      faded: inPaintingOrder(faded),
+      paths: inPaintingOrder(forward),
+    };
+    last = { framing, settings, plots, layers: [...faded, ...forward], scene };
+    return scene;
   };
 }
 

@@ -2,7 +2,8 @@ import type { Shape } from '../model/entities';
 import type { SheetPoint } from '../model/points';
 import type { MarkLook } from './inks';
 import type { MarkMetrics } from './metrics';
-import { buildScene, type Scene, type Viewport } from './scene';
+import { buildScene, type Scene } from './scene';
+import type { Viewport } from './tiles';
 
 const SAMPLES: Record<Shape, SheetPoint[]> = {
   point: [{ x: 0.5, y: 0.5 }],

@@ -13,9 +13,9 @@ const quarterTurns = (corners: Corner[]): Corner[] => [
 // Clockwise, beside a circle one unit across. Pointed figures look larger, so they cover a little less.
 const CORNERS: Record<Exclude<MarkSymbol, 'circle'>, Corner[]> = {
   triangle: [
-    [0, -0.68],
-    [0.63, 0.42],
-    [-0.63, 0.42],
+    [0, -0.7],
+    [0.65, 0.43],
+    [-0.65, 0.43],
   ],
   square: quarterTurns([[0.44, -0.44]]),
   cross: quarterTurns([
@@ -70,4 +70,22 @@ export const solidSymbol = (symbol: MarkSymbol, size: number, margin = 0): strin
 export function outlinedSymbol(symbol: MarkSymbol, size: number, width: number): string {
   const outer = contour(symbol, size, 0, [0, 0], false);
   return outer.d + contour(symbol, size, -width, outer.end, true).d;
+}
+
+/** A test of whether a point, measured from the symbol's centre, lies on the solid symbol. */
+export function symbolRegion(symbol: MarkSymbol, size: number, margin = 0) {
+  if (symbol === 'circle') return (x: number, y: number) => Math.hypot(x, y) <= size / 2 + margin;
+  const ring = grown(CORNERS[symbol], size, margin).map(([x, y]) => ({ x, y }));
+  return (x: number, y: number) => encloses(ring, { x, y });
+}
+
+function encloses(ring: { x: number; y: number }[], { x, y }: { x: number; y: number }): boolean {
+  return (
+    ring.filter((a, i) => {
+      const b = ring[(i + 1) % ring.length];
+      return a.y > y !== b.y > y && x < a.x + ((y - a.y) / (b.y - a.y)) * (b.x - a.x);
+    }).length %
+      2 ===
+    1
+  );
 }

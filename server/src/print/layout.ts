@@ -9,7 +9,9 @@ export const TITLE_HEIGHT = 15;
 const FOOTER_HEIGHT = 9;
 /** Room for the marks of plots on the drawing's very edge. */
 const EDGE_ROOM = 6;
-const LEGEND_GAP = 4;
+const LEGEND_GAP = 2;
+/** Keeps text off the picture's very edge. */
+export const TRIM = 0.4;
 const MIN_DRAWING_WIDTH = 120;
 
 export const USUAL_PX_PER_MM = 8;
@@ -70,6 +72,6 @@ export function layOutSheet(
       height: drawnHeight,
     },
     legend,
-    legendOriginMm: { left: width - legendWidth(legend), top: TITLE_HEIGHT + LEGEND_GAP },
+    legendOriginMm: { left: width - legendWidth(legend) - TRIM, top: TITLE_HEIGHT + LEGEND_GAP },
   };
 }

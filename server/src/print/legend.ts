@@ -5,12 +5,12 @@ import type { PaperWords } from './words';
 
 // All in millimetres.
 export const SYMBOL_MM = 3;
-const COLUMN_WIDTH = 68;
+const COLUMN_WIDTH = 70;
 const COLUMN_GAP = 5;
-const HEADING_HEIGHT = 8;
-const TEXT_SIZE = 8.5 * POINT_MM;
-const LINE_HEIGHT = 3.9;
-const ROW_PADDING = 2.4;
+const HEADING_HEIGHT = 7;
+const TEXT_SIZE = 8.1 * POINT_MM;
+const LINE_HEIGHT = 3.4;
+const ROW_PADDING = 2.2;
 const NAME_LEFT = 12;
 const QUANTITY_GAP = 3;
 const MAX_NAME_LINES = 4;
@@ -75,7 +75,7 @@ export function legendMarkup(
   const { left, top } = origin;
   let swatches = '';
   let text =
-    textMarkup(words.legend, left, top + 5, { size: 11 * POINT_MM, bold: true }) +
+    textMarkup(words.legend, left, top + 4.6, { size: 11 * POINT_MM, bold: true }) +
     rule(left, top + HEADING_HEIGHT, legendWidth(columns), TEXT_INK);
   if (columns[0].length === 0) {
     text += textMarkup(words.noPlots, left, top + HEADING_HEIGHT + 6, { size: TEXT_SIZE });

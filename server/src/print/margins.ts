@@ -1,5 +1,5 @@
 import type { Drawing } from '@repair-record/core';
-import { TITLE_HEIGHT, type SheetLayout } from './layout';
+import { TITLE_HEIGHT, TRIM, type SheetLayout } from './layout';
 import { element } from './svg';
 import { POINT_MM, TEXT_INK, textMarkup, textWidth, wrapText } from './typeset';
 import type { PaperWords } from './words';
@@ -20,9 +20,9 @@ function titleMarkup({ propertyName, drawing, dateText }: SheetTitle, width: num
   const [large, medium] = [15 * POINT_MM, 10 * POINT_MM];
   const besideDate = width - textWidth(dateText, medium) - 8;
   return (
-    textMarkup(line(propertyName, medium, besideDate), 0.3, 3.8, { size: medium }) +
-    textMarkup(dateText, width - 0.3, 3.8, { size: medium, align: 'right' }) +
-    textMarkup(line(drawing.name, large, width - 1), 0.3, 11.5, { size: large, bold: true }) +
+    textMarkup(line(propertyName, medium, besideDate), TRIM, 3.8, { size: medium }) +
+    textMarkup(dateText, width - TRIM, 3.8, { size: medium, align: 'right' }) +
+    textMarkup(line(drawing.name, large, width - 1), TRIM, 11.5, { size: large, bold: true }) +
     element('rect', { y: TITLE_HEIGHT - 0.4, width, height: 0.4, fill: TEXT_INK })
   );
 }

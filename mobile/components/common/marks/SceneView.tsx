@@ -8,17 +8,16 @@ import {
 import { memo, useId } from 'react';
 import Svg, { Defs, G, Path, Pattern } from 'react-native-svg';
 
-interface Props {
+interface Props extends Viewport {
   scene: Scene;
-  viewport: Viewport;
 }
 
-export function SceneView({ scene, viewport }: Props) {
+export const SceneView = memo(function SceneView({ scene, width, height }: Props) {
   // On the web all pictures share one set of ids, and a hidden screen's hatch paints nothing.
   const scope = useId().replace(/\W/g, '');
   const draw = (path: ScenePath) => <MarkPath key={path.key} path={path} scope={scope} />;
   return (
-    <Svg width={viewport.width} height={viewport.height}>
+    <Svg width={width} height={height}>
       <Defs>
         {scene.hatches.map((hatch) => (
           <HatchPattern key={hatch.key} hatch={hatch} scope={scope} />
@@ -28,7 +27,7 @@ export function SceneView({ scene, viewport }: Props) {
       <G>{scene.paths.map(draw)}</G>
     </Svg>
   );
-}
+});
 
 const MarkPath = memo(function MarkPath({ path, scope }: { path: ScenePath; scope: string }) {
   const { d, fill = 'none', hatch, stroke, strokeWidth, opacity } = path;

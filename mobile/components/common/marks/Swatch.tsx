@@ -18,7 +18,7 @@ export const Swatch = memo(function Swatch({ type: { shape, colour, symbol }, ke
   );
   return (
     <View aria-hidden testID="swatch" style={styles.swatch}>
-      <SceneView scene={scene} viewport={SIZE} />
+      <SceneView scene={scene} {...SIZE} />
     </View>
   );
 });
