@@ -1,6 +1,6 @@
 import {
-  decimalsOf,
   exactQuantity,
+  formatQuantity,
   type RepairType,
   type TypeTotal,
   type Unit,
@@ -25,13 +25,13 @@ export interface Report extends PropertySnapshot {
 
 export const SWATCH_COLUMN_WIDTH = 7;
 
-export const dashCell = (): CellObject => textCell('—', { align: 'right' });
+export const dashCell = (): CellObject => textCell('—', { align: 'center' });
 
 export const flagCell = (flags: string[], style?: CellObject): CellObject =>
   textCell(flags.join('\n'), { textColor: '#C50F1F', ...style });
 
 export const quantityCell = (quantity: number, unit: Unit): CellObject =>
-  numberCell(exactQuantity(quantity).toFixed(), decimalsOf(unit));
+  numberCell(formatQuantity(quantity, unit), exactQuantity(quantity).toFixed());
 
 export const typeCell = ({ name, archived }: RepairType, words: WorkbookWords): CellObject =>
   textCell(archived ? `${name} (${words.archived})` : name);

@@ -1,12 +1,12 @@
 import {
-  decimalsOf,
+  settlementFigures,
   settleProperty,
   type SettlementFlags,
   type SettlementRow,
 } from '@repair-record/core';
 import type { CellObject } from 'write-excel-file/node';
 import type { WorkbookWords } from '../words';
-import { numberCell, textCell } from '../xlsx/cells';
+import { numberCell, signedCell, textCell } from '../xlsx/cells';
 import type { PrintedSheet } from '../xlsx/printedSheet';
 import { HEADING, tableSheet, type Column, type TableRow } from '../xlsx/table';
 import {
@@ -20,25 +20,25 @@ import {
 } from './report';
 
 const WIDTHS = {
-  item: 27,
-  spec: 27,
+  item: 25,
+  spec: 26,
   mark: SWATCH_COLUMN_WIDTH,
-  repairType: 22,
+  repairType: 21,
   unitHeading: 7,
   contract: 11,
   actual: 11,
   difference: 12,
-  unitPrice: 11,
+  unitPrice: 12,
   amount: 13,
-  remarks: 24,
+  remarks: 26,
 };
 type Field = keyof typeof WIDTHS;
 const FIELDS = Object.keys(WIDTHS) as Field[];
 
 const inColumns = (cells: Partial<Record<Field, CellObject>>, style?: CellObject): CellObject[] =>
-  FIELDS.map((field) => ({ ...cells[field], ...style }));
+  FIELDS.map((field) => ({ ...style, ...cells[field] }));
 
-const typedDecimals = (decimal: string | null): number => decimal?.split('.')[1]?.length ?? 0;
+const figureCell = (shown: string | null) => (shown === null ? dashCell() : numberCell(shown));
 
 const flagsOf = (flags: SettlementFlags, words: WorkbookWords): string[] => [
   ...scaleFlags(flags.unscaledDrawingIds, words),
@@ -47,23 +47,19 @@ const flagsOf = (flags: SettlementFlags, words: WorkbookWords): string[] => [
 ];
 
 function itemRow(row: SettlementRow, { words, swatches }: Report): TableRow {
-  const { item, type, actual, difference, amount } = row;
-  const { contractQty, unitPrice } = item;
-  const unitDecimals = type ? decimalsOf(type.unit) : 0;
-  const contractDecimals = Math.max(unitDecimals, typedDecimals(contractQty));
+  const { item, type, actual, difference } = row;
+  const shown = settlementFigures(row);
   const cells = inColumns({
     item: textCell(item.item),
     spec: textCell(item.spec),
     repairType: type ? typeCell(type, words) : textCell('—'),
     unitHeading: textCell(item.unit || (type ? words.unit[type.unit] : ''), { align: 'center' }),
-    contract: contractQty === null ? dashCell() : numberCell(contractQty, contractDecimals),
+    contract: figureCell(shown.contractQty),
     actual: type && actual !== null ? quantityCell(actual, type.unit) : dashCell(),
     difference:
-      difference === null
-        ? dashCell()
-        : numberCell(difference, unitDecimals || contractDecimals, { signed: true }),
-    unitPrice: unitPrice === null ? dashCell() : numberCell(unitPrice, typedDecimals(unitPrice)),
-    amount: amount === null ? dashCell() : numberCell(amount, 0),
+      shown.difference && difference ? signedCell(shown.difference, difference) : dashCell(),
+    unitPrice: figureCell(shown.unitPrice),
+    amount: figureCell(shown.amount),
     remarks: flagCell(flagsOf(row, words)),
   });
   return { cells, swatch: swatches.get(type?.id ?? '') };
@@ -75,8 +71,8 @@ export function settlementSheet(report: Report): PrintedSheet {
 
   const totalCells = {
     item: textCell(words.totalAmount, { columnSpan: FIELDS.indexOf('amount') }),
-    amount: numberCell(total.amount, 0),
-    remarks: flagCell(flagsOf(total, words)),
+    amount: numberCell(total.amount),
+    remarks: flagCell(flagsOf(total, words), { fontWeight: undefined }),
   };
   const unbilledRows = unbilled.map(({ type, total: { quantity, unscaledDrawingIds } }) => ({
     swatch: swatches.get(type.id),

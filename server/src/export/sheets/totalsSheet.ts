@@ -2,6 +2,7 @@ import type { CellObject } from 'write-excel-file/node';
 import { textCell } from '../xlsx/cells';
 import type { PrintedSheet } from '../xlsx/printedSheet';
 import { tableSheet, type TableRow } from '../xlsx/table';
+import { textWidth } from '../xlsx/textSize';
 import {
   dashCell,
   flagCell,
@@ -13,7 +14,8 @@ import {
 } from './report';
 
 /** Long names widen their column a little, so that the heading row stays low. */
-const drawingColumnWidth = (name: string) => Math.min(28, Math.max(11, Math.ceil(name.length / 3)));
+const drawingColumnWidth = (name: string) =>
+  Math.min(28, Math.max(13, Math.ceil(textWidth(name) / 3)));
 
 export function totalsSheet(report: Report): PrintedSheet {
   const { words, types, drawings, drawingTotals, totals, swatches } = report;
@@ -26,7 +28,8 @@ export function totalsSheet(report: Report): PrintedSheet {
     const perDrawing = drawingTotals.map((all): CellObject => {
       const part = all.find(ofType);
       if (!part) return dashCell();
-      if (part.unscaledDrawingIds.length > 0) return flagCell([words.unscaled], { align: 'right' });
+      if (part.unscaledDrawingIds.length > 0)
+        return flagCell([words.unscaled], { align: 'center' });
       return quantityCell(part.quantity, type.unit);
     });
     const cells = [
@@ -45,7 +48,7 @@ export function totalsSheet(report: Report): PrintedSheet {
     head: [words.totalsTitle, ...report.head],
     columns: [
       { heading: words.mark, width: SWATCH_COLUMN_WIDTH },
-      { heading: words.repairType, width: 40 },
+      { heading: words.repairType, width: 32 },
       { heading: words.unitHeading, width: 8 },
       ...drawings.map(({ name }) => ({ heading: name, width: drawingColumnWidth(name) })),
       { heading: words.propertyTotal, width: 16 },

@@ -1,4 +1,3 @@
-import { formatDecimal } from '@repair-record/core';
 import type { CellObject } from 'write-excel-file/node';
 
 /** Users' text, which stays text also when the cell is edited. */
@@ -11,15 +10,15 @@ export function textCell(text: string, style?: CellObject): CellObject {
   return { wrap: true, ...style, ...(text !== '' && { value, type: String, format: '@' }) };
 }
 
-/** Holds the unrounded number, and shows it rounded as the screen does. */
-export function numberCell(exact: string, decimals: number, { signed = false } = {}): CellObject {
-  const digits = decimals === 0 ? '#,##0' : `#,##0.${'0'.repeat(decimals)}`;
-  // Otherwise a tiny difference would show as -0.00.
-  const showsZero = Number(formatDecimal(exact, decimals)) === 0;
-  return {
-    type: Number,
-    value: signed && showsZero ? 0 : Number(exact),
-    format: signed ? `+${digits};-${digits};${digits}` : digits,
-    align: 'right',
-  };
+/** Holds the `exact` number, in a format that makes it read as `shown`. */
+export function numberCell(shown: string, exact: number | string = shown): CellObject {
+  // _) pads the right edge. An indent would too, but LibreOffice drops it from some numbers.
+  const format = `#,##0${/\.\d+/.exec(shown)?.[0].replace(/\d/g, '0') ?? ''}_)`;
+  return { type: Number, value: Number(exact), format, align: 'right' };
+}
+
+export function signedCell(shown: string, exact: string): CellObject {
+  // Otherwise a tiny difference would read as -0.00.
+  const cell = numberCell(shown, Number(shown) === 0 ? 0 : exact);
+  return { ...cell, format: `+${cell.format};-${cell.format};${cell.format}` };
 }

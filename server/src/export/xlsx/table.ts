@@ -2,6 +2,7 @@ import type { CellObject, Row } from 'write-excel-file/node';
 import type { PrintedImage } from '../../print';
 import { textCell } from './cells';
 import { MARGIN_MM, MM_PER_INCH, type PrintedSheet } from './printedSheet';
+import { countLines } from './textSize';
 
 export const FONT = { fontFamily: 'Arial', fontSize: 10 };
 const TITLE_SIZE = 14;
@@ -10,13 +11,14 @@ const TITLE_SIZE = 14;
 const DIGIT_MM = 1.9;
 const POINT_MM = MM_PER_INCH / 72;
 const LINE_HEIGHT = 1.45;
-const ROW_PADDING_PT = 7;
+const ROW_PADDING_PT = 8;
 const MAX_ROW_PT = 409;
 const LANDSCAPE_WIDTH_MM = { A4: 297, A3: 420 };
 /** Keeps printed text at 8 pt or more. */
 const SMALLEST_SCALE = 0.85;
 
 const RULED = { borderStyle: 'thin', borderColor: '#A0A0A0', alignVertical: 'center' } as const;
+const PADDED = { align: 'left', indent: 1 } as const;
 export const HEADING = { fontWeight: 'bold', backgroundColor: '#EAEDF0' } as const;
 
 export interface Column {
@@ -44,27 +46,10 @@ export interface Table {
 
 const sum = (numbers: number[]) => numbers.reduce((total, number) => total + number, 0);
 
-/** In digits, and on the generous side. */
-const characterWidth = (character: string) =>
-  character > '\u2000' ? 2 : /[A-Zmw]/.test(character) ? 1.4 : 1;
-
-/** Merged cells never fit themselves to their text, and swatches need to know their row's height. */
-function countLines(text: string, width: number): number {
-  let [lines, used] = [1, 0];
-  for (const word of text.match(/\n|[!-\u2000]+|./gu) ?? []) {
-    const needed = word === '\n' ? 0 : sum([...word].map(characterWidth));
-    if (word === '\n' || (word !== ' ' && used > 0 && used + needed > width)) {
-      [lines, used] = [lines + 1, 0];
-    }
-    for (used += needed; word !== ' ' && used > width; used -= width) lines++;
-  }
-  return lines;
-}
-
 function rowHeight(cells: CellObject[], widths: number[]): number {
   const heights = cells.map(
-    ({ value, fontSize = FONT.fontSize, fontWeight, columnSpan = 1 }, at) => {
-      const room = sum(widths.slice(at, at + columnSpan)) - 1;
+    ({ value, fontSize = FONT.fontSize, fontWeight, columnSpan = 1, indent = 0 }, at) => {
+      const room = sum(widths.slice(at, at + columnSpan)) - 1 - indent;
       const enlargement = (fontSize / FONT.fontSize) * (fontWeight ? 1.08 : 1);
       const lines = typeof value === 'string' ? countLines(value, room / enlargement) : 1;
       return lines * fontSize * LINE_HEIGHT;
@@ -102,7 +87,12 @@ export function tableSheet(table: Table): PrintedSheet {
   const line = (text: string, style?: CellObject) => [
     textCell(text, { columnSpan, alignVertical: 'center', ...style }),
   ];
-  const ruled = (cells: CellObject[]) => cells.map((cell) => ({ ...RULED, ...cell }));
+  const ruled = (cells: CellObject[]) =>
+    cells.map((cell): CellObject => ({
+      ...RULED,
+      ...(!cell.align && PADDED),
+      ...cell,
+    }));
   const headRows = [
     line(head[0], { fontSize: TITLE_SIZE, fontWeight: 'bold' }),
     ...head.slice(1).map((text) => line(text)),
