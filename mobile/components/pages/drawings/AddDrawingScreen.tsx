@@ -7,6 +7,7 @@ import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import { Page } from '@/components/layout/Page';
 import { useDiscardGuard } from '@/components/layout/useDiscardGuard';
+import { PdfPagePicker } from '@/components/pages/pdf/PdfPagePicker';
 import type { PickedFile } from '@/services/api/files';
 import { PDF } from '@/services/platform/pickers';
 import { DrawingForm } from './DrawingForm';
@@ -47,6 +48,9 @@ export function AddDrawingScreen({ property }: { property: Property }) {
     >
       <FileChooser file={file} onPick={pick} />
       {upload.error && <Notice tone="danger" text={upload.error} />}
+      {file?.mimeType === PDF && (
+        <PdfPagePicker key={file.uri} propertyId={property.id} file={file} onAdded={goOn} />
+      )}
       {file && file.mimeType !== PDF && (
         <Card>
           <DrawingForm

@@ -1,5 +1,5 @@
 import { DRAWING_KINDS, LIMITS, nameField, type StoredPdf } from '@repair-record/core';
-import { useForm, useStore } from '@tanstack/react-form';
+import { useForm } from '@tanstack/react-form';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +11,6 @@ import { Notice } from '@/components/common/Notice';
 import { Progress } from '@/components/common/Progress';
 import { Segmented } from '@/components/common/Segmented';
 import { Text } from '@/components/common/Text';
-import { useDiscardGuard } from '@/components/layout/useDiscardGuard';
 import { sizes } from '@/constants/theme';
 import { describeError } from '@/services/describeError';
 import { PageTile } from './PageTile';
@@ -50,10 +49,9 @@ export function PagesForm({ propertyId, pdf, fileName, onAdded }: Props) {
     onSubmit: ({ value: { pages } }) =>
       adding.mutate(
         chosen.map((index) => ({ ...pages[index], name: pages[index].name.trim() })),
-        { onSuccess: (ids) => leave(() => onAdded(ids)) },
+        { onSuccess: onAdded },
       ),
   });
-  const leave = useDiscardGuard(useStore(form.store, (state) => state.isDirty) || adding.isPending);
 
   const toggle = (index: number) =>
     setChosen(
@@ -61,7 +59,7 @@ export function PagesForm({ propertyId, pdf, fileName, onAdded }: Props) {
         ? chosen.filter((other) => other !== index)
         : [...chosen, index].sort((a, b) => a - b),
     );
-  const kinds = DRAWING_KINDS.map((value) => ({ value, label: t(`pdf.${value}`) }));
+  const kinds = DRAWING_KINDS.map((value) => ({ value, label: t(`drawings.${value}`) }));
   const { index: done, page: currentPage } = adding.current;
 
   return (
