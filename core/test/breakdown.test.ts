@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import {
   finishReview,
-  needsFixing,
+  needsAttention,
   parseBreakdown,
   proposeType,
   settlementFigures,
@@ -207,7 +207,7 @@ describe('reviewing', () => {
 
   test('unclear columns wait to be checked', () => {
     const [row] = review('Wide crack,a,m,120,1,500');
-    expect(needsFixing(row)).toBe(true);
+    expect(needsAttention(row)).toBe(true);
     expect(finishReview([{ ...row, columnsChecked: true }]).items[0]).toMatchObject({
       contractQty: '120',
       unitPrice: '1500',

@@ -1,3 +1,5 @@
+import { RepairTypesScreen } from '@/components/pages/repairTypes/RepairTypesScreen';
+
 export function RepairTypesRoute() {
-  return null;
+  return <RepairTypesScreen />;
 }

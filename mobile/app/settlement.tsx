@@ -1,3 +1,6 @@
-export function SettlementRoute() {
-  return null;
+import type { RouteProps } from '@/components/layout/routes';
+import { SettlementScreen } from '@/components/pages/settlement/SettlementScreen';
+
+export function SettlementRoute({ route }: RouteProps<'Settlement'>) {
+  return <SettlementScreen propertyId={route.params.propertyId} />;
 }

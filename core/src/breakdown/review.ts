@@ -28,7 +28,7 @@ export interface ReviewRow {
   ticked: boolean;
 }
 
-export interface ReviewContext {
+interface ReviewContext {
   types: readonly RepairType[];
   feedback: readonly AssignmentFeedback[];
   /** The property's own. */
@@ -76,12 +76,16 @@ export function openProblem({ cells, problems }: ReviewRow, field: ItemField): s
   return pasted?.code ?? cellProblem(field, cells[field]);
 }
 
-export const needsFixing = (row: ReviewRow): boolean =>
+const needsFixing = (row: ReviewRow): boolean =>
   row.problems.length > 0 &&
   (hasUnclearColumns(row) || ITEM_FIELDS.some((field) => openProblem(row, field)));
 
 export const needsConfirming = (row: ReviewRow): boolean =>
   row.proposal.confidence === 'low' && !row.choice;
+
+/** Whether the row holds up saving. */
+export const needsAttention = (row: ReviewRow): boolean =>
+  row.ticked && (needsFixing(row) || needsConfirming(row));
 
 export const chosenTypeId = (row: ReviewRow): string | null =>
   (row.choice ?? row.proposal).repairTypeId;
@@ -94,8 +98,8 @@ export interface ReviewOutcome {
 
 /** What saving the ticked rows creates, or null while any of them needs attention. */
 export function finishReview(rows: readonly ReviewRow[]): ReviewOutcome | null {
+  if (rows.some(needsAttention)) return null;
   const ticked = rows.filter((row) => row.ticked);
-  if (ticked.some((row) => needsFixing(row) || needsConfirming(row))) return null;
   const corrected = ticked.filter((row) => chosenTypeId(row) !== row.proposal.repairTypeId);
   const latest = new Map(corrected.map((row) => [matchText(row.cells), chosenTypeId(row)]));
   return {

@@ -1,0 +1,79 @@
+import type { RepairType } from '@repair-record/core';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button } from '@/components/common/Button';
+import { Fill, Inline } from '@/components/common/Inline';
+import { Page, pageContentStyle } from '@/components/layout/Page';
+import { useLandscape } from '@/components/layout/useLandscape';
+import { sizes } from '@/constants/theme';
+import { ClashNotice } from './ClashNotice';
+import { TypeFields } from './TypeFields';
+import { TypePreview } from './TypePreview';
+import { useTypeForm } from './useTypeForm';
+
+interface Props {
+  saved: RepairType | undefined;
+  types: readonly RepairType[];
+}
+
+export function TypeEditor({ saved, types }: Props) {
+  const { t } = useTranslation();
+  const landscape = useLandscape();
+  const typeForm = useTypeForm(saved, types);
+  const { draft, submitAs, chooseLook } = typeForm;
+
+  const preview = <TypePreview draft={draft} types={types} />;
+  const actions = (
+    <>
+      <ClashNotice draft={draft} types={types} onFix={chooseLook} />
+      <Inline>
+        {saved && (
+          <Button
+            large
+            look="outlined"
+            label={t(draft.archived ? 'repairTypes.restore' : 'repairTypes.archive')}
+            onPress={() => submitAs(!draft.archived)}
+            style={styles.action}
+          />
+        )}
+        <Button
+          large
+          label={t('common.save')}
+          onPress={() => submitAs(draft.archived)}
+          style={styles.action}
+        />
+      </Inline>
+    </>
+  );
+
+  // The fields keep their place in the tree, so turning the tablet keeps the keyboard open.
+  return (
+    <Page
+      fixed
+      title={t(saved ? 'repairTypes.edit' : 'repairTypes.new')}
+      subtitle={draft.archived ? t('common.archived') : undefined}
+      footer={!landscape && actions}
+    >
+      <Fill style={styles.columns}>
+        <Fill>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={pageContentStyle}>
+            {!landscape && preview}
+            <TypeFields typeForm={typeForm} types={types} />
+          </ScrollView>
+        </Fill>
+        {landscape && (
+          <Fill style={styles.side}>
+            <ScrollView keyboardShouldPersistTaps="handled">{preview}</ScrollView>
+            {actions}
+          </Fill>
+        )}
+      </Fill>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row' },
+  side: { gap: sizes.gap, paddingVertical: sizes.page, paddingRight: sizes.page },
+  action: { flex: 1 },
+});

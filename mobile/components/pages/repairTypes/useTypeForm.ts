@@ -1,0 +1,132 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  nameField,
+  nextSortOrder,
+  readColour,
+  SHAPES,
+  suggestLook,
+  typeConflict,
+  typedColourField,
+  UNITS_BY_SHAPE,
+  type Look,
+  type RepairType,
+  type Shape,
+} from '@repair-record/core';
+import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toastProblem, toastSuccess } from '@/components/common/overlays/toasts';
+import { useDiscardGuard } from '@/components/layout/useDiscardGuard';
+import { changedFields } from '@/services/changedFields';
+import { describeProblem } from '@/services/describeError';
+import { newId } from '@/services/newId';
+import { save } from '@/services/sync/current';
+import { countPlots } from './plotCounts';
+import { confirmUnitChange, offerArchiving } from './questions';
+
+export const TYPED_RULES = { name: { onDynamic: nameField }, hex: { onDynamic: typedColourField } };
+
+function newType(types: readonly RepairType[]): RepairType {
+  const [shape] = SHAPES;
+  return {
+    id: newId(),
+    updatedAt: '',
+    name: '',
+    shape,
+    unit: UNITS_BY_SHAPE[shape][0],
+    ...suggestLook(shape, types),
+    archived: false,
+    sortOrder: nextSortOrder(types),
+  };
+}
+
+const typeOf = ({ hex, ...type }: RepairType & { hex: string }): RepairType => ({
+  ...type,
+  name: type.name.trim(),
+});
+
+/** Editing `saved`, or a new type where there is none. */
+export function useTypeForm(saved: RepairType | undefined, types: readonly RepairType[]) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [opened] = useState(() => saved ?? newType(types));
+  const lookChosen = useRef(saved !== undefined);
+
+  const form = useForm({
+    // `hex` is the text in its field, and `colour` the last whole colour that it spelt.
+    defaultValues: { ...opened, hex: opened.colour },
+    onSubmitMeta: { archived: opened.archived },
+    validationLogic: revalidateLogic(),
+    onSubmit: ({ value, meta }): Promise<void> => submit({ ...typeOf(value), ...meta }),
+  });
+  const draft = typeOf(useStore(form.store, (state) => state.values));
+  const leave = useDiscardGuard(Object.keys(changedFields(opened, draft)).length > 0);
+
+  const submitAs = (archived: boolean) => form.handleSubmit({ archived });
+
+  /** Explains, and offers archiving, where plots hold the type to its shape. */
+  function shapeIsBlocked(shape: Shape): boolean {
+    const plotCount = countPlots().get(opened.id);
+    if (!saved || !plotCount || shape === saved.shape) return false;
+    void offerArchiving(saved, plotCount).then((archive) => {
+      setShape(saved.shape);
+      if (archive) void submitAs(true);
+    });
+    return true;
+  }
+
+  async function submit(type: RepairType): Promise<void> {
+    // Only what was edited is sent, so another administrator's change meanwhile is kept.
+    const changes = saved ? changedFields(opened, type) : type;
+    const result = { ...(saved ?? type), ...changes };
+    const conflict = typeConflict(result, types);
+    if (conflict) return toastProblem(describeProblem(conflict));
+    if (shapeIsBlocked(result.shape)) return;
+    if (saved && result.unit !== saved.unit && !(await confirmUnitChange(saved, result.unit)))
+      return;
+    if (Object.keys(changes).length > 0) save('repairType', { ...changes, id: type.id });
+    if (type.archived !== opened.archived) {
+      toastSuccess(
+        t(type.archived ? 'repairTypes.archivedDone' : 'repairTypes.restoredDone', {
+          name: type.name,
+        }),
+      );
+    }
+    leave(() => navigation.navigate('Tabs', { screen: 'RepairTypes' }, { pop: true }));
+  }
+
+  function showLook({ colour, symbol }: Partial<Look>) {
+    if (symbol) form.setFieldValue('symbol', symbol);
+    if (!colour) return;
+    form.setFieldValue('colour', colour);
+    form.setFieldValue('hex', colour);
+  }
+
+  function setShape(shape: Shape) {
+    const units = UNITS_BY_SHAPE[shape];
+    if (shape === form.getFieldValue('shape')) return;
+    form.setFieldValue('shape', shape);
+    form.setFieldValue('unit', shape === opened.shape ? opened.unit : units[0]);
+    if (!lookChosen.current) showLook(suggestLook(shape, types));
+  }
+
+  return {
+    form,
+    draft,
+    submitAs,
+    chooseShape(shape: Shape) {
+      if (!shapeIsBlocked(shape)) setShape(shape);
+    },
+    chooseLook(look: Partial<Look>) {
+      lookChosen.current = true;
+      showLook(look);
+    },
+    typeHex(hex: string) {
+      lookChosen.current = true;
+      form.setFieldValue('hex', hex);
+      form.setFieldValue('colour', (last) => readColour(hex) ?? last);
+    },
+  };
+}
+
+export type TypeForm = ReturnType<typeof useTypeForm>;
