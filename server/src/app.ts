@@ -38,6 +38,10 @@ export function buildApp(context: AppContext): FastifyInstance {
   });
   app.setErrorHandler(sendError);
   drainOnClose(app);
+  app.addHook('onRequest', async ({ headers }) => {
+    // Many clients name a type on every POST, also on one that has no body.
+    if (headers['content-length'] === '0') delete headers['content-type'];
+  });
   app.register(helmet, {
     contentSecurityPolicy: {
       directives: {

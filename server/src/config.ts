@@ -1,4 +1,4 @@
-import { emailField, LANGUAGES, nameField, newPasswordField } from '@repair-record/core';
+import { emailField, LANGUAGES, LIMITS, nameField } from '@repair-record/core';
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import * as v from 'valibot';
@@ -13,6 +13,7 @@ const urlField = (...protocols: string[]) =>
   );
 
 const PORT_RULE = 'expected a number up to 65535';
+const PASSWORD_RULE = `expected at least ${LIMITS.minPasswordLength} characters`;
 
 const settingsSchema = v.object({
   PORT: v.optional(
@@ -26,7 +27,9 @@ const settingsSchema = v.object({
   SMTP_URL: v.optional(urlField('smtp:', 'smtps:')),
   MAIL_FROM: v.optional(v.string()),
   ADMIN_EMAIL: v.optional(emailField, 'admin@example.com'),
-  ADMIN_PASSWORD: v.optional(newPasswordField),
+  ADMIN_PASSWORD: v.optional(
+    v.pipe(v.string(), v.minLength(LIMITS.minPasswordLength, PASSWORD_RULE)),
+  ),
   COMPANY_NAME: v.optional(nameField, 'My company'),
   COMPANY_LANGUAGE: v.optional(v.picklist(LANGUAGES), 'en'),
 });

@@ -9,7 +9,7 @@ const KEEP = {
   unusedImage: 30 * DAY,
   pdf: DAY,
   export: 7 * DAY,
-  strayFile: DAY,
+  partialFile: DAY,
 };
 
 /** Removes what nothing uses any more. Safe to run in several processes at once. */
@@ -31,7 +31,7 @@ export async function tidy({ db, files }: AppContext): Promise<void> {
     const before = timestamp(-KEEP.unusedImage);
     await files.erase(await writeAsCompany(db, id, (tx) => forgetUnusedImages(tx, id, { before })));
   }
-  await files.eraseStrays(KEEP.strayFile);
+  await files.erasePartials(KEEP.partialFile);
 }
 
 /** Tidies now and every hour. Returns the function that stops it. */

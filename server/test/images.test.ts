@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { blankImage } from '../../e2e/support/api';
 import { hasSamples, samplePath } from '../../e2e/support/samples';
+import { fileBytes } from '../../e2e/support/workbook';
 import { tidy } from '../src/housekeeping';
 import { DAY, timestamp } from '../src/time';
 import { fileForm, newSite, refusal, send } from './support/http';
@@ -16,8 +17,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.remove());
 
-const download = async (ref) =>
-  Buffer.from(await (await api.request('GET', `/files/${ref}`)).arrayBuffer());
+const download = (ref) => fileBytes(api, ref);
 
 async function store(bytes) {
   const stored = await api.upload('/images', bytes);
@@ -128,8 +128,8 @@ test('files that nothing uses are removed once they are old', async () => {
     const file = { companyId, kind, contentType: 'text/plain', createdAt: timestamp(-days * DAY) };
     return (await files.save(file, Buffer.from('x'))).ref;
   };
-  const stray = (days) => {
-    const name = randomUUID();
+  const stray = (days, suffix = '.partial') => {
+    const name = randomUUID() + suffix;
     writeFileSync(files.pathOf(name), 'x');
     utimesSync(files.pathOf(name), new Date(), new Date(timestamp(-days * DAY)));
     return name;
@@ -144,6 +144,7 @@ test('files that nothing uses are removed once they are old', async () => {
     await save('pdf', 0.5),
     await save('export', 6),
     stray(0),
+    stray(400, ''),
   ];
   await Promise.all([save('image', 31), save('pdf', 2), save('export', 8), stray(2)]);
 

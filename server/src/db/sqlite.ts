@@ -32,6 +32,10 @@ export function sqliteDialect(dataDir: string): Dialect {
   const database = new Sqlite(join(dataDir, SQLITE_FILE), { timeout: 30_000 });
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
+  // Random ids scatter a large push over many pages: keep them in memory, and merge them less often.
+  database.pragma('temp_store = MEMORY');
+  database.pragma('cache_size = -48000');
+  database.pragma('wal_autocheckpoint = 10000');
   const dialect = new SqliteDialect({ database });
   dialect.createAdapter = () => new Adapter();
   dialect.createDriver = () => new Driver(database);

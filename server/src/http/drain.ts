@@ -7,6 +7,8 @@ export function drainOnClose(app: FastifyInstance): void {
   let inHand = 0;
   app.server.on('request', (_request, response) => {
     inHand++;
+    // A streamed file alone takes as many listeners as Node allows without a warning.
+    response.setMaxListeners(response.getMaxListeners() + 1);
     response.once('close', () => inHand--);
   });
   app.addHook('preClose', async () => {

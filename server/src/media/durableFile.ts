@@ -4,6 +4,8 @@ import { dirname } from 'node:path';
 
 export type FileContent = Uint8Array | AsyncIterable<Uint8Array>;
 
+export const PARTIAL_SUFFIX = '.partial';
+
 async function syncFolder(path: string): Promise<void> {
   // Windows cannot open a folder, and journals the rename itself.
   if (process.platform === 'win32') return;
@@ -13,7 +15,7 @@ async function syncFolder(path: string): Promise<void> {
 
 /** The file is whole and on the disk when this resolves. If it fails, nothing is left behind. */
 export async function writeDurably(path: string, content: FileContent): Promise<void> {
-  const partial = `${path}.${randomUUID()}.partial`;
+  const partial = `${path}.${randomUUID()}${PARTIAL_SUFFIX}`;
   try {
     const file = await open(partial, 'wx');
     await writeFile(file, content)

@@ -7,7 +7,7 @@ import type { Database, FileKind, Tables } from '../db/tables';
 import { notFound } from '../http/apiError';
 import { logError } from '../log';
 import { timestamp } from '../time';
-import { writeDurably, type FileContent } from './durableFile';
+import { PARTIAL_SUFFIX, writeDurably, type FileContent } from './durableFile';
 
 type FileRow = Tables['files'];
 type NewFile = Pick<FileRow, 'companyId' | 'kind' | 'contentType'> & Partial<FileRow>;
@@ -36,7 +36,11 @@ export class FileStore {
       .insertInto('files')
       .values(row)
       .onConflict((conflict) => conflict.doNothing())
-      .execute();
+      .execute()
+      .catch(async (error: unknown) => {
+        await this.erase([ref]);
+        throw error;
+      });
     return { ...row, path };
   }
 
@@ -66,21 +70,20 @@ export class FileStore {
     await this.erase([ref]);
   }
 
-  /** For files whose rows are gone. One that resists is erased later, as a stray. */
+  /** For files whose rows are gone. A failure is only logged, since the deletion stands. */
   async erase(refs: string[]): Promise<void> {
     for (const ref of refs) {
       await rm(this.pathOf(ref), { force: true }).catch((error) => logError('Erasing', error));
     }
   }
 
-  /** Erases what a crash left without a row. A newer file may be about to get one. */
-  async eraseStrays(olderThanMs: number): Promise<void> {
-    const rows = await this.db.selectFrom('files').select('ref').execute();
-    // An empty database beside a full folder is a wrong setting, not a folder of strays.
-    if (rows.length === 0) return;
-    const known = new Set(rows.map(({ ref }) => ref));
+  /**
+   * Erases the half-written files that a crash left. A whole file without a row is left alone:
+   * with a wrong DATABASE_URL, that would be every drawing.
+   */
+  async erasePartials(olderThanMs: number): Promise<void> {
     for (const name of await readdir(this.folder)) {
-      if (known.has(name)) continue;
+      if (!name.endsWith(PARTIAL_SUFFIX)) continue;
       const stats = await stat(this.pathOf(name)).catch(() => undefined);
       if (stats && stats.mtimeMs < Date.now() - olderThanMs) await this.erase([name]);
     }

@@ -17,7 +17,7 @@ export const temporaryFolder = () => mkdtempSync(join(tmpdir(), 'repair-record-'
 export const removeFolder = (path) => rmSync(path, { recursive: true, force: true, maxRetries: 5 });
 
 /** The server inside the test's process, with `api` signed in as its administrator. */
-export async function testServer(settings = {}) {
+export async function testServer(settings = {}, config = {}) {
   const env = {
     PORT: '0',
     DATA_DIR: settings.DATA_DIR ?? temporaryFolder(),
@@ -26,7 +26,7 @@ export async function testServer(settings = {}) {
     ADMIN_PASSWORD: ADMIN.password,
     ...settings,
   };
-  const running = await startServer(readConfig(env));
+  const running = await startServer({ ...readConfig(env), ...config });
   const url = `http://127.0.0.1:${running.app.server.address().port}`;
   return {
     ...running,
