@@ -142,7 +142,7 @@ test('the preview follows the form, in each kind of vision', async ({ page, serv
   await hex(page).fill('#FF6600');
   await expect(wall(page)).toContainText('Wide crack');
   for (const [label, vision] of [
-    ['Black and white', 'grey'],
+    ['Black & white', 'grey'],
     ['Red-blind', 'protanopia'],
     ['Green-blind', 'deuteranopia'],
     ['Blue-blind', 'tritanopia'],
@@ -279,4 +279,9 @@ test('40 types with 60-character names fit a portrait screen', async ({ page, se
   for (const part of [wall(page), radio(page, /^diamond/), button(page, 'Save')]) {
     await expect(part).toBeInViewport({ ratio: 1 });
   }
+
+  await page.setViewportSize({ ...PORTRAIT, height: 900 });
+  await hex(page).fill(types[36].colour);
+  await expect(page.getByTestId('clash')).toBeVisible();
+  await expect(hex(page)).toBeInViewport({ ratio: 1 });
 });

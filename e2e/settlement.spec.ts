@@ -148,7 +148,7 @@ test('acceptance 7: a corrected row is proposed its type next time, for the whol
   const text = 'Tile crack injection\tEpoxy\tm\t25\t1,800';
   await signIn(page, server, at(property, 'breakdown'));
   await preview(page, text);
-  await chooseType(page, button(page, 'Type for Tile crack injection: Cracked tile'), 'Wide crack');
+  await chooseType(page, button(page, 'Type for Tile crack injection: Fine crack'), 'Wide crack');
   await button(page, 'Save').dblclick();
   await expectFigures(itemRow(page, 'Wide crack'), { contractQty: '25.00', unitPrice: '1,800' });
   await expect

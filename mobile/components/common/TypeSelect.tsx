@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useRepairTypes } from '@/services/sync/hooks';
 import type { LabelProps } from './Labelled';
-import { Swatch } from './marks/Swatch';
+import { typeChoice } from './marks/typeChoice';
 import { Select } from './Select';
 
 interface Props extends LabelProps {
@@ -15,9 +15,8 @@ export function TypeSelect({ value, ...rest }: Props) {
   const options = useRepairTypes()
     .filter((type) => !type.archived || type.id === value)
     .map((type) => ({
-      value: type.id,
-      label: type.archived ? t('settlement.archivedType', { name: type.name }) : type.name,
-      leading: <Swatch type={type} />,
+      ...typeChoice(type),
+      ...(type.archived && { label: t('settlement.archivedType', { name: type.name }) }),
     }));
   return (
     <Select

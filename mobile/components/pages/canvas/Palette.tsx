@@ -16,7 +16,7 @@ import { chooseType } from '@/services/store/canvasSteps';
 import { useCanvas, useCanvasDispatch } from '@/services/store/canvasStore';
 import { useRepairTypes } from '@/services/sync/hooks';
 import { useKeyLetters } from './canvasHooks';
-import { typeChoice } from './typeChoice';
+import { typeChoice } from '@/components/common/marks/typeChoice';
 
 const IN_VIEW = 10;
 const GAP = 6;

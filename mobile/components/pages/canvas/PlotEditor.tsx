@@ -25,7 +25,7 @@ import { useCanvasDispatch } from '@/services/store/canvasStore';
 import { useRepairTypes } from '@/services/sync/hooks';
 import { askForText } from './askForText';
 import { ModeLabel } from './ModeLabel';
-import { typeChoice } from './typeChoice';
+import { typeChoice } from '@/components/common/marks/typeChoice';
 
 const typedCount = v.pipe(
   v.string(),

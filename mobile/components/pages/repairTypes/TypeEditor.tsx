@@ -1,4 +1,5 @@
 import type { RepairType } from '@repair-record/core';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
@@ -22,6 +23,17 @@ export function TypeEditor({ saved, types }: Props) {
   const typeForm = useTypeForm(saved, types);
   const { draft, submitAs, chooseLook } = typeForm;
 
+  const fields = useRef<ScrollView>(null);
+  const typingHex = useRef(false);
+
+  // The hex field comes last, where a clash notice that appears below would cover it.
+  const keepHexInView = () => typingHex.current && fields.current?.scrollToEnd({ animated: false });
+
+  function submit(archived: boolean) {
+    if (!draft.name) fields.current?.scrollTo({ y: 0 });
+    void submitAs(archived);
+  }
+
   const preview = <TypePreview draft={draft} types={types} />;
   const actions = (
     <>
@@ -32,14 +44,14 @@ export function TypeEditor({ saved, types }: Props) {
             large
             look="outlined"
             label={t(draft.archived ? 'repairTypes.restore' : 'repairTypes.archive')}
-            onPress={() => submitAs(!draft.archived)}
+            onPress={() => submit(!draft.archived)}
             style={styles.action}
           />
         )}
         <Button
           large
           label={t('common.save')}
-          onPress={() => submitAs(draft.archived)}
+          onPress={() => submit(draft.archived)}
           style={styles.action}
         />
       </Inline>
@@ -56,9 +68,18 @@ export function TypeEditor({ saved, types }: Props) {
     >
       <Fill style={styles.columns}>
         <Fill>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={pageContentStyle}>
+          <ScrollView
+            ref={fields}
+            onLayout={keepHexInView}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={pageContentStyle}
+          >
             {!landscape && preview}
-            <TypeFields typeForm={typeForm} types={types} />
+            <TypeFields
+              typeForm={typeForm}
+              types={types}
+              onHexFocus={(focused) => (typingHex.current = focused)}
+            />
           </ScrollView>
         </Fill>
         {landscape && (

@@ -27,9 +27,10 @@ import { TYPED_RULES, type TypeForm } from './useTypeForm';
 interface Props {
   typeForm: TypeForm;
   types: readonly RepairType[];
+  onHexFocus: (focused: boolean) => void;
 }
 
-export function TypeFields({ typeForm, types }: Props) {
+export function TypeFields({ typeForm, types, onHexFocus }: Props) {
   const { t } = useTranslation();
   const { form, draft, chooseShape, chooseLook, typeHex } = typeForm;
   const rivals = rivalsOf(draft, types);
@@ -105,6 +106,8 @@ export function TypeFields({ typeForm, types }: Props) {
               field={field}
               label={t('repairTypes.hex')}
               onChangeText={typeHex}
+              onFocus={() => onHexFocus(true)}
+              onBlur={() => onHexFocus(false)}
               autoCapitalize="characters"
               autoCorrect={false}
               selectTextOnFocus

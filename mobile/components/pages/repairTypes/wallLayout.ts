@@ -29,29 +29,32 @@ export function baysOf(wall: Viewport, columns: number, rows: number): Bay[] {
 
 type Sketch = readonly (readonly [x: number, y: number])[];
 
-/** Plots as fractions of a bay, clear of the name at its foot. */
+/** The foot of a bay, which holds the type's name. */
+const NAME_HEIGHT = 22;
+
+/** Plots as fractions of the rest of the bay. */
 const SKETCHES: Record<Shape, readonly Sketch[]> = {
   line: [
     [
-      [0.14, 0.6],
-      [0.32, 0.44],
-      [0.46, 0.46],
-      [0.62, 0.3],
-      [0.74, 0.29],
-      [0.86, 0.17],
+      [0.14, 0.85],
+      [0.32, 0.64],
+      [0.46, 0.66],
+      [0.62, 0.46],
+      [0.74, 0.45],
+      [0.86, 0.28],
     ],
   ],
   area: [
     [
-      [0.17, 0.2],
-      [0.56, 0.13],
-      [0.84, 0.24],
-      [0.8, 0.62],
-      [0.42, 0.66],
-      [0.2, 0.54],
+      [0.17, 0.33],
+      [0.56, 0.22],
+      [0.84, 0.37],
+      [0.8, 0.89],
+      [0.42, 0.94],
+      [0.2, 0.78],
     ],
   ],
-  point: [[[0.34, 0.5]], [[0.62, 0.28]]],
+  point: [[[0.34, 0.74]], [[0.62, 0.44]]],
 };
 
 export const plotsIn = (
@@ -65,6 +68,6 @@ export const plotsIn = (
     count: 1,
     points: sketch.map(([x, y]) => ({
       x: (bay.left + x * bay.width) / wall.width,
-      y: (bay.top + y * bay.height) / wall.height,
+      y: (bay.top + y * (bay.height - NAME_HEIGHT)) / wall.height,
     })),
   }));
