@@ -6,6 +6,7 @@ import {
   formatQuantity,
   plotQuantity,
   readNumber,
+  readScale,
   readUnit,
   settle,
   settleProperty,
@@ -139,9 +140,37 @@ test.each([
   ['1,200.50円', { value: '1200.5' }],
   ['▲3', { value: '-3' }],
   ['-¥40', { value: '-40' }],
+  ['$1,200.50', { value: '1200.5' }],
+  ['¥1,200-', { value: '1200' }],
+  ['1,200-', { problem: 'not-a-number' }],
+  ['$1,200-', { problem: 'not-a-number' }],
   ['', { value: null }],
   ['12,5', { problem: 'ambiguous-number' }],
   ['1.234,5', { problem: 'ambiguous-number' }],
   ['1e3', { problem: 'not-a-number' }],
   ['TBC', { problem: 'not-a-number' }],
 ])('the number "%s"', (text, reading) => expect(readNumber(text)).toEqual(reading));
+
+describe('scale', () => {
+  const image = { widthPx: 1000, heightPx: 500 };
+  const points = [
+    { x: 0, y: 0 },
+    { x: 0.3, y: 0.8 },
+  ];
+
+  test.each(['3.6', '３．６', ' 3.6 m', '3,600mm'])('"%s" over 500 pixels', (typed) => {
+    expect(readScale(image, points, typed).metresPerPixel).toBeCloseTo(0.0072, 12);
+  });
+
+  test.each([
+    [points, '0', 'distance-not-positive'],
+    [points, '', 'distance-not-positive'],
+    [points, '-2', 'distance-not-positive'],
+    [points, '3,6', 'ambiguous-number'],
+    [points, '12 ft', 'not-a-number'],
+    [points.slice(1), '3', 'scale-needs-points'],
+    [[points[0], points[0]], '3', 'scale-points-too-close'],
+  ])('refusal %#', (ends, typed, problem) => {
+    expect(readScale(image, ends, typed)).toEqual({ problem });
+  });
+});

@@ -11,6 +11,12 @@ export const field = (scope, name) => scope.getByRole('textbox', { name, exact: 
 /** The topmost bottom sheet. */
 export const sheet = (page) => page.getByRole('dialog').last();
 
+export async function chooseFile(page, file) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose a file').tap();
+  await (await chooser).setFiles(file);
+}
+
 export async function submitSignIn(page, { email, password } = ADMIN) {
   await page.getByLabel('E-mail', { exact: true }).fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);

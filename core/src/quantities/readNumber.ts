@@ -14,7 +14,11 @@ const GROUPED = /^[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/;
 export function readNumber(text: string): NumberReading {
   const typed = text.normalize('NFKC').trim();
   if (typed === '') return { value: null };
-  const signed = typed.replace(/^([-−▲△+]?)\s*[¥\\]\s*/, '$1').replace(/\s*円$/, '');
+  const signed = typed
+    // A dash closes a yen price; after any other number it could mean minus.
+    .replace(/^(¥.*\d)\.?-$/, '$1')
+    .replace(/^([-−▲△+]?)\s*[¥\\$£€]\s*/, '$1')
+    .replace(/\s*円$/, '');
   const digits = signed.replace(/^[-−▲△+]\s*/, '');
   if (!PLAIN.test(digits) && !GROUPED.test(digits)) {
     return { problem: /^\d[\d.,]*\d$/.test(digits) ? 'ambiguous-number' : 'not-a-number' };

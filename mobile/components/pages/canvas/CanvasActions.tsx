@@ -3,7 +3,6 @@ import type { Drawing } from '@repair-record/core';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
-import { SyncBadge } from '@/components/pages/settings/SyncBadge';
 import { redo, undo } from '@/services/store/canvasSteps';
 import { useCanvas, useCanvasDispatch } from '@/services/store/canvasStore';
 import { useCanvasPreferences } from './canvasPreferences';
@@ -17,7 +16,6 @@ export function CanvasActions({ drawing }: { drawing: Drawing }) {
   const { totalsShown, legendShown, prefer } = useCanvasPreferences();
   return (
     <>
-      <SyncBadge />
       <IconButton
         icon="ruler"
         tone={drawing.metresPerPixel === null ? 'waiting' : 'primary'}

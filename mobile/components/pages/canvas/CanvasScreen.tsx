@@ -1,10 +1,12 @@
 import type { Drawing } from '@repair-record/core';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/common/Card';
+import { Inline } from '@/components/common/Inline';
 import { Page } from '@/components/layout/Page';
 import { useLandscape } from '@/components/layout/useLandscape';
-import { sizes } from '@/constants/theme';
+import { SyncBadge } from '@/components/pages/settings/SyncBadge';
+import { colours, sizes } from '@/constants/theme';
 import { useProperty } from '@/services/sync/hooks';
 import { CanvasActions } from './CanvasActions';
 import { useCanvasPreferences } from './canvasPreferences';
@@ -28,6 +30,8 @@ export function CanvasScreen({ drawing }: { drawing: Drawing }) {
   const subtitle = t(drawing.metresPerPixel === null ? 'canvas.scaleNotSet' : 'canvas.scaleSet', {
     property,
   });
+  const actions = <CanvasActions drawing={drawing} />;
+  const narrow = useWindowDimensions().width < sizes.formWidth;
   return (
     <CanvasProvider key={drawing.id} drawingId={drawing.id}>
       <DraftGuard />
@@ -35,8 +39,18 @@ export function CanvasScreen({ drawing }: { drawing: Drawing }) {
         fixed
         title={drawing.name}
         subtitle={subtitle}
-        actions={<CanvasActions drawing={drawing} />}
+        actions={
+          narrow ? (
+            <SyncBadge />
+          ) : (
+            <>
+              <SyncBadge />
+              {actions}
+            </>
+          )
+        }
       >
+        {narrow && <Inline style={styles.actions}>{actions}</Inline>}
         <View style={styles.screen}>
           <View style={[styles.panels, landscape && styles.sideBySide]}>
             <Card style={styles.drawing}>
@@ -53,6 +67,12 @@ export function CanvasScreen({ drawing }: { drawing: Drawing }) {
 }
 
 const styles = StyleSheet.create({
+  actions: {
+    gap: 4,
+    justifyContent: 'space-evenly',
+    paddingBottom: 6,
+    backgroundColor: colours.card,
+  },
   screen: { flex: 1, padding: sizes.gap, gap: sizes.gap },
   panels: { flex: 1, gap: sizes.gap },
   sideBySide: { flexDirection: 'row' },

@@ -50,5 +50,5 @@ export function TotalsPanel({ drawing }: { drawing: Drawing }) {
 const styles = StyleSheet.create({
   panel: { gap: 6, paddingVertical: 8 },
   beside: { width: 288, paddingTop: sizes.gap },
-  below: { height: '32%' },
+  below: { height: '34%' },
 });

@@ -5,9 +5,8 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Notice } from '@/components/common/Notice';
-import { colours } from '@/constants/theme';
 import { useDrawingImage } from '@/services/sync/drawingImages';
-import { FIT, middleOf, transformBetween, type Camera } from './camera';
+import { FIT, middleOf, SHEET, transformBetween, type Camera } from './camera';
 import { DrawingImage } from './DrawingImage';
 import { ownLayer } from './ownLayer';
 import type { Drag } from './touchTracker';
@@ -15,10 +14,6 @@ import { useCamera } from './useCamera';
 import { useViewerTouches } from './useViewerTouches';
 import { useWheelZoom } from './useWheelZoom';
 import { ZoomButtons } from './ZoomButtons';
-
-// The image is laid out once at this size, a whole number of pixels at every screen density, and
-// only transformed after that. A rounded layout would drift from the marks at high zoom.
-const SHEET: Placement = { left: 0, top: 0, width: 960, height: 960 };
 
 /** What a layer needs to draw in register with the drawing. */
 export interface Frame {
@@ -81,11 +76,11 @@ function MeasuredViewer({
           style={styles.surface}
         >
           <Animated.View testID="sheet" style={[styles.sheet, followsFingers]}>
-            {image.uri ? <DrawingImage uri={image.uri} /> : <View style={styles.placeholder} />}
             <View
               testID="layers"
               style={[styles.layers, viewport, { transform: transformBetween(placement, SHEET) }]}
             >
+              <DrawingImage uri={image.uri} placement={placement} />
               {children({ placement, viewport })}
             </View>
           </Animated.View>
@@ -132,7 +127,6 @@ const styles = StyleSheet.create({
   surface: { flex: 1, overflow: 'hidden' },
   sheet: { ...pinned, width: SHEET.width, height: SHEET.height },
   layers: pinned,
-  placeholder: { flex: 1, backgroundColor: colours.field },
   notice: {
     position: 'absolute',
     top: 8,

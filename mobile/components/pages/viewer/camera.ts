@@ -15,6 +15,10 @@ export interface Camera {
   centre: SheetPoint;
 }
 
+// The image is laid out once at this size, a whole number of pixels at every screen density, and
+// only transformed after that. A rounded layout would drift from the marks at high zoom.
+export const SHEET: Placement = { left: 0, top: 0, width: 960, height: 960 };
+
 export const FIT: Camera = { zoom: 1, centre: { x: 0.5, y: 0.5 } };
 const ZOOM_RANGE = { min: 0.8, max: 15 };
 const FIT_MARGIN = 12;

@@ -20,7 +20,7 @@ import { LegendRow } from './LegendRow';
 import { PlotStepper } from './PlotStepper';
 import { RevealingList } from './RevealingList';
 
-const WIDTH = { names: 256, withQuantities: 320 };
+const WIDTH = { names: 240, withQuantities: 320 };
 
 // Each points to the corner that it leads to.
 const MOVE_ICONS = {
