@@ -26,7 +26,8 @@ export const createCanvasStore = (world: CanvasWorld, draft: Draft | null) =>
   configureStore({
     reducer: canvasReducer,
     preloadedState: { ...IDLE_CANVAS, draft, typeId: draft?.repairTypeId ?? null },
-    middleware: (defaults) => defaults({ thunk: { extraArgument: world } }),
+    // The development checks would walk the whole undo history at every tap.
+    middleware: (defaults) => defaults({ thunk: { extraArgument: world }, immutableCheck: false, serializableCheck: false }),
     devTools: false,
   });
 
