@@ -144,19 +144,18 @@ test('a hidden type keeps its row and total, cannot be hit, and returns when cho
 test('the legend moves to each corner, and a touch on it never plots', async ({ page, canvas }) => {
   await canvas.chooseType('Rebar spall');
   const viewer = await page.getByTestId('viewer').boundingBox();
-  const corners = [];
-  for (let move = 0; move < 4; move++) {
+  const corner = async () => {
     const { x, y, width, height } = await legendOf(page).boundingBox();
-    corners.push(
-      [
-        x + width / 2 > viewer.x + viewer.width / 2,
-        y + height / 2 > viewer.y + viewer.height / 2,
-      ].join(),
-    );
-    await canvas.tap({ x: x + 90, y: y + 24 });
+    const isTop = y + height / 2 < viewer.y + viewer.height / 2;
+    const isLeft = x + width / 2 < viewer.x + viewer.width / 2;
+    return `${isTop ? 'top' : 'bottom'} ${isLeft ? 'left' : 'right'}`;
+  };
+  for (const next of ['bottom left', 'top left', 'top right', 'bottom right']) {
     await button(page, 'Move the legend to the next corner').tap();
+    await expect.poll(corner).toBe(next);
+    const { x, y } = await legendOf(page).boundingBox();
+    await canvas.tap({ x: x + 90, y: y + 24 });
   }
-  expect(new Set(corners).size).toBe(4);
   await expect(button(page, 'Undo')).toBeDisabled();
 });
 

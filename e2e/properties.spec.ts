@@ -46,8 +46,9 @@ test('search ignores case and width, and says when nothing matches', async ({
 test('the last-updated time follows a plot, and its deletion', async ({ page, server, api }) => {
   const drawing = await api.addDrawing(await api.addProperty());
   await signIn(page, server);
-  await page.route('**/api/**', (route) => route.abort());
   const row = button(page, /Test Block A/);
+  await expect(row).toBeVisible();
+  await page.route('**/api/**', (route) => route.abort());
   const editOn = async (time, edit) => {
     await page.clock.setSystemTime(time);
     await row.tap();
@@ -148,6 +149,7 @@ test('a failed upload stays "uploading", through a reload, until a retry works',
   await chooseFile(page, await png());
   await button(page, 'Save').tap();
   await expect(page.getByTestId('upload')).toContainText('Uploading');
+  await page.waitForURL(`**/properties/${property.id}`);
   await page.reload();
   await expect(page.getByTestId('upload')).toContainText('The server had a problem');
 

@@ -12,7 +12,7 @@ import { ownLayer } from './ownLayer';
 import type { Drag } from './touchTracker';
 import { useCamera } from './useCamera';
 import { useViewerTouches } from './useViewerTouches';
-import { useWheelZoom } from './useWheelZoom';
+import { useBrowserInput } from './useBrowserInput';
 import { ZoomButtons } from './ZoomButtons';
 
 /** What a layer needs to draw in register with the drawing. */
@@ -46,7 +46,7 @@ function MeasuredViewer({
   const { resting, placement, live, controls } = useCamera(drawing, viewport);
   const surface = useRef<View>(null);
   useImperativeHandle(ref, () => controls, [controls]);
-  useWheelZoom(surface, controls);
+  useBrowserInput(surface, controls);
   const gesture = useViewerTouches({
     tap: (at, long) => onTap(at, controls.current(), long),
     claimDrag: (from) => claimDrag(from, controls.current()),
@@ -108,7 +108,7 @@ export function Viewer(props: Props) {
     );
   };
   return (
-    <View onLayout={measure} style={styles.surface}>
+    <View testID="stage" onLayout={measure} style={styles.surface}>
       {viewport && <MeasuredViewer {...props} viewport={viewport} />}
     </View>
   );

@@ -2,10 +2,10 @@ import type { RefObject } from 'react';
 import type { View } from 'react-native';
 import type { CameraMove } from './camera';
 
-export type UseWheelZoom = (
+export type UseBrowserInput = (
   surface: RefObject<View | null>,
   camera: { move: (move: CameraMove) => void; settle: () => void },
 ) => void;
 
-/** A tablet has no wheel. */
-export const useWheelZoom: UseWheelZoom = () => {};
+/** Only a browser has a wheel, and touch gestures of its own. */
+export const useBrowserInput: UseBrowserInput = () => {};

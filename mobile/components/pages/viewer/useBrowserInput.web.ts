@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
-import type { UseWheelZoom } from './useWheelZoom';
+import type { UseBrowserInput } from './useBrowserInput';
 
 const REST_MS = 120;
 // A trackpad's pinch arrives as a wheel with Ctrl, in much smaller steps.
 const ZOOM_PER_PIXEL = { wheel: 0.002, pinch: 0.01 };
 
-export const useWheelZoom: UseWheelZoom = (surface, camera) => {
+export const useBrowserInput: UseBrowserInput = (surface, camera) => {
   useEffect(() => {
     const element = surface.current as unknown as HTMLElement;
     let rest: number | undefined;
@@ -18,7 +18,13 @@ export const useWheelZoom: UseWheelZoom = (surface, camera) => {
       window.clearTimeout(rest);
       rest = window.setTimeout(camera.settle, REST_MS);
     };
-    element.addEventListener('wheel', zoom, { passive: false });
-    return () => element.removeEventListener('wheel', zoom);
+    // Left to itself, the browser flings after a drag and swallows the next tap on a button.
+    const claim = (event: TouchEvent) => event.preventDefault();
+
+    const listening = new AbortController();
+    const options = { passive: false, signal: listening.signal };
+    element.addEventListener('wheel', zoom, options);
+    element.addEventListener('touchstart', claim, options);
+    return () => listening.abort();
   }, [surface, camera]);
 };
