@@ -1,10 +1,8 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { Property, Row } from '@repair-record/core';
 import { useReplica } from './sync/hooks';
 
-const latestOf = weakMapMemoize((rows: readonly Row[]) =>
-  rows.reduce((latest, { updatedAt }) => (updatedAt > latest ? updatedAt : latest), ''),
-);
+const latestOf = (rows: readonly Row[]) =>
+  rows.reduce((latest, { updatedAt }) => (updatedAt > latest ? updatedAt : latest), '');
 
 /** When the property, or anything in it, last changed. */
 export const useLastEdit = ({ id, updatedAt }: Property): string =>
@@ -13,6 +11,6 @@ export const useLastEdit = ({ id, updatedAt }: Property): string =>
     return [
       latestOf(drawings),
       latestOf(replica.settlementItemsOf(id)),
-      ...drawings.map((drawing) => latestOf(replica.plotsOf(drawing.id))),
+      ...drawings.map((drawing) => replica.lastPlotEditOf(drawing.id)),
     ].reduce((latest, time) => (time > latest ? time : latest), updatedAt);
   });

@@ -19,6 +19,9 @@ export function memoryStore(contents = {}) {
         check();
         return keys.map((key) => [key, values.get(key) ?? null]);
       },
+      async readAll(prefix) {
+        return this.read(await this.keys(prefix));
+      },
       async write(steps, expected) {
         if (disk.full) throw new Error('The disk is full');
         if (expected && (values.get(expected[0]) ?? null) !== expected[1]) return false;

@@ -15,6 +15,8 @@ export const keyValue: KeyValueStore = {
     return entries;
   },
 
+  readAll: async (prefix) => keyValue.read(await keyValue.keys(prefix)),
+
   // A tablet runs one copy of the app, so there is no other writer to check for.
   async write(steps) {
     for (const step of steps) {

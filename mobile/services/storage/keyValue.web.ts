@@ -11,6 +11,13 @@ export const keyValue: KeyValueStore = {
     );
   },
 
+  async readAll(prefix) {
+    const { store } = (await database()).transaction('values');
+    const range = startingWith(prefix);
+    const [keys, values] = await Promise.all([store.getAllKeys(range), store.getAll(range)]);
+    return keys.map((key, index) => [key, values[index]]);
+  },
+
   async write(steps, expected) {
     const { store, done } = (await database()).transaction('values', 'readwrite', {
       durability: 'strict',

@@ -4,14 +4,12 @@ import type { Entry, KeyValueStore } from './types';
 export function scoped(store: KeyValueStore, scope: string): KeyValueStore {
   const prefix = `${scope}/`;
   const outer = ([key, value]: Entry): Entry => [prefix + key, value];
-  const inner = (key: string) => key.slice(prefix.length);
+  const inner = ([key, value]: Entry): Entry => [key.slice(prefix.length), value];
   return {
-    keys: async (start) => (await store.keys(prefix + start)).map(inner),
-    read: async (keys) =>
-      (await store.read(keys.map((key) => prefix + key))).map(([key, value]) => [
-        inner(key),
-        value,
-      ]),
+    keys: async (start) =>
+      (await store.keys(prefix + start)).map((key) => key.slice(prefix.length)),
+    read: async (keys) => (await store.read(keys.map((key) => prefix + key))).map(inner),
+    readAll: async (start) => (await store.readAll(prefix + start)).map(inner),
     write: (steps, expected) =>
       store.write(
         steps.map((step) => step.map(outer)),

@@ -4,6 +4,7 @@ export type Entry = readonly [key: string, value: string | null];
 export interface KeyValueStore {
   keys(prefix: string): Promise<string[]>;
   read(keys: readonly string[]): Promise<Entry[]>;
+  readAll(prefix: string): Promise<Entry[]>;
   /**
    * No step is stored before the one ahead of it is complete. Resolves false, having written
    * nothing, if another browser tab has changed `expected`.

@@ -61,7 +61,6 @@ export class SyncEngine {
       if (restored) replica.takeRestored(await this.pullRest(page));
       else replica.takePage(page);
       more = page.more && !restored;
-      await replica.flush();
     }
   }
 
@@ -121,11 +120,12 @@ export class SyncEngine {
       answers = batch.map((change) => ({ change, status: 'rejected', reason: 'too-large' }));
     }
     this.replica.takeAnswers(answers);
-    await this.replica.flush();
   }
 
   private async call<Reply>(request: () => Promise<Reply>): Promise<Reply> {
     const reply = this.stopped ? undefined : await request();
+    // The last reply is stored while this one travels, so that writes never pile up.
+    await this.replica.flush();
     if (reply === undefined || this.stopped) throw new ApiError('signed-out');
     return reply;
   }

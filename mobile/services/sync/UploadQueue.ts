@@ -30,8 +30,7 @@ export class UploadQueue {
   constructor(private readonly surroundings: Surroundings) {}
 
   async load(): Promise<void> {
-    const { store } = this.surroundings;
-    const stored = await store.read(await store.keys(''));
+    const stored = await this.surroundings.store.readAll('');
     const uploads = stored.flatMap(([, text]) => parsed<Upload>(text) ?? []);
     this.uploads.set(uploads.map((upload) => ({ ...upload, problem: 'offline' })));
   }

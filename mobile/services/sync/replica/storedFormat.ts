@@ -55,18 +55,15 @@ export async function readContents(store: KeyValueStore): Promise<Contents> {
   await migrate(store);
   // Read first: if another tab writes during the rest, this one finds its revision out of date.
   const head = new Map(await store.read([KEYS.revision, KEYS.position, KEYS.lastSyncedAt]));
-  const under = async (prefix: string) => store.read(await store.keys(prefix));
-  const outbox = (await under(KEYS.outbox)).flatMap(([, text]) =>
-    text === null ? [] : [parsed<Queued>(text)],
-  );
+  const outbox = (await store.readAll(KEYS.outbox)).map(([, text]) => parsed<Queued>(text));
   return {
     revision: head.get(KEYS.revision) ?? null,
     position: parsed(head.get(KEYS.position)),
     lastSyncedAt: parsed<string>(head.get(KEYS.lastSyncedAt)) ?? null,
     outbox: outbox.filter((change) => change !== undefined),
     damagedCount: outbox.filter((change) => change === undefined).length,
-    refused: (await under(KEYS.refused)).flatMap(([, text]) => parsed<Refusal>(text) ?? []),
-    chunks: (await under(KEYS.rows)).map(([key, text]) => ({
+    refused: (await store.readAll(KEYS.refused)).flatMap(([, text]) => parsed<Refusal>(text) ?? []),
+    chunks: (await store.readAll(KEYS.rows)).map(([key, text]) => ({
       number: Number(key.slice(KEYS.rows.length)),
       rows: parsed<PulledRow[]>(text) ?? [],
     })),
