@@ -45,6 +45,7 @@ test('search ignores case and width, and says when nothing matches', async ({
 
 test('the last-updated time follows a plot, and its deletion', async ({ page, server, api }) => {
   const drawing = await api.addDrawing(await api.addProperty());
+  await page.clock.install();
   await signIn(page, server);
   const row = button(page, /Test Block A/);
   await expect(row).toBeVisible();

@@ -4,7 +4,9 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { ProgressBar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '@/components/common/EmptyState';
+import { SyncBadge } from '@/components/pages/settings/SyncBadge';
 import { colours, sizes } from '@/constants/theme';
+import { useDownloaded } from '@/services/sync/hooks';
 import { Header, type HeaderProps } from './Header';
 
 interface Props extends HeaderProps {
@@ -49,10 +51,11 @@ export function Page({ children, loading, fixed, narrow, footer, ...header }: Pr
 
 /** What a link to a deleted or unknown row opens. */
 export function GonePage() {
+  const downloaded = useDownloaded();
   const { t } = useTranslation();
   return (
-    <Page title={t('common.appName')}>
-      <EmptyState text={t('common.gone')} />
+    <Page title={t('common.appName')} actions={<SyncBadge />} loading={!downloaded}>
+      <EmptyState text={t(downloaded ? 'common.gone' : 'common.loading')} />
     </Page>
   );
 }
