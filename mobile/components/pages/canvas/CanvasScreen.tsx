@@ -1,10 +1,11 @@
 import type { Drawing } from '@repair-record/core';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { Inline } from '@/components/common/Inline';
 import { Page } from '@/components/layout/Page';
 import { useLandscape } from '@/components/layout/useLandscape';
+import { useNarrow } from '@/components/layout/useNarrow';
 import { SyncBadge } from '@/components/pages/settings/SyncBadge';
 import { colours, sizes } from '@/constants/theme';
 import { useProperty } from '@/services/sync/hooks';
@@ -31,7 +32,7 @@ export function CanvasScreen({ drawing }: { drawing: Drawing }) {
     property,
   });
   const actions = <CanvasActions drawing={drawing} />;
-  const narrow = useWindowDimensions().width < sizes.formWidth;
+  const narrow = useNarrow();
   return (
     <CanvasProvider key={drawing.id} drawingId={drawing.id}>
       <DraftGuard />

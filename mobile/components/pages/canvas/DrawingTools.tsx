@@ -7,6 +7,7 @@ import { canvasActions } from '@/services/store/canvasSlice';
 import { cancelDraft, chooseType, finishDraft } from '@/services/store/canvasSteps';
 import { useCanvas, useCanvasDispatch } from '@/services/store/canvasStore';
 import { ModeLabel } from './ModeLabel';
+import { ModeTools } from './ModeTools';
 
 /** The mode bar while a type is chosen. */
 export function DrawingTools({ drawing, type }: { drawing: Drawing; type: RepairType }) {
@@ -35,7 +36,7 @@ export function DrawingTools({ drawing, type }: { drawing: Drawing; type: Repair
       />
       <ModeLabel drawingId={drawing.id} type={type} detail={detail()} isProblem={crosses} />
       {hasVertices && (
-        <>
+        <ModeTools>
           <Button
             on={tracing}
             label={t('canvas.trace')}
@@ -47,7 +48,7 @@ export function DrawingTools({ drawing, type }: { drawing: Drawing; type: Repair
             disabled={!draft}
             onPress={() => dispatch(finishDraft())}
           />
-        </>
+        </ModeTools>
       )}
     </>
   );

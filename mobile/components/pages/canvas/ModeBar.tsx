@@ -1,6 +1,8 @@
 import type { Drawing } from '@repair-record/core';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Inline } from '@/components/common/Inline';
+import { useNarrow } from '@/components/layout/useNarrow';
 import { colours, sizes } from '@/constants/theme';
 import { useCanvas } from '@/services/store/canvasStore';
 import { useRepairType, useSelectedPlot } from './canvasHooks';
@@ -21,15 +23,22 @@ function Mode({ drawing }: { drawing: Drawing }) {
 
 /** Says what a tap will do. Its height never changes, so the drawing never shifts under a finger. */
 export function ModeBar({ drawing }: { drawing: Drawing }) {
-  const height = sizes.largeButton * Math.max(1, useWindowDimensions().fontScale) + sizes.gap;
+  const rows = useNarrow() ? 2 : 1;
+  const height =
+    sizes.largeButton * rows * Math.max(1, useWindowDimensions().fontScale) + sizes.gap;
   return (
-    <ScrollView horizontal style={[styles.bar, { height }]} contentContainerStyle={styles.content}>
+    <Inline wrap={rows > 1} style={[styles.bar, { height }]}>
       <Mode drawing={drawing} />
-    </ScrollView>
+    </Inline>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, borderTopWidth: 1, borderColor: colours.track },
-  content: { width: '100%', minWidth: 640, alignItems: 'center', gap: 8, paddingHorizontal: 8 },
+  bar: {
+    alignContent: 'center',
+    gap: 8,
+    paddingHorizontal: 8,
+    borderTopWidth: 1,
+    borderColor: colours.track,
+  },
 });

@@ -40,5 +40,5 @@ export function ModeLabel({ drawingId, type, detail, isProblem }: Props) {
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1, minWidth: 180, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  label: { flex: 1, minWidth: 0, flexDirection: 'row', alignItems: 'center', gap: 8 },
 });

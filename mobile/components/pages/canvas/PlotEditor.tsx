@@ -25,6 +25,7 @@ import { useCanvasDispatch } from '@/services/store/canvasStore';
 import { useRepairTypes } from '@/services/sync/hooks';
 import { askForText } from './askForText';
 import { ModeLabel } from './ModeLabel';
+import { ModeTools } from './ModeTools';
 import { typeChoice } from '@/components/common/marks/typeChoice';
 
 const typedCount = v.pipe(
@@ -119,22 +120,30 @@ export function PlotEditor({
         type={type}
         detail={plot.note ? `${quantity} · ${plot.note}` : quantity}
       />
-      {type.shape === 'point' && (
-        <CountStepper count={plot.count} onChange={(count) => edit({ count })} />
-      )}
-      <Button look="outlined" label={t('canvas.changeType')} onPress={changeType} />
-      <Button look="outlined" label={t('canvas.note')} onPress={changeNote} />
-      <IconButton
-        icon="trash-can-outline"
-        tone="danger"
-        label={t('canvas.deletePlot')}
-        onPress={() => edit({ deleted: true })}
-      />
+      <ModeTools>
+        {type.shape === 'point' && (
+          <CountStepper count={plot.count} onChange={(count) => edit({ count })} />
+        )}
+        <Button
+          look="outlined"
+          label={t('canvas.changeType')}
+          onPress={changeType}
+          style={styles.yielding}
+        />
+        <Button look="outlined" label={t('canvas.note')} onPress={changeNote} />
+        <IconButton
+          icon="trash-can-outline"
+          tone="danger"
+          label={t('canvas.deletePlot')}
+          onPress={() => edit({ deleted: true })}
+        />
+      </ModeTools>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  yielding: { flexShrink: 1 },
   stepper: { gap: 0, borderRadius: sizes.radius, backgroundColor: colours.iconGround },
   step: { minWidth: 52, minHeight: 52 },
   count: { minWidth: 52, alignItems: 'center', justifyContent: 'center' },

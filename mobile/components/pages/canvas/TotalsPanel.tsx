@@ -1,18 +1,19 @@
 import type { Drawing } from '@repair-record/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { Segmented } from '@/components/common/Segmented';
 import { Text } from '@/components/common/Text';
 import { useLandscape } from '@/components/layout/useLandscape';
+import { useNarrow } from '@/components/layout/useNarrow';
 import { DrawingTotals, PropertyTotals } from '@/components/pages/totals/TotalsList';
 import { sizes } from '@/constants/theme';
 
 export function TotalsPanel({ drawing }: { drawing: Drawing }) {
   const { t } = useTranslation();
   const landscape = useLandscape();
-  const twoColumns = useWindowDimensions().width >= sizes.formWidth && !landscape;
+  const twoColumns = !useNarrow() && !landscape;
   const [scope, setScope] = useState<'thisDrawing' | 'property'>('thisDrawing');
   const scopes = (['thisDrawing', 'property'] as const).map((value) => ({
     value,
