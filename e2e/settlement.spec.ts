@@ -18,6 +18,8 @@ async function expectFigures(row, figures) {
 
 async function chooseType(page, select, name) {
   await select.tap();
+  // While the sheet rises, a tap's click can land on the option below.
+  await expect(sheet(page).getByRole('menuitem').last()).toBeInViewport({ ratio: 1 });
   await sheet(page).getByRole('menuitem', { name, exact: true }).tap();
 }
 
