@@ -1,4 +1,10 @@
-import * as Sentry from '@sentry/react-native';
+import type * as Sentry from '@sentry/react-native';
+
+// Without a DSN the bundler leaves Sentry out of the app.
+const sentry: typeof Sentry | undefined = process.env.EXPO_PUBLIC_SENTRY_DSN
+  ? // eslint-disable-next-line @typescript-eslint/no-require-imports
+    require('@sentry/react-native')
+  : undefined;
 
 const CODE = /^[a-z-]{1,40}$/;
 
@@ -33,10 +39,9 @@ function withoutPersonalData(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
   };
 }
 
-export function startCrashReports(dsn = process.env.EXPO_PUBLIC_SENTRY_DSN): void {
-  if (!dsn) return;
-  Sentry.init({
-    dsn,
+export function startCrashReports(): void {
+  sentry?.init({
+    dsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
     // The native SDKs send reports of their own, with device details that `beforeSend` never sees.
     enableNative: false,
     enableAutoSessionTracking: false,
@@ -47,10 +52,10 @@ export function startCrashReports(dsn = process.env.EXPO_PUBLIC_SENTRY_DSN): voi
   });
 }
 
-export const identifyMember = (id: string | undefined): void => Sentry.setUser(id ? { id } : null);
+export const identifyMember = (id: string | undefined): void => sentry?.setUser(id ? { id } : null);
 
 /** Does nothing unless a DSN is set. */
 export function reportFailure(task: 'sync' | 'export' | 'storage', error: unknown): void {
   const code = error instanceof Error && 'code' in error ? String(error.code) : '';
-  Sentry.captureException(error, { tags: { task, code: CODE.test(code) ? code : undefined } });
+  sentry?.captureException(error, { tags: { task, code: CODE.test(code) ? code : undefined } });
 }

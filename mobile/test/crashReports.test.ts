@@ -1,9 +1,12 @@
-import * as Sentry from '@sentry/react-native';
 import { once } from 'node:events';
 import { createServer, request } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { ApiError } from '@/services/api/ApiError';
-import { identifyMember, reportFailure, startCrashReports } from '@/services/crashReports';
+
+// Loading Sentry starts a timer that would outlast the tests.
+jest.useFakeTimers();
+const Sentry = require('@sentry/react-native');
+jest.useRealTimers();
 
 const MEMBER_ID = '6f1f0c5e-52a3-4a53-9d0e-0c1d6c2f7a10';
 const PERSONAL = ['sato@example.com', 'Harbour View', 'secret-token'];
@@ -22,21 +25,28 @@ beforeAll(async () => {
     return { status: reply.resume().statusCode, headers: new Map() };
   };
   global.__DEV__ = false;
+  global.HermesInternal = { hasPromise: () => true, enablePromiseRejectionTracker() {} };
 });
 afterAll(async () => {
+  delete process.env.EXPO_PUBLIC_SENTRY_DSN;
   await Sentry.close();
   sentry.close();
 });
 
 test('without a DSN nothing is started', () => {
-  startCrashReports('');
-  reportFailure('sync', new ApiError('server-error'));
+  jest.isolateModules(() => {
+    const { reportFailure, startCrashReports } = require('@/services/crashReports');
+    startCrashReports();
+    reportFailure('sync', new ApiError('server-error'));
+  });
   expect(Sentry.getClient()).toBeUndefined();
 });
 
 test('failures and unhandled errors are reported with no personal data but the member id', async () => {
   ErrorUtils.setGlobalHandler(() => {});
-  startCrashReports(`http://key@127.0.0.1:${sentry.address().port}/1`);
+  process.env.EXPO_PUBLIC_SENTRY_DSN = `http://key@127.0.0.1:${sentry.address().port}/1`;
+  const { identifyMember, reportFailure, startCrashReports } = require('@/services/crashReports');
+  startCrashReports();
   identifyMember(MEMBER_ID);
   const quoted = PERSONAL.join(' ');
   Sentry.addBreadcrumb({ message: quoted });

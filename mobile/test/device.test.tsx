@@ -18,7 +18,6 @@ import { disk } from './support/tabletDisk';
 jest.mock('expo-file-system', () => require('./support/tabletDisk').fileSystem);
 jest.mock('expo-secure-store', () => require('./support/tabletDisk').secureStore);
 jest.mock('expo-linking', () => ({ addEventListener: jest.fn(() => ({ remove() {} })) }));
-jest.mock('@sentry/react-native', () => ({ setUser() {}, captureException() {} }));
 
 const { member, serverUrl } = JSON.parse(fixture.secrets['session.1']);
 

@@ -1,3 +1,4 @@
+import { unwrap } from 'idb';
 import { database, startingWith } from './database.web';
 import type { Entry, KeyValueStore } from './types';
 
@@ -19,18 +20,23 @@ export const keyValue: KeyValueStore = {
   },
 
   async write(steps, expected) {
-    const { store, done } = (await database()).transaction('values', 'readwrite', {
+    const transaction = (await database()).transaction('values', 'readwrite', {
       durability: 'strict',
     });
+    const { store, done } = transaction;
     const writeSteps = async () => {
       if (expected && ((await store.get(expected[0])) ?? null) !== expected[1]) return false;
-      await Promise.all(
-        steps
-          .flat()
-          .map(async ([key, value]) =>
-            value === null ? store.delete(key) : store.put(value, key),
-          ),
-      );
+      try {
+        // A request that fails aborts the transaction, which rejects `done`.
+        const plain = unwrap(store);
+        for (const [key, value] of steps.flat()) {
+          if (value === null) plain.delete(key);
+          else plain.put(value, key);
+        }
+      } catch (error) {
+        transaction.abort();
+        throw error;
+      }
       return true;
     };
     const [written] = await Promise.all([writeSteps(), done]);
