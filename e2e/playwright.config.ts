@@ -9,5 +9,12 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
-  use: { ...TABLET, launchOptions: LAUNCH, actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  use: {
+    ...TABLET,
+    launchOptions: LAUNCH,
+    // On a busy machine a rising sheet can look still, and a tap would land on the wrong row.
+    reducedMotion: 'reduce',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
 });

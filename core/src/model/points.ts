@@ -7,8 +7,6 @@ export interface Point<Space extends string = string> {
 
 /** 0–1 across the drawing. Plots are stored in this space. */
 export type SheetPoint = Point<'sheet'>;
-/** Pixels of the upright image. Quantities are measured in this space. */
-export type ImagePoint = Point<'image'>;
 /** Points on the screen, or pixels on a print sheet. */
 export type ScreenPoint = Point<'screen'>;
 
@@ -24,11 +22,6 @@ export interface Placement {
   readonly width: number;
   readonly height: number;
 }
-
-export const toImage = ({ x, y }: SheetPoint, size: ImageSize): ImagePoint => ({
-  x: x * size.widthPx,
-  y: y * size.heightPx,
-});
 
 export const toScreen = ({ x, y }: SheetPoint, placement: Placement): ScreenPoint => ({
   x: placement.left + x * placement.width,
