@@ -8,8 +8,9 @@ import { afterAll, describe, expect, test } from 'vitest';
 import { seededRandom, seedPlots } from '../../bench/seedData';
 import { paperWords, PRINT_FONT_PATH, renderPrintSheet } from '../src/print';
 import { layOutSheet } from '../src/print/layout';
-import { scaleBar } from '../src/print/margins';
+import { scaleBar } from '../src/print/scaleBar';
 import { svgDocument } from '../src/print/svg';
+import { setTitle } from '../src/print/title';
 import { textMarkup, textWidth, wrapText } from '../src/print/typeset';
 
 const folder = mkdtempSync(join(tmpdir(), 'repair-record-print-'));
@@ -99,7 +100,11 @@ describe('the legend on paper', () => {
     plots = seedPlots({ drawingId: 'd', types, count: 2000, random: seededRandom(1) }),
   ) {
     const entries = legendEntries(types, totalsByType(types, [drawing], plots));
-    return layOutSheet(drawing, entries, paperWords(language));
+    return layOutSheet(
+      { propertyName: 'Block A', dateText: '1 May', drawing },
+      entries,
+      paperWords(language),
+    );
   }
   const many = (count, name) =>
     Array.from({ length: count }, (_, n) => ({ ...TYPES[n % 10], id: `t${n}`, name }));
@@ -162,6 +167,20 @@ describe('text on paper', () => {
     const set = alpha(`<text x="10" y="60" font-size="50">${escaped}</text>`);
     expect(ours.filter((level) => level > 128).length).toBeGreaterThan(1500);
     expect(ours.filter((level, index) => Math.abs(level - set[index]) > 128)).toHaveLength(0);
+  });
+
+  test.each(['W', '壁'])('a title of 200 × %s prints whole, at 8 points or more', (character) => {
+    const name = character.repeat(200);
+    const { lines, height } = setTitle(
+      { propertyName: name, drawing: { name }, dateText: '1 May' },
+      277,
+    );
+    expect(lines.map(({ text }) => text).join('')).toBe(name + name);
+    for (const { text, size, baseline } of lines) {
+      expect((size / 25.4) * 72).toBeGreaterThanOrEqual(8);
+      expect(textWidth(text, size)).toBeLessThan(277);
+      expect(baseline).toBeLessThan(height);
+    }
   });
 
   test('Japanese characters are not all one missing-glyph box', () => {

@@ -6,7 +6,10 @@ import { solidSymbol } from './symbols';
 
 export type MarkLook = Pick<RepairType, 'shape' | 'colour' | 'symbol'>;
 
-/** Strokes have round ends and corners, and fills use the non-zero rule. */
+/** Round corners would cost a crowd a sixth more to paint. */
+export const STROKE_STYLE = { cap: 'round', join: 'miter', mitreLimit: 2 } as const;
+
+/** Strokes are in `STROKE_STYLE`, and fills use the non-zero rule. */
 export interface ScenePath {
   readonly key: string;
   readonly d: string;

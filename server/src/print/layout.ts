@@ -1,17 +1,15 @@
-import type { ImageSize, LegendEntry, Placement, Viewport } from '@repair-record/core';
+import type { LegendEntry, Placement, Viewport } from '@repair-record/core';
 import { flowLegend, legendRow, legendWidth, type LegendColumns } from './legend';
+import { setTitle, TRIM, type SheetTitle, type TitleBlock } from './title';
 import type { PaperWords } from './words';
 
 // In millimetres: A3 inside 10 mm margins.
 const LONG_EDGE = 400;
 const SHORT_EDGE = 277;
-export const TITLE_HEIGHT = 15;
 const FOOTER_HEIGHT = 9;
 /** Room for the marks of plots on the drawing's very edge. */
 const EDGE_ROOM = 6;
 const LEGEND_GAP = 2;
-/** Keeps text off the picture's very edge. */
-export const TRIM = 0.4;
 const MIN_DRAWING_WIDTH = 120;
 
 export const USUAL_PX_PER_MM = 8;
@@ -27,33 +25,38 @@ export interface SheetLayout {
   readonly printScale: number;
   /** The drawing, in whole pixels. */
   readonly placement: Placement;
+  readonly title: TitleBlock;
   readonly legend: LegendColumns;
   readonly legendOriginMm: { readonly left: number; readonly top: number };
 }
 
 /** Landscape, or portrait where that shows the drawing clearly larger. */
 export function layOutSheet(
-  image: ImageSize,
+  sheetTitle: SheetTitle,
   entries: readonly LegendEntry[],
   words: PaperWords,
 ): SheetLayout {
+  const image = sheetTitle.drawing;
   const rows = entries.map((entry) => legendRow(entry, words));
   const [landscape, portrait] = [
     [LONG_EDGE, SHORT_EDGE],
     [SHORT_EDGE, LONG_EDGE],
   ].map(([paperWidth, height]) => {
-    const legend = flowLegend(rows, height - TITLE_HEIGHT - LEGEND_GAP);
+    const title = setTitle(sheetTitle, paperWidth);
+    const legend = flowLegend(rows, height - title.height - LEGEND_GAP);
     const taken = legendWidth(legend) + LEGEND_GAP + 2 * EDGE_ROOM;
     const width = Math.max(paperWidth, taken + MIN_DRAWING_WIDTH);
     const room = {
       width: width - taken,
-      height: height - TITLE_HEIGHT - FOOTER_HEIGHT - 2 * EDGE_ROOM,
+      height: height - title.height - FOOTER_HEIGHT - 2 * EDGE_ROOM,
     };
     const density = Math.max(image.widthPx / room.width, image.heightPx / room.height);
-    return { legend, width, height, room, density, printScale: paperWidth / width };
+    return { title, legend, width, height, room, density, printScale: paperWidth / width };
   });
   const isPortrait = portrait.printScale === 1 && portrait.density * 1.1 < landscape.density;
-  const { legend, width, height, room, density, printScale } = isPortrait ? portrait : landscape;
+  const { title, legend, width, height, room, density, printScale } = isPortrait
+    ? portrait
+    : landscape;
 
   const keepsPixels = density >= MIN_PX_PER_MM && density <= MAX_PX_PER_MM;
   const pxPerMm = keepsPixels ? density : USUAL_PX_PER_MM * printScale;
@@ -67,11 +70,12 @@ export function layOutSheet(
     printScale,
     placement: {
       left: px(EDGE_ROOM + room.width / 2) - Math.round(drawnWidth / 2),
-      top: px(TITLE_HEIGHT + EDGE_ROOM + room.height / 2) - Math.round(drawnHeight / 2),
+      top: px(title.height + EDGE_ROOM + room.height / 2) - Math.round(drawnHeight / 2),
       width: drawnWidth,
       height: drawnHeight,
     },
+    title,
     legend,
-    legendOriginMm: { left: width - legendWidth(legend) - TRIM, top: TITLE_HEIGHT + LEGEND_GAP },
+    legendOriginMm: { left: width - legendWidth(legend) - TRIM, top: title.height + LEGEND_GAP },
   };
 }

@@ -15,8 +15,9 @@ import {
 import { composePage, rasterise } from './compose';
 import { USUAL_PX_PER_MM, layOutSheet } from './layout';
 import { SYMBOL_MM, legendMarkup } from './legend';
-import { marginsMarkup, type SheetTitle } from './margins';
-import { sceneMarkup, svgDocument } from './svg';
+import { scaleBarMarkup } from './scaleBar';
+import { element, sceneMarkup, svgDocument } from './svg';
+import { titleMarkup, type SheetTitle } from './title';
 import { paperWords } from './words';
 
 export interface PrintSheetInput extends SheetTitle {
@@ -44,7 +45,7 @@ export async function renderPrintSheet(
   const words = paperWords(language);
   const plots = input.plots.filter((plot) => !plot.deleted && plot.drawingId === drawing.id);
   const entries = legendEntries(input.types, totalsByType(input.types, [drawing], plots));
-  const layout = layOutSheet(drawing, entries, words);
+  const layout = layOutSheet(input, entries, words);
   const { pxPerMm, pageMm, pagePx, printScale, placement } = layout;
   const scene = buildScene({
     types: entries.map(({ type }) => type),
@@ -54,11 +55,15 @@ export async function renderPrintSheet(
     metrics: markMetrics(SYMBOL_MM * pxPerMm),
     keyLetters: keyLettersOf(entries),
   });
+  const pixelsPerMm = (drawing.widthPx / placement.width) * pxPerMm;
+  const metresPerMm = drawing.metresPerPixel === null ? null : drawing.metresPerPixel * pixelsPerMm;
+  const margins =
+    titleMarkup(layout.title, pageMm.width) + scaleBarMarkup(metresPerMm, pageMm.height, words);
   const svg = svgDocument(
     pagePx,
     sceneMarkup(scene, 'drawing') +
       legendMarkup(layout.legend, words, layout.legendOriginMm, pxPerMm) +
-      marginsMarkup(input, layout, words),
+      element('g', { transform: `scale(${pxPerMm})` }, margins),
   );
   const page = await composePage(imagePath, placement, svg);
   return {

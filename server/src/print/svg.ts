@@ -1,4 +1,4 @@
-import type { Scene, ScenePath, Viewport } from '@repair-record/core';
+import { STROKE_STYLE, type Scene, type ScenePath, type Viewport } from '@repair-record/core';
 
 type Attributes = Record<string, string | number | undefined>;
 
@@ -35,8 +35,9 @@ export function sceneMarkup(scene: Scene, scope: string, left = 0, top = 0): str
     'g',
     {
       transform: `translate(${Math.round(left)} ${Math.round(top)})`,
-      'stroke-linecap': 'round',
-      'stroke-linejoin': 'round',
+      'stroke-linecap': STROKE_STYLE.cap,
+      'stroke-linejoin': STROKE_STYLE.join,
+      'stroke-miterlimit': STROKE_STYLE.mitreLimit,
     },
     hatches.join('') + scene.paths.map(path).join(''),
   );

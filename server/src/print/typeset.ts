@@ -64,7 +64,7 @@ export const textWidth = (text: string, size: number): number =>
 const UNBROKEN = /(?:[!-\u024f]+|[^])[ 、。）」ー]*/gu;
 
 /** Breaks text into lines, and ends the last with an ellipsis if there would be more. */
-export function wrapText(text: string, size: number, width: number, maxLines: number): string[] {
+export function wrapText(text: string, size: number, width: number, maxLines = Infinity): string[] {
   const fits = (line: string) => textWidth(line.trimEnd(), size) <= width;
   const pieces = (text.match(UNBROKEN) ?? []).flatMap((word) => (fits(word) ? word : [...word]));
   const lines = [''];

@@ -1,5 +1,6 @@
 import {
   FADED_OPACITY,
+  STROKE_STYLE,
   type Hatch,
   type Scene,
   type ScenePath,
@@ -11,6 +12,12 @@ import Svg, { Defs, G, Path, Pattern } from 'react-native-svg';
 interface Props extends Viewport {
   scene: Scene;
 }
+
+const STROKE = {
+  strokeLinecap: STROKE_STYLE.cap,
+  strokeLinejoin: STROKE_STYLE.join,
+  strokeMiterlimit: STROKE_STYLE.mitreLimit,
+};
 
 export const SceneView = memo(function SceneView({ scene, width, height }: Props) {
   // On the web all pictures share one set of ids, and a hidden screen's hatch paints nothing.
@@ -35,7 +42,7 @@ const MarkPath = memo(function MarkPath({ path, scope }: { path: ScenePath; scop
     <Path
       d={d}
       fill={hatch ? `url(#${scope}-${hatch})` : fill}
-      {...(stroke && { stroke, strokeWidth, strokeLinecap: 'round', strokeLinejoin: 'round' })}
+      {...(stroke && { stroke, strokeWidth, ...STROKE })}
       {...(opacity && { fillOpacity: opacity, strokeOpacity: opacity })}
     />
   );
