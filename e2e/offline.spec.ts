@@ -40,6 +40,15 @@ const writesFinished = (page) =>
       }),
   );
 
+/** Runs in the page. */
+function breakStorage(method) {
+  const working = IDBObjectStore.prototype[method];
+  window.mendStorage = () => (IDBObjectStore.prototype[method] = working);
+  IDBObjectStore.prototype[method] = () => {
+    throw new DOMException('Storage failed');
+  };
+}
+
 test('acceptance 10: plots made in airplane mode appear on a second device', async ({
   page,
   otherDevice,
@@ -190,16 +199,10 @@ test('full storage is shown, and the plot is stored once there is room', async (
   drawing,
 }) => {
   const canvas = await openCanvas(page, server, drawing);
-  await page.evaluate(() => {
-    const { put } = IDBObjectStore.prototype;
-    window.freeSpace = () => (IDBObjectStore.prototype.put = put);
-    IDBObjectStore.prototype.put = () => {
-      throw new DOMException('Full', 'QuotaExceededError');
-    };
-  });
+  await page.evaluate(breakStorage, 'put');
   await plotOffline(page, drawing);
   await expect(button(page, 'Not saved')).toBeVisible();
-  await page.evaluate(() => window.freeSpace());
+  await page.evaluate(() => window.mendStorage());
   await expect(button(page, 'Not saved')).toHaveCount(0);
   await page.reload();
   await expect(canvas.total(TILE)).toHaveText('1 sheet');
@@ -213,13 +216,7 @@ test('unreadable storage is shown, and opens whole on a retry', async ({
 }) => {
   await openCanvas(page, server, drawing);
   await plotOffline(page, drawing);
-  await page.addInitScript(() => {
-    const { get } = IDBObjectStore.prototype;
-    window.mendStorage = () => (IDBObjectStore.prototype.get = get);
-    IDBObjectStore.prototype.get = () => {
-      throw new DOMException('Unreadable', 'UnknownError');
-    };
-  });
+  await page.addInitScript(breakStorage, 'get');
   await page.reload();
   await expect(page.getByText(/could not be read/)).toBeVisible();
   await reconnect(page);

@@ -39,6 +39,30 @@ test('an app killed at any point of a push shows its plots offline, and sends th
   expect(outboxKeys(b)).toEqual([]);
 });
 
+test('a download that is cut off halfway never counts as complete', async () => {
+  const { a, b, api, property, drawing, tile } = site;
+  const note = 'x'.repeat(5000);
+  a.replica.saveAll(
+    'plot',
+    Array.from({ length: 500 }, () => newPlot(drawing, tile, { note })),
+  );
+  await a.sync();
+  b.network.pull = (send) => {
+    b.network.pull = loseReply;
+    return send();
+  };
+  await expect(b.sync()).rejects.toMatchObject({ code: 'offline' });
+  await b.replica.flush();
+  await b.restart();
+  expect(b.plotIds(drawing).length).toBeLessThan(500);
+  expect(b.replica.position.downloaded).toBe(false);
+
+  b.network = {};
+  await b.sync();
+  expect([b.plotIds(drawing).length, b.replica.position.downloaded]).toEqual([500, true]);
+  await api.save('property', { id: property.id, deleted: true });
+});
+
 test('an edit made while its plot is on the way is kept', async () => {
   const { b, drawing, tile } = site;
   const plot = await b.plot(drawing, tile);

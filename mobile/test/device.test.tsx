@@ -14,6 +14,7 @@ import { useDrawingImage } from '@/services/sync/drawingImages';
 import { addDrawingFromImage, retryUpload } from '@/services/sync/uploads';
 import fixture from './fixtures/deviceStore1.json';
 import { disk } from './support/tabletDisk';
+import { restoreFixture } from './support/tabletFixture';
 
 jest.mock('expo-file-system', () => require('./support/tabletDisk').fileSystem);
 jest.mock('expo-secure-store', () => require('./support/tabletDisk').secureStore);
@@ -24,13 +25,7 @@ const { member, serverUrl } = JSON.parse(fixture.secrets['session.1']);
 beforeEach(async () => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
   Object.assign(network, { routes: {}, requests: [] });
-  disk.failsHalfway = false;
-  disk.secrets = new Map(Object.entries(fixture.secrets));
-  disk.files = new Map(
-    Object.entries(fixture.files).map(([path, bytes]) => [`${disk.documents}/${path}`, bytes]),
-  );
-  await AsyncStorage.clear();
-  await AsyncStorage.multiSet(Object.entries(fixture.values));
+  await restoreFixture();
   await i18n.changeLanguage('en');
 });
 afterEach(() => act(signOut));

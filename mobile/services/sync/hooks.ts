@@ -25,11 +25,9 @@ export const usePlots = (drawingId: string) => useReplica((replica) => replica.p
 export const useSettlementItems = (propertyId: string) =>
   useReplica((replica) => replica.settlementItemsOf(propertyId));
 
-export const useFeedback = () => useReplica((replica) => replica.feedback());
-
 export const useIsWaiting = (rowId: string) => useReplica((replica) => replica.isWaiting(rowId));
 
-/** False until the first download has finished. Unlike the whole status, it then stays still. */
+/** False while the device holds only part of a download, so that totals may be short. */
 export const useDownloaded = () => useReplica((replica) => replica.position.downloaded);
 
 /** Changes with every round of sync, so it suits small components. */

@@ -144,7 +144,7 @@ export class Replica extends Overlay {
   }
 
   takePage({ changes, cursor, epoch, more }: PullReply): void {
-    const downloaded = this.position.downloaded || !more;
+    const downloaded = !more;
     if (
       changes.length === 0 &&
       cursor === this.position.cursor &&

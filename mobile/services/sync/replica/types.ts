@@ -20,5 +20,6 @@ export interface Refusal {
 export interface Position {
   cursor: string;
   epoch: string | null;
+  /** False until a download has finished, and again while a later one is part done. */
   downloaded: boolean;
 }
