@@ -103,7 +103,9 @@ test('stops a page at the time cap', async () => {
   const path = join(server.dataDir, 'slow.pdf');
   writeFileSync(path, await slowPdf(12));
   const reader = new PdfReader({ silenceMs: 2000, heapMb: 128 });
-  await expect(reader.drawPage(path, 1, 2400)).rejects.toMatchObject({ code: 'pdf-too-complex' });
+  await expect(
+    reader.drawPage(path, { number: 1, longEdgePx: 2400, format: 'png' }),
+  ).rejects.toMatchObject({ code: 'pdf-too-complex' });
   await reader.close();
 });
 

@@ -9,6 +9,7 @@ import {
 import writeExcelFile from 'write-excel-file/node';
 import { renderPrintSheet, renderSwatch } from '../print';
 import type { PropertySnapshot } from '../sync/snapshot';
+import { collectGarbage } from '../workers/collectGarbage';
 import type { ReportProgress } from '../workers/protocol';
 import { drawingSheet } from './sheets/drawingSheet';
 import type { Report } from './sheets/report';
@@ -46,6 +47,7 @@ export async function makeWorkbook(
     printed.map(({ drawing }) => drawing.name),
     [words.totals, words.settlement],
   );
+  // One at a time: a sheet takes about 90 MB while it is drawn.
   for (const [index, { drawing, imagePath }] of printed.entries()) {
     const picture = await renderPrintSheet({
       propertyName: property.name,
@@ -57,6 +59,7 @@ export async function makeWorkbook(
       dateText,
     });
     sheets.push(drawingSheet(tabs[index], drawing, picture));
+    await collectGarbage();
     // The last step is the tables and the file itself.
     reportProgress(sheets.length / (printed.length + 1));
   }

@@ -1,8 +1,8 @@
 import { Worker } from 'node:worker_threads';
 import { OUT_OF_MEMORY_EXIT_CODE, type ReportProgress, type WorkerMessage } from './protocol';
 
-/** An idle worker ends, which gives its memory back. */
-const IDLE_MS = 30_000;
+/** An idle worker ends, which gives its memory back. Starting one takes under a second. */
+const IDLE_MS = 3000;
 
 export interface WorkerLimits {
   /** How long a task may go without finishing or reporting progress. */
@@ -78,7 +78,7 @@ export class TaskWorker<Input, Output> {
     const thread = new Worker(new URL('./boot.js', import.meta.url), {
       workerData: this.entry.href,
       execArgv: [],
-      resourceLimits: { maxOldGenerationSizeMb: this.limits.heapMb },
+      resourceLimits: { maxOldGenerationSizeMb: this.limits.heapMb, maxYoungGenerationSizeMb: 6 },
     });
     // A thread that fails between tasks must not take the server with it.
     return thread.on('error', () => {

@@ -1,17 +1,15 @@
-import { parentPort, type Transferable } from 'node:worker_threads';
+import { parentPort } from 'node:worker_threads';
+import { collectGarbage } from './collectGarbage';
 import { OUT_OF_MEMORY_EXIT_CODE, type Task, type WorkerMessage } from './protocol';
 
-/** Called once in a worker's entry file. `transfers` names buffers to move instead of copying. */
-export function serveTask<Input, Output>(
-  task: Task<Input, Output>,
-  transfers: (output: Output) => Transferable[] = () => [],
-): void {
-  const send = (message: WorkerMessage<Output>, moved?: Transferable[]) =>
-    parentPort?.postMessage(message, moved);
+/** Called once in a worker's entry file. */
+export function serveTask<Input, Output>(task: Task<Input, Output>): void {
+  const send = (message: WorkerMessage<Output>) => parentPort?.postMessage(message);
 
   parentPort?.on('message', async (input: Input) => {
     const output = await task(input, (progress) => send({ kind: 'progress', progress }));
-    send({ kind: 'done', output }, transfers(output));
+    send({ kind: 'done', output });
+    await collectGarbage();
   });
 }
 

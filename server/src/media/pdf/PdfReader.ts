@@ -1,7 +1,6 @@
-import sharp from 'sharp';
 import { ApiError } from '../../http/apiError';
 import { OverLimitError, TaskWorker, type WorkerLimits } from '../../workers/TaskWorker';
-import type { PdfProblem, PdfReply, PdfRequest } from './worker';
+import type { PageImage, PageRequest, PdfProblem, PdfReply, PdfRequest } from './worker';
 
 const WORKER_LIMITS: WorkerLimits = { silenceMs: 45_000, heapMb: 128 };
 
@@ -39,12 +38,8 @@ export class PdfReader {
     return (await this.read({ path })).pageCount;
   }
 
-  /** Pages are counted from 1. */
-  async drawPage(path: string, number: number, longEdgePx: number) {
-    const { bitmap } = await this.read({ path, page: { number, longEdgePx } });
-    const { pixels, width, height } = bitmap ?? refuse('not-found');
-    const image = sharp(pixels, { raw: { width, height, channels: 4 } }).removeAlpha();
-    return { image, widthPx: width, heightPx: height };
+  async drawPage(path: string, page: PageRequest): Promise<PageImage> {
+    return (await this.read({ path, page })).image ?? refuse('not-found');
   }
 
   close(): Promise<void> {

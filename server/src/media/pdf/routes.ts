@@ -5,8 +5,10 @@ import type { AppContext } from '../../context';
 import { parseRequest } from '../../http/apiError';
 import { uploadedBytes } from '../../http/upload';
 import { PdfReader } from './PdfReader';
+import type { PageRequest } from './worker';
 
-const THUMBNAIL_EDGE_PX = 480;
+const DRAWING = { longEdgePx: LIMITS.pdfEdgePx, format: 'png' } as const;
+const THUMBNAIL = { longEdgePx: 480, format: 'jpeg' } as const;
 
 const pageSchema = v.object({
   ref: v.string(),
@@ -17,10 +19,10 @@ export function pdfRoutes(api: FastifyInstance, { files }: AppContext): void {
   const reader = new PdfReader();
   api.addHook('onClose', () => reader.close());
 
-  async function drawPage({ member, params }: FastifyRequest, longEdgePx: number) {
+  async function drawPage({ member, params }: FastifyRequest, look: Omit<PageRequest, 'number'>) {
     const { ref, page } = parseRequest(pageSchema, params);
     const { path } = await files.get(member.companyId, ref, ['pdf']);
-    return reader.drawPage(path, page, longEdgePx);
+    return reader.drawPage(path, { number: page, ...look });
   }
 
   api.post('/pdfs', async (request): Promise<StoredPdf> => {
@@ -37,17 +39,16 @@ export function pdfRoutes(api: FastifyInstance, { files }: AppContext): void {
   });
 
   api.post('/pdfs/:ref/pages/:page', async (request): Promise<StoredImage> => {
-    const { image, ...size } = await drawPage(request, LIMITS.pdfEdgePx);
+    const { bytes, ...size } = await drawPage(request, DRAWING);
     const { ref } = await files.save(
       { companyId: request.member.companyId, kind: 'image', contentType: 'image/png', ...size },
-      await image.png().toBuffer(),
+      bytes,
     );
     return { imageRef: ref, ...size };
   });
 
   api.get('/pdfs/:ref/pages/:page/thumbnail', async (request, reply) => {
-    const { image } = await drawPage(request, THUMBNAIL_EDGE_PX);
-    const bytes = await image.jpeg().toBuffer();
+    const { bytes } = await drawPage(request, THUMBNAIL);
     return reply.type('image/jpeg').send(bytes);
   });
 }

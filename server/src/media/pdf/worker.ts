@@ -1,23 +1,30 @@
 import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
+import sharp from 'sharp';
 import { serveTask } from '../../workers/serveTask';
 import { allocateStruct, loadPdfium } from './pdfium';
+
+export interface PageRequest {
+  /** Counted from 1. */
+  number: number;
+  longEdgePx: number;
+  format: 'png' | 'jpeg';
+}
 
 export interface PdfRequest {
   path: string;
   /** Without a page that the file has, its pages are only counted. */
-  page?: { number: number; longEdgePx: number };
+  page?: PageRequest;
 }
 
-export interface Bitmap {
-  /** RGBA, row by row. */
-  pixels: Uint8Array<ArrayBuffer>;
-  width: number;
-  height: number;
+export interface PageImage {
+  bytes: Uint8Array;
+  widthPx: number;
+  heightPx: number;
 }
 
 export type PdfProblem = 'not-a-pdf' | 'pdf-protected' | 'pdf-damaged';
 
-export type PdfReply = { problem: PdfProblem } | { pageCount: number; bitmap?: Bitmap };
+export type PdfReply = { problem: PdfProblem } | { pageCount: number; image?: PageImage };
 
 const ERROR_PASSWORD = 4;
 const ERROR_SECURITY = 5;
@@ -37,7 +44,7 @@ const readBlock = pdfium.addFunction(
 );
 
 /** The page as a viewer shows it: PDFium applies the crop box and the rotation. */
-function drawPage(page: number, longEdgePx: number): Bitmap {
+async function drawPage(page: number, { longEdgePx, format }: PageRequest): Promise<PageImage> {
   const size = [library.FPDF_GetPageWidthF(page), library.FPDF_GetPageHeightF(page)];
   const scale = longEdgePx / Math.max(...size);
   const [width, height] = size.map((points) => Math.max(1, Math.round(points * scale)));
@@ -55,21 +62,25 @@ function drawPage(page: number, longEdgePx: number): Bitmap {
     DRAW_ANNOTATIONS | RGBA_ORDER,
   );
   const start = library.FPDFBitmap_GetBuffer(bitmap);
-  const pixels = pdfium.HEAPU8.slice(start, start + width * height * 4);
+  const pixels = pdfium.HEAPU8.subarray(start, start + width * height * 4);
+  const bytes = await sharp(pixels, { raw: { width, height, channels: 4 } })
+    .removeAlpha()
+    .toFormat(format)
+    .toBuffer();
   library.FPDFBitmap_Destroy(bitmap);
-  return { pixels, width, height };
+  return { bytes, widthPx: width, heightPx: height };
 }
 
-function readDocument(document: number, wanted: PdfRequest['page']): PdfReply {
+async function readDocument(document: number, wanted?: PageRequest): Promise<PdfReply> {
   const pageCount = library.FPDF_GetPageCount(document);
   if (pageCount < 1) return { problem: 'pdf-damaged' };
   if (!wanted || wanted.number > pageCount) return { pageCount };
 
   const page = library.FPDF_LoadPage(document, wanted.number - 1);
   if (!page) return { problem: 'pdf-damaged' };
-  const bitmap = drawPage(page, wanted.longEdgePx);
+  const image = await drawPage(page, wanted);
   library.FPDF_ClosePage(page);
-  return { pageCount, bitmap };
+  return { pageCount, image };
 }
 
 function whyUnreadable(file: number): PdfProblem {
@@ -85,7 +96,7 @@ async function readPdf({ path, page }: PdfRequest): Promise<PdfReply> {
   const file = openSync(path, 'r');
   const access = allocateStruct(library, [fstatSync(file).size, readBlock, file]);
   const document = library.FPDF_LoadCustomDocument(access, '');
-  const reply = document ? readDocument(document, page) : { problem: whyUnreadable(file) };
+  const reply = document ? await readDocument(document, page) : { problem: whyUnreadable(file) };
 
   library.FPDF_CloseDocument(document);
   pdfium.wasmExports.free(access);
@@ -93,6 +104,4 @@ async function readPdf({ path, page }: PdfRequest): Promise<PdfReply> {
   return reply;
 }
 
-serveTask(readPdf, (reply) =>
-  'bitmap' in reply && reply.bitmap ? [reply.bitmap.pixels.buffer] : [],
-);
+serveTask(readPdf);
