@@ -1,6 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { openSheets } from '@/components/common/overlays/sheets';
 import { linking } from '@/components/layout/linking';
 import type { Routes } from '@/components/layout/routes';
 import { useSession } from '@/services/session/hooks';
@@ -22,6 +24,8 @@ const Stack = createNativeStackNavigator<Routes>();
 export function Navigation() {
   const { t } = useTranslation();
   const { status } = useSession();
+  // What one member left open is not for the next to see.
+  useEffect(() => openSheets.get().forEach((sheet) => sheet.dismiss()), [status]);
   // Waiting here keeps the opened URL until it is known who is signed in.
   if (status === 'loading') return null;
   return (

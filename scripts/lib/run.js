@@ -29,8 +29,10 @@ export function run(command, args, settings) {
 }
 
 /** Hands over to a TypeScript program: signals reach it, and its exit code becomes ours. */
-export function handOver(file, args = [], settings) {
-  const child = spawn(process.execPath, ['--import', 'tsx', file, ...args], options(settings));
+export function handOver(file, args = []) {
+  // Otherwise glibc keeps each thread's freed bitmaps: about 130 MB after an export.
+  const env = { MALLOC_MMAP_THRESHOLD_: '1048576' };
+  const child = spawn(process.execPath, ['--import', 'tsx', file, ...args], options({ env }));
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => child.kill(signal));
   child.on('exit', (code) => process.exit(code ?? 1));
 }

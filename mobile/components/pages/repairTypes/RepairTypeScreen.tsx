@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/common/EmptyState';
 import { GonePage, Page } from '@/components/layout/Page';
@@ -12,9 +13,12 @@ export function RepairTypeScreen({ repairTypeId }: { repairTypeId?: string }) {
   const isAdmin = useMember().role === 'admin';
   const types = useRepairTypes();
   const downloaded = useDownloaded();
+  // Once open, the form stays open through later downloads, with what was typed.
+  const [opened, setOpened] = useState(downloaded);
+  if (downloaded && !opened) setOpened(true);
   const saved = types.find(({ id }) => id === repairTypeId);
   // A suggested look and a plot count are only right once everything is here.
-  if (!isAdmin || !downloaded) {
+  if (!isAdmin || !opened) {
     return (
       <Page title={t('common.repairTypes')} loading={isAdmin}>
         <EmptyState text={isAdmin ? t('common.loading') : describeProblem('admin-only')} />
