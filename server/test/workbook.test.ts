@@ -125,8 +125,8 @@ describe('a property with a scaled and an unscaled drawing', () => {
       ['Fine', '2.00', '1.01', '-1.00', '1,000', '1,005', 'scale not set on 1 drawing'],
       ['Wide', '1.00', '1.15', '+0.15', '50', '58', 'unit differs from the type’s'],
       ['Sealant', '3.00', '3.00', '0.00', '12.5', '37', ''],
-      ['Tiles', '10', '12', '+2', '1,000', '12,000', 'type linked twice'],
-      ['Grout', '10.5', '12', '+1.5', '—', '—', 'type linked twice'],
+      ['Tiles', '10', '12', '+2', '1,000', '12,000', 'type linked to more than one item'],
+      ['Grout', '10.5', '12', '+1.5', '—', '—', 'type linked to more than one item'],
       ['Scaffold', '1', '—', '—', '250,000', '—', ''],
       [
         'Total amount',
@@ -135,9 +135,9 @@ describe('a property with a scaled and an unscaled drawing', () => {
         '',
         '',
         '13,100',
-        'scale not set on 1 drawing\nunit differs from the type’s\ntype linked twice',
+        'scale not set on 1 drawing\nunit differs from the type’s\ntype linked to more than one item',
       ],
-      ['Plotted but not billed', '', '1', '', '', '', ''],
+      ['Plotted, but billed by no item', '', '1', '', '', '', ''],
     ]);
     expect(rows.at(-1)['Repair type']).toBe('Rebar spall');
   });

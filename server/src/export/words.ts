@@ -25,8 +25,8 @@ const en = {
   amount: 'Amount',
   totalAmount: 'Total amount',
   unitMismatch: 'unit differs from the type’s',
-  linkedTwice: 'type linked twice',
-  unbilled: 'Plotted but not billed',
+  linkedTwice: 'type linked to more than one item',
+  unbilled: 'Plotted, but billed by no item',
   noItems: 'No settlement items',
   settlementFootnote:
     'Each amount is the unrounded actual quantity × the unit price, rounded to a whole number.',
@@ -53,9 +53,9 @@ const ja: typeof en = {
   unitPrice: '単価',
   amount: '金額',
   totalAmount: '合計金額',
-  unitMismatch: '種別と単位が不一致',
-  linkedTwice: '種別の紐付けが重複',
-  unbilled: '精算項目のない補修',
+  unitMismatch: '単位が種別と異なります',
+  linkedTwice: '同じ種別が複数の項目にあります',
+  unbilled: 'プロット済みで精算項目のない種別',
   noItems: '精算項目はありません',
   settlementFootnote: '金額は、丸める前の実施数量×単価を四捨五入したものです。',
 };

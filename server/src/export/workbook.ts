@@ -22,6 +22,9 @@ import { printSetup } from './xlsx/printSetup';
 import { sheetNames } from './xlsx/sheetNames';
 import { FONT } from './xlsx/table';
 
+/** Half of a sheet's time is spent in other threads, but each takes 65 MB while it is drawn. */
+const SHEETS_AT_ONCE = 2;
+
 export interface WorkbookOrder {
   request: ExportRequest & { language: Language };
   snapshot: PropertySnapshot;
@@ -47,22 +50,26 @@ export async function makeWorkbook(
     printed.map(({ drawing }) => drawing.name),
     [words.totals, words.settlement],
   );
-  // One at a time: a sheet takes about 90 MB while it is drawn.
-  for (const [index, { drawing, imagePath }] of printed.entries()) {
-    const picture = await renderPrintSheet({
-      propertyName: property.name,
-      drawing,
-      imagePath,
-      types,
-      plots: plotsOf(drawing),
-      language,
-      dateText,
-    });
-    sheets.push(drawingSheet(tabs[index], drawing, picture));
-    await collectGarbage();
-    // The last step is the tables and the file itself.
-    reportProgress(sheets.length / (printed.length + 1));
+  const waiting = printed.entries();
+  let finished = 0;
+  async function printWaitingDrawings() {
+    for (const [index, { drawing, imagePath }] of waiting) {
+      const picture = await renderPrintSheet({
+        propertyName: property.name,
+        drawing,
+        imagePath,
+        types,
+        plots: plotsOf(drawing),
+        language,
+        dateText,
+      });
+      sheets[index] = drawingSheet(tabs[index], drawing, picture);
+      await collectGarbage();
+      // The last step is the tables and the file itself.
+      reportProgress(++finished / (printed.length + 1));
+    }
   }
+  await Promise.all(Array.from({ length: SHEETS_AT_ONCE }, printWaitingDrawings));
 
   const drawingTotals = drawings.map((drawing) => totalsByType(types, [drawing], plotsOf(drawing)));
   const totals = sumTotals(types, drawingTotals);
