@@ -8,10 +8,15 @@ import { expect, test } from './support/app';
 import { openCanvas } from './support/canvas';
 import { ADMIN, startServer } from './support/server';
 
-test('the tarball starts outside the checkout, does the core job and stops cleanly', async ({ page }) => {
+test('the tarball starts outside the checkout, does the core job and stops cleanly', async ({
+  page,
+}) => {
   test.skip(!process.env.TEST_PACKAGE, 'It installs packages, which takes minutes.');
   test.setTimeout(900_000);
-  const printed = execFileSync(process.execPath, ['scripts/package.js'], { cwd: ROOT, encoding: 'utf8' });
+  const printed = execFileSync(process.execPath, ['scripts/package.js'], {
+    cwd: ROOT,
+    encoding: 'utf8',
+  });
   const folder = mkdtempSync(join(tmpdir(), 'repair-record-package-'));
   const [, tarball] = /^Wrote (.*)$/m.exec(printed);
   execFileSync('tar', ['-xzf', join(ROOT, tarball), '--strip-components=1'], { cwd: folder });
@@ -30,7 +35,14 @@ test('the tarball starts outside the checkout, does the core job and stops clean
   } finally {
     await server.stop();
   }
-  await expect.poll(() => fetch(`${server.url}/api/health`).then(() => 'up', () => 'down')).toBe('down');
+  await expect
+    .poll(() =>
+      fetch(`${server.url}/api/health`).then(
+        () => 'up',
+        () => 'down',
+      ),
+    )
+    .toBe('down');
   await server.remove();
   rmSync(folder, { recursive: true });
 });

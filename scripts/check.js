@@ -5,6 +5,8 @@ installPackages();
 const results = [
   succeeds('prettier', ['--check', '--log-level', 'warn', '.']),
   succeeds('eslint', ['--max-warnings', '0', '.']),
-  ...['core', 'server', 'mobile'].map((project) => succeeds('tsc', ['--project', project])),
+  ...['core', 'server', 'mobile', 'scripts'].map((project) =>
+    succeeds('tsc', ['--project', project]),
+  ),
 ];
 process.exit(results.every(Boolean) ? 0 : 1);

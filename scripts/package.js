@@ -15,11 +15,13 @@ const CONTENTS = [
   'scripts/lib',
 ];
 
+/** @param {string} folder */
 const manifestOf = (folder) => JSON.parse(readFileSync(join(ROOT, folder, 'package.json'), 'utf8'));
 const { name, version, scripts } = manifestOf('.');
 const folder = `${name}-${version}`;
 const stage = join('build', folder);
 
+/** @type {(workspace: string, changes?: object) => void} */
 function stageManifest(workspace, changes) {
   const manifest = { ...manifestOf(workspace), devDependencies: undefined, ...changes };
   writeFileSync(join(ROOT, stage, workspace, 'package.json'), JSON.stringify(manifest, null, 2));

@@ -10,7 +10,15 @@ function track({ claims = false } = {}) {
     restoreCamera: jest.fn(),
   };
   const clock = { now: 0 };
-  return { ...trackTouches(() => heard, () => clock.now), heard, drag, clock };
+  return {
+    ...trackTouches(
+      () => heard,
+      () => clock.now,
+    ),
+    heard,
+    drag,
+    clock,
+  };
 }
 
 const finger = (x, id = 0) => [{ id, x, y: 0 }];
@@ -53,10 +61,12 @@ test('a pinch zooms about the fingers, and lifting one makes no jump', () => {
   move(finger(300, 1));
   up(finger(300, 1));
   move(finger(101));
-  expect(heard.moveCamera.mock.calls.map(([{ from, to, scale }]) => [from.x, to.x, scale])).toEqual([
-    [150, 200, 2],
-    [100, 101, 1],
-  ]);
+  expect(heard.moveCamera.mock.calls.map(([{ from, to, scale }]) => [from.x, to.x, scale])).toEqual(
+    [
+      [150, 200, 2],
+      [100, 101, 1],
+    ],
+  );
 });
 
 test.each([

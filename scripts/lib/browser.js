@@ -10,9 +10,9 @@ const APPLICATIONS = [
 
 /** The installed Chrome or Chromium. Without one, Playwright uses its own. */
 export function findBrowser() {
-  const onPath = process.env.PATH.split(delimiter).flatMap((folder) =>
-    NAMES.map((name) => join(folder, name)),
-  );
+  const onPath = (process.env.PATH ?? '')
+    .split(delimiter)
+    .flatMap((folder) => NAMES.map((name) => join(folder, name)));
   return [process.env.CHROME_PATH, ...onPath, ...APPLICATIONS].find(
     (path) => path && existsSync(path),
   );

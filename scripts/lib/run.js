@@ -4,6 +4,9 @@ import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
+/** @typedef {{cwd?: string, env?: Record<string, string>}} Settings */
+
+/** @type {(settings?: Settings) => import('node:child_process').SpawnOptions} */
 const options = ({ cwd = '.', env } = {}) => ({
   cwd: join(ROOT, cwd),
   stdio: 'inherit',
@@ -16,6 +19,7 @@ const options = ({ cwd = '.', env } = {}) => ({
   },
 });
 
+/** @type {(command: string, args: string[], settings?: Settings) => boolean} */
 export function succeeds(command, args, settings) {
   // On Windows, npm and its tools are batch files, which only a shell can start.
   const shell = process.platform === 'win32';
@@ -23,16 +27,22 @@ export function succeeds(command, args, settings) {
   return spawnSync(command, quoted, { ...options(settings), shell }).status === 0;
 }
 
-/** Runs a tool to its end, and ends this process if it fails. */
+/**
+ * Runs a tool to its end, and ends this process if it fails.
+ * @type {(command: string, args: string[], settings?: Settings) => void}
+ */
 export function run(command, args, settings) {
   if (!succeeds(command, args, settings)) process.exit(1);
 }
 
-/** Hands over to a TypeScript program: signals reach it, and its exit code becomes ours. */
+/**
+ * Hands over to a TypeScript program: signals reach it, and its exit code becomes ours.
+ * @type {(file: string, args?: string[]) => void}
+ */
 export function handOver(file, args = []) {
   // Otherwise glibc keeps each thread's freed bitmaps: about 130 MB after an export.
   const env = { MALLOC_MMAP_THRESHOLD_: '1048576' };
   const child = spawn(process.execPath, ['--import', 'tsx', file, ...args], options({ env }));
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => child.kill(signal));
+  for (const name of ['SIGINT', 'SIGTERM']) process.on(name, (signal) => child.kill(signal));
   child.on('exit', (code) => process.exit(code ?? 1));
 }

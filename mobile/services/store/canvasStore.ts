@@ -27,7 +27,12 @@ export const createCanvasStore = (world: CanvasWorld, draft: Draft | null) =>
     reducer: canvasReducer,
     preloadedState: { ...IDLE_CANVAS, draft, typeId: draft?.repairTypeId ?? null },
     // The development checks would walk the whole undo history at every tap.
-    middleware: (defaults) => defaults({ thunk: { extraArgument: world }, immutableCheck: false, serializableCheck: false }),
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument: world },
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
     devTools: false,
   });
 
