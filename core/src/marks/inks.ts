@@ -2,7 +2,7 @@ import { formatHex, interpolate, wcagContrast } from 'culori';
 import type { MarkSymbol, RepairType } from '../model/entities';
 import type { MarkMetrics } from './metrics';
 import { numbers } from './pathText';
-import { solidSymbol } from './symbols';
+import { symbolPath } from './symbols';
 
 export type MarkLook = Pick<RepairType, 'shape' | 'colour' | 'symbol'>;
 
@@ -31,7 +31,7 @@ export interface Hatch {
 export const LIGHT_INK = '#FFFFFF';
 const DARK_INK = '#1A1A1A';
 
-const isPale = (colour: string): boolean => wcagContrast(colour, LIGHT_INK) < 2.4;
+export const isPale = (colour: string): boolean => wcagContrast(colour, LIGHT_INK) < 2.4;
 
 export const haloColour = (colour: string): string => (isPale(colour) ? DARK_INK : LIGHT_INK);
 
@@ -50,7 +50,7 @@ function hatchFigure(symbol: MarkSymbol, size: number, ink: string, width: numbe
   const strokes = (d: string) => ({ d, stroke: ink, strokeWidth: width });
   switch (symbol) {
     case 'circle':
-      return { d: line(0.5, 0.5) + solidSymbol('circle', width * 2.8), fill: ink };
+      return { d: line(0.5, 0.5) + symbolPath({ symbol: 'circle', size: width * 2.8 }), fill: ink };
     case 'triangle':
       return strokes(rising);
     case 'square':

@@ -1,8 +1,8 @@
 import type { MarkSymbol } from '../model/entities';
 import type { ScreenPoint } from '../model/points';
-import { haloColour, hatchOf, labelColour, type Hatch, type MarkLook } from './inks';
+import { haloColour, hatchOf, isPale, labelColour, type Hatch, type MarkLook } from './inks';
 import type { MarkMetrics } from './metrics';
-import { outlinedSymbol, solidSymbol } from './symbols';
+import { symbolPath } from './symbols';
 
 /** How one type is drawn at one size. */
 export interface Pen extends MarkLook {
@@ -27,6 +27,20 @@ const SHOULDERS: Record<MarkSymbol, number> = {
   diamond: 0.6,
 };
 
+/**
+ * Solid for a point and outlined otherwise. In black and white a pale colour on its dark halo would
+ * read the other way round, so a pale point gets a dot, and a pale outline a pale core.
+ */
+function symbolInk({ shape, colour, symbol }: MarkLook, metrics: MarkMetrics): string {
+  const { symbolSize: size, outlineWidth } = metrics;
+  const solid = { symbol, size };
+  const hole = { ...solid, margin: -outlineWidth, isHole: true };
+  if (!isPale(colour)) return shape === 'point' ? symbolPath(solid) : symbolPath(solid, hole);
+  return shape === 'point'
+    ? symbolPath(solid, { symbol: 'circle', size: size * 0.3, isHole: true })
+    : symbolPath(solid, hole, { symbol, size: size * 0.48 });
+}
+
 export function penFor(look: MarkLook, keyLetter: string, metrics: MarkMetrics): Pen {
   const { shape, colour, symbol } = look;
   const { symbolSize, haloWidth, outlineWidth, labelHeight } = metrics;
@@ -40,11 +54,8 @@ export function penFor(look: MarkLook, keyLetter: string, metrics: MarkMetrics):
     labelColour: labelColour(colour),
     strokeWidth: shape === 'line' ? metrics.strokeWidth : outlineWidth,
     hatch: shape === 'area' ? hatchOf(look, metrics) : null,
-    symbolHalo: solidSymbol(symbol, symbolSize, haloWidth),
-    symbolInk:
-      shape === 'point'
-        ? solidSymbol(symbol, symbolSize)
-        : outlinedSymbol(symbol, symbolSize, outlineWidth),
+    symbolHalo: symbolPath({ symbol, size: symbolSize, margin: haloWidth }),
+    symbolInk: symbolInk(look, metrics),
     // Level with an area's symbol, where it is likeliest to stay inside the area.
     labelOffset:
       shape === 'area'

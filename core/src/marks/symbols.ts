@@ -45,31 +45,37 @@ const grown = (corners: Corner[], size: number, margin: number): Corner[] =>
     return [corner[0] * size + (ax + bx) * reach, corner[1] * size + (ay + by) * reach];
   });
 
-/** Relative path commands that start at the symbol's centre and end at its first corner. */
-function contour(symbol: MarkSymbol, size: number, margin: number, from: Corner, isHole: boolean) {
-  if (symbol === 'circle') {
-    const radius = size / 2 + margin;
-    const half = (dx: number) => `a${numbers(radius, radius, 0, 0, isHole ? 0 : 1, dx, 0)}`;
-    const d = `m${numbers(-radius - from[0], -from[1])}${half(2 * radius)}${half(-2 * radius)}z`;
-    return { d, end: [-radius, 0] as Corner };
-  }
-  const corners = grown(CORNERS[symbol], size, margin);
-  if (isHole) corners.reverse();
-  const steps = corners.flatMap(([x, y], index) => {
-    const [lastX, lastY] = corners[index - 1] ?? from;
-    return [x - lastX, y - lastY];
-  });
-  return { d: `m${numbers(...steps)}z`, end: corners[0] };
+export interface Contour {
+  readonly symbol: MarkSymbol;
+  readonly size: number;
+  readonly margin?: number;
+  readonly isHole?: boolean;
 }
 
-/** The solid symbol, as path commands to follow a move to its centre. */
-export const solidSymbol = (symbol: MarkSymbol, size: number, margin = 0): string =>
-  contour(symbol, size, margin, [0, 0], false).d;
-
-/** The symbol's outline as a shape to fill, which is far quicker to paint than a stroke. */
-export function outlinedSymbol(symbol: MarkSymbol, size: number, width: number): string {
-  const outer = contour(symbol, size, 0, [0, 0], false);
-  return outer.d + contour(symbol, size, -width, outer.end, true).d;
+/**
+ * Concentric contours as one shape, in path commands to follow a move to its centre. Outlines are
+ * filled rings too, since a fill is far quicker to paint than a stroke.
+ */
+export function symbolPath(...contours: Contour[]): string {
+  let pen: Corner = [0, 0];
+  const stepTo = ([x, y]: Corner): Corner => {
+    const step: Corner = [x - pen[0], y - pen[1]];
+    pen = [x, y];
+    return step;
+  };
+  const closed = contours.map(({ symbol, size, margin = 0, isHole }) => {
+    if (symbol === 'circle') {
+      const radius = size / 2 + margin;
+      const half = (dx: number) => `a${numbers(radius, radius, 0, 0, isHole ? 0 : 1, dx, 0)}`;
+      return `m${numbers(...stepTo([-radius, 0]))}${half(2 * radius)}${half(-2 * radius)}z`;
+    }
+    const corners = grown(CORNERS[symbol], size, margin);
+    if (isHole) corners.reverse();
+    const steps = corners.flatMap(stepTo);
+    pen = corners[0];
+    return `m${numbers(...steps)}z`;
+  });
+  return closed.join('');
 }
 
 /** A test of whether a point, measured from the symbol's centre, lies on the solid symbol. */
