@@ -36,6 +36,3 @@ export const usePropertyTotals = (propertyId: string): TypeTotal[] =>
       ...replica.drawingsOf(propertyId).map(({ id }) => drawingTotals(replica, id)),
     ),
   );
-
-export const plotCountOf = (totals: readonly TypeTotal[]): number =>
-  totals.reduce((count, total) => count + total.plotCount, 0);

@@ -14,10 +14,12 @@ export interface HeaderProps {
   /** A top-level tab has no way back. */
   isTab?: boolean;
   onBack?: () => void;
+  /** Stands beside the back arrow. */
+  status?: ReactNode;
   actions?: ReactNode;
 }
 
-export function Header({ title, subtitle, isTab, onBack, actions }: HeaderProps) {
+export function Header({ title, subtitle, isTab, onBack, status, actions }: HeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
@@ -31,20 +33,19 @@ export function Header({ title, subtitle, isTab, onBack, actions }: HeaderProps)
             onPress={onBack ?? navigation.goBack}
           />
         )}
+        {status}
       </Inline>
       <View style={styles.titles}>
-        <Text role="heading" weight="medium" numberOfLines={1}>
+        <Text role="heading" weight="medium" numberOfLines={1} style={styles.title}>
           {title}
         </Text>
         {!!subtitle && (
-          <Text size="label" tone="secondaryText" numberOfLines={1}>
+          <Text size="label" tone="secondaryText" numberOfLines={1} style={styles.title}>
             {subtitle}
           </Text>
         )}
       </View>
-      <View style={styles.actionSide}>
-        <Inline style={styles.actions}>{actions}</Inline>
-      </View>
+      <Inline style={styles.actions}>{actions}</Inline>
     </View>
   );
 }
@@ -57,8 +58,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 8,
     backgroundColor: colours.card,
   },
-  side: { flex: 1, minWidth: sizes.touch },
-  titles: { flexShrink: 1, alignItems: 'center' },
-  actionSide: { flex: 1, minWidth: 'auto', alignItems: 'flex-end' },
-  actions: { gap: 8 },
+  // The sides never shrink, so the title gives way; equal minimums keep it centred.
+  side: { minWidth: '28%', gap: 4 },
+  titles: { flex: 1, minWidth: 0 },
+  title: { textAlign: 'center' },
+  actions: { minWidth: '28%', gap: 8, justifyContent: 'flex-end' },
 });

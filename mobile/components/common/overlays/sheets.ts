@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { createObservable } from '@/services/observable';
 
 export interface OpenSheet {
@@ -21,6 +22,8 @@ export function presentSheet<Result = void>(
   render: (close: (result?: Result) => void) => ReactNode,
   { holdsInput = false } = {},
 ): Promise<Result | undefined> {
+  // A sheet makes room only for a keyboard that opens after it.
+  Keyboard.dismiss();
   return new Promise((resolve) => {
     const key = sheetCount++;
     const close = (result?: Result) => {

@@ -40,16 +40,8 @@ export function CanvasScreen({ drawing }: { drawing: Drawing }) {
         fixed
         title={drawing.name}
         subtitle={subtitle}
-        actions={
-          narrow ? (
-            <SyncBadge />
-          ) : (
-            <>
-              <SyncBadge />
-              {actions}
-            </>
-          )
-        }
+        status={<SyncBadge />}
+        actions={!narrow && actions}
       >
         {narrow && <Inline style={styles.actions}>{actions}</Inline>}
         <View style={styles.screen}>

@@ -41,6 +41,14 @@ export function ZoomButtons({
 }
 
 const styles = StyleSheet.create({
-  column: { position: 'absolute', top: 8, right: 8, gap: 6 },
+  // Its ground also keeps a tap between two buttons off the drawing.
+  column: {
+    position: 'absolute',
+    top: 8,
+    right: 8,
+    gap: 4,
+    borderRadius: sizes.smallRadius,
+    backgroundColor: colours.card,
+  },
   button: { borderRadius: sizes.smallRadius, backgroundColor: colours.field },
 });
