@@ -6,7 +6,6 @@ import {
   type Language,
   type Plot,
 } from '@repair-record/core';
-import writeExcelFile from 'write-excel-file/node';
 import { renderPrintSheet, renderSwatch } from '../print';
 import type { PropertySnapshot } from '../sync/snapshot';
 import { collectGarbage } from '../workers/collectGarbage';
@@ -16,11 +15,9 @@ import type { Report } from './sheets/report';
 import { settlementSheet } from './sheets/settlementSheet';
 import { totalsSheet } from './sheets/totalsSheet';
 import { timeText, workbookWords } from './words';
-import { pictures } from './xlsx/pictures';
 import type { PrintedSheet } from './xlsx/printedSheet';
-import { printSetup } from './xlsx/printSetup';
 import { sheetNames } from './xlsx/sheetNames';
-import { FONT } from './xlsx/table';
+import { writeWorkbook } from './xlsx/writeWorkbook';
 
 /** Half of a sheet's time is spent in other threads, but each takes 65 MB while it is drawn. */
 const SHEETS_AT_ONCE = 2;
@@ -88,8 +85,5 @@ export async function makeWorkbook(
   if (request.sheets.includes('totals')) sheets.push(totalsSheet(report));
   if (request.sheets.includes('settlement')) sheets.push(settlementSheet(report));
 
-  return writeExcelFile(sheets, {
-    ...FONT,
-    features: [pictures(sheets), printSetup(sheets)],
-  }).toBuffer();
+  return writeWorkbook(sheets);
 }

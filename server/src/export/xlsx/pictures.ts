@@ -33,7 +33,7 @@ function anchor(
  * In place of write-excel-file's own `images`, which stores a swatch again for each row, under
  * file names that some readers, such as exceljs, pass over.
  */
-export function pictures(sheets: readonly PrintedSheet[]): Feature<FileContent> {
+export function pictures(sheets: readonly PrintedSheet[]) {
   const distinct = new Set(sheets.flatMap((sheet) => sheet.pictures.map(({ picture }) => picture)));
   const paths = new Map(
     [...distinct].map((picture, n) => [
@@ -50,7 +50,7 @@ export function pictures(sheets: readonly PrintedSheet[]): Feature<FileContent> 
   const contentType = (format: string) =>
     tag('Default', { Extension: format, ContentType: `image/${format}` });
 
-  return {
+  const feature: Feature<FileContent> = {
     files: {
       transform: {
         '[Content_Types].xml': { insert: () => ['jpeg', 'png'].map(contentType).join('') },
@@ -61,10 +61,8 @@ export function pictures(sheets: readonly PrintedSheet[]): Feature<FileContent> 
           insert: (_, { sheetIndex }) => sheets[sheetIndex].pictures.map(link).join(''),
         },
       },
-      write: {
-        files: () =>
-          Object.fromEntries([...paths].map(([{ image }, path]) => [`xl/${path}`, image])),
-      },
     },
   };
+  const files = Object.fromEntries([...paths].map(([{ image }, path]) => [`xl/${path}`, image]));
+  return { feature, files };
 }
