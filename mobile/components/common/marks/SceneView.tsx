@@ -25,13 +25,15 @@ export const SceneView = memo(function SceneView({ scene, width, height }: Props
   const draw = (path: ScenePath) => <MarkPath key={path.key} path={path} scope={scope} />;
   return (
     <Svg width={width} height={height}>
-      <Defs>
-        {scene.hatches.map((hatch) => (
-          <HatchPattern key={hatch.key} hatch={hatch} scope={scope} />
-        ))}
-      </Defs>
+      {scene.hatches.length > 0 && (
+        <Defs>
+          {scene.hatches.map((hatch) => (
+            <HatchPattern key={hatch.key} hatch={hatch} scope={scope} />
+          ))}
+        </Defs>
+      )}
       {scene.faded.length > 0 && <G opacity={FADED_OPACITY}>{scene.faded.map(draw)}</G>}
-      <G>{scene.paths.map(draw)}</G>
+      {scene.paths.map(draw)}
     </Svg>
   );
 });

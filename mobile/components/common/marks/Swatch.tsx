@@ -1,5 +1,13 @@
-import { MARK_SIZES, swatchScene, swatchSize, type MarkLook } from '@repair-record/core';
-import { memo, useMemo } from 'react';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import {
+  MARK_SIZES,
+  swatchScene,
+  swatchSize,
+  type MarkLook,
+  type MarkSymbol,
+  type Shape,
+} from '@repair-record/core';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SceneView } from './SceneView';
 
@@ -10,12 +18,15 @@ interface Props {
 
 const SIZE = swatchSize(MARK_SIZES.medium);
 
+// The palette, the legend and the totals all show the same few.
+const sceneOf = weakMapMemoize(
+  (shape: Shape, colour: string, symbol: MarkSymbol, keyLetter: string | null) =>
+    swatchScene({ shape, colour, symbol }, MARK_SIZES.medium, keyLetter),
+);
+
 /** A type's mark. It is hidden from screen readers, since the row beside it says it in words. */
 export const Swatch = memo(function Swatch({ type: { shape, colour, symbol }, keyLetter }: Props) {
-  const scene = useMemo(
-    () => swatchScene({ shape, colour, symbol }, MARK_SIZES.medium, keyLetter),
-    [shape, colour, symbol, keyLetter],
-  );
+  const scene = sceneOf(shape, colour, symbol, keyLetter ?? null);
   return (
     <View aria-hidden testID="swatch" style={styles.swatch}>
       <SceneView scene={scene} {...SIZE} />

@@ -10,7 +10,7 @@ export function DrawingImage({ uri, placement }: { uri?: string; placement: Plac
     <View
       style={[
         styles.sheet,
-        !uri && styles.placeholder,
+        uri ? styles.faded : styles.placeholder,
         { transform: transformBetween(SHEET, placement) },
       ]}
     >
@@ -30,5 +30,7 @@ export function DrawingImage({ uri, placement }: { uri?: string; placement: Plac
 const styles = StyleSheet.create({
   sheet: { ...SHEET, position: 'absolute', transformOrigin: 'left top' },
   placeholder: { backgroundColor: colours.field },
-  image: { flex: 1, opacity: 0.7 },
+  // Not on the image: Android would draw that into a texture of its layout size, and blur a zoom.
+  faded: { opacity: 0.7 },
+  image: { flex: 1 },
 });
