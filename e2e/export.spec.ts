@@ -145,7 +145,7 @@ test('acceptance 11: the file has a marked sheet per drawing, and the figures on
   };
   for (const [figure, column] of Object.entries(figures)) {
     await expect(page.getByTestId('settlement-item').getByTestId(figure)).toHaveText(
-      items.map((row) => row[column]),
+      items.map((row) => row[column].replace('-', '−')),
     );
   }
   await expect(page.getByTestId('total-amount')).toHaveText(rows[4].Amount);
