@@ -110,6 +110,7 @@ test("a changed role and a disabled account reach the member's device", async ({
   await signIn(otherDevice, server, { account, path: '/settings' });
   await signIn(page, server, { path: '/members' });
   await manage(page, ADMIN.email, 'Make member');
+  await button(sheet(page), 'Make member').tap();
   await expect(
     page.getByText('The company needs at least one active administrator.'),
   ).toBeVisible();

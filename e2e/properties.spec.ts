@@ -147,6 +147,8 @@ test('a failed upload stays "uploading", through a reload, until a retry works',
     route.fulfill({ status: 500, json: { code: 'server-error', message: '' } }),
   );
   await button(page, 'Add drawing').tap();
+  await chooseFile(page, await png('Wrong.png'));
+  await field(page, 'Name').tap();
   await chooseFile(page, await png());
   await button(page, 'Save').tap();
   await expect(page.getByTestId('upload')).toContainText('Uploading');

@@ -2,7 +2,8 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openSheets } from '@/components/common/overlays/sheets';
+import { dismissSheets, holdsNothing } from '@/components/common/overlays/sheets';
+import { shieldLastTap } from '@/components/common/overlays/tapShield';
 import { linking } from '@/components/layout/linking';
 import type { Routes } from '@/components/layout/routes';
 import { useSession } from '@/services/session/hooks';
@@ -21,16 +22,29 @@ import { VerifyEmailRoute } from './verifyEmail';
 
 const Stack = createNativeStackNavigator<Routes>();
 
+function leavePage() {
+  shieldLastTap();
+  dismissSheets(holdsNothing);
+}
+
 export function Navigation() {
   const { t } = useTranslation();
   const { status } = useSession();
   // What one member left open is not for the next to see.
-  useEffect(() => openSheets.get().forEach((sheet) => sheet.dismiss()), [status]);
+  useEffect(() => dismissSheets(), [status]);
   // Waiting here keeps the opened URL until it is known who is signed in.
   if (status === 'loading') return null;
   return (
-    <NavigationContainer linking={linking} documentTitle={{ formatter: () => t('common.appName') }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <NavigationContainer
+      linking={linking}
+      onStateChange={leavePage}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <Stack.Navigator
+        // A link opened while signed out is followed after signing in.
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+        screenOptions={{ headerShown: false }}
+      >
         {status === 'signedOut' && <Stack.Screen name="SignIn" component={SignInRoute} />}
         {status === 'unverified' && (
           <Stack.Screen name="VerifyEmail" component={VerifyEmailRoute} />

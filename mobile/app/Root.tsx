@@ -10,6 +10,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SheetHost } from '@/components/common/overlays/SheetHost';
+import { TapShield } from '@/components/common/overlays/tapShield';
 import { ToastHost } from '@/components/common/overlays/toasts';
 import { paperTheme } from '@/constants/theme';
 import '@/locales';
@@ -39,6 +40,7 @@ export function Root() {
             {ready && <Navigation />}
             <SheetHost />
             <ToastHost />
+            <TapShield />
           </SessionProvider>
         </ThemeProvider>
       </SafeAreaProvider>

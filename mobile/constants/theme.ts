@@ -19,6 +19,8 @@ export const colours = {
   successGround: '#E6F4E6',
   waiting: '#856404',
   waitingGround: '#FFF3CD',
+  // Android passes touches through a view that has no ground at all.
+  unseen: 'rgba(0, 0, 0, 0.01)',
   scrim: 'rgba(0, 0, 0, 0.4)',
   selectionGlow: 'rgba(19, 70, 134, 0.22)',
 } as const;

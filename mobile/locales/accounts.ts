@@ -37,6 +37,7 @@ export const accounts = defineText(
     resendLink: 'Resend verification link',
     makeAdmin: 'Make administrator',
     makeMember: 'Make member',
+    demoteWarning: 'This account can then no longer manage members or repair types.',
     resetPassword: 'Reset password',
     resetWarning:
       'The present password stops working, and the member must sign in again. Unsent work stays on their device.',
@@ -81,6 +82,7 @@ export const accounts = defineText(
     resendLink: '確認リンクを再送',
     makeAdmin: '管理者にする',
     makeMember: '一般メンバーにする',
+    demoteWarning: 'このアカウントはメンバーと補修種別を管理できなくなります。',
     resetPassword: 'パスワードを再発行',
     resetWarning:
       '現在のパスワードは使えなくなり、再度サインインが必要になります。未送信の作業は本人の端末に残ります。',

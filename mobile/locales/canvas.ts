@@ -47,7 +47,7 @@ export const canvas = defineText(
     scaleSet: '{{property}} · 縮尺設定済み',
     scaleNotSet: '{{property}} · 縮尺未設定',
     palette: '補修種別',
-    allTypes: 'すべての種別',
+    allTypes: '全種別',
     noTypes: '補修種別がありません。管理者が追加できます。',
     selectMode: '選択',
     selectHint: 'プロットをタップして編集するか、種別を選んで追加します。',

@@ -25,13 +25,14 @@ function openCanvas() {
       drawingId: 'wall',
       types: () => TYPES,
       plots,
+      plot: (id) => saved.get(id),
       savePlot: (plot) => saved.set(plot.id, plot),
       newId: () => `plot ${ids++}`,
       refuse: (problem) => problems.push(problem),
     },
     null,
   );
-  return { ...store, plots, problems };
+  return { ...store, plots, problems, saved };
 }
 
 const tap = (x, y, long = false) =>
@@ -90,7 +91,7 @@ test('the palette neither retypes a selected plot nor drops a line that cannot b
   [chooseType('Fine crack'), tap(300, 300), tap(301, 301), chooseType('Wide crack')].forEach(
     (action) => dispatch(action),
   );
-  expect(problems).toEqual(['too-few-points']);
+  expect(problems).toEqual(['plot-unfinished']);
   expect(getState()).toMatchObject({ typeId: 'Fine crack', draft: { points: [{ x: 0.3 }] } });
 });
 
@@ -129,4 +130,21 @@ test('undo shows the type that it touches', () => {
   expect(getState()).toMatchObject({ hiddenTypeIds: ['Cracked tile'], typeId: null });
   dispatch(undo());
   expect(getState().hiddenTypeIds).toEqual([]);
+});
+
+test('undo and redo leave a colleague’s later edit, or deletion, standing', () => {
+  const { dispatch, plots, problems, saved } = openCanvas();
+  [
+    chooseType('Cracked tile'),
+    tap(100, 100),
+    editSelected({ points: [{ x: 0.5, y: 0.5 }] }),
+  ].forEach((action) => dispatch(action));
+  const colleague = (edit) => saved.set('plot 0', { ...saved.get('plot 0'), ...edit });
+
+  colleague({ count: 25 });
+  dispatch(undo());
+  expect(plots()).toMatchObject([{ count: 25, points: [{ x: 0.1, y: 0.1 }] }]);
+  colleague({ deleted: true });
+  dispatch(redo());
+  expect([plots(), problems]).toEqual([[], ['not-found']]);
 });

@@ -1,4 +1,5 @@
 import type { AnyFieldApi } from '@tanstack/react-form';
+import { Platform } from 'react-native';
 import { describeProblem } from '@/services/describeError';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -16,6 +17,8 @@ export function FormText({ field, ...rest }: TextFieldProps & { field: AnyFieldA
       onChangeText={field.handleChange}
       onBlur={field.handleBlur}
       error={fieldError(field)}
+      // On a tablet's keyboard, Return only closes the keyboard.
+      onSubmitEditing={Platform.OS === 'web' ? () => field.form.handleSubmit() : undefined}
       {...rest}
     />
   );

@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colours, fonts, sizes, textSizes } from '@/constants/theme';
 import { IconButton } from './IconButton';
 import { fieldBoxStyle, Labelled, type LabelProps } from './Labelled';
+import { TypingListener } from './overlays/sheets';
 
 export type TextFieldProps = LabelProps & Omit<TextInputProps, 'style'>;
 
@@ -13,9 +14,11 @@ export function TextField({
   error,
   style,
   secureTextEntry,
+  onChangeText,
   ...input
 }: TextFieldProps) {
   const { t } = useTranslation();
+  const onTyping = use(TypingListener);
   const [revealed, setRevealed] = useState(false);
   return (
     <Labelled label={label} hideLabel={hideLabel} error={error} style={style}>
@@ -25,6 +28,10 @@ export function TextField({
           placeholderTextColor={colours.secondaryText}
           secureTextEntry={secureTextEntry && !revealed}
           style={[styles.input, input.multiline && styles.multiline]}
+          onChangeText={(text) => {
+            onTyping();
+            onChangeText?.(text);
+          }}
           {...input}
         />
         {secureTextEntry && (

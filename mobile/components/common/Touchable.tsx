@@ -6,13 +6,14 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { sizes } from '@/constants/theme';
+import { noteTap } from './overlays/tapShield';
 
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
 /** Whatever can be tapped: large enough for a thumb, and visibly pressed. */
-export function Touchable({ style, ...rest }: Props) {
+export function Touchable({ style, onPress, ...rest }: Props) {
   return (
     <Pressable
       role="button"
@@ -22,6 +23,10 @@ export function Touchable({ style, ...rest }: Props) {
         pressed && styles.pressed,
         rest.disabled && styles.disabled,
       ]}
+      onPress={(event) => {
+        noteTap(event);
+        onPress?.(event);
+      }}
       {...rest}
     />
   );

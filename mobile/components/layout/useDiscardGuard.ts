@@ -1,21 +1,16 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { confirm } from '@/components/common/overlays/confirm';
+import { useEffect, useRef } from 'react';
+import { confirmDiscard } from '@/components/common/overlays/confirm';
+import { warnOnUnload } from '@/services/platform/warnOnUnload';
 
 /** Asks before leaving a page with unsaved input. Returns a way to leave once it is saved. */
 export function useDiscardGuard(unsaved: boolean): (leave: () => void) => void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const saved = useRef(false);
 
+  useEffect(() => (unsaved ? warnOnUnload() : undefined), [unsaved]);
   usePreventRemove(unsaved, async ({ data }) => {
-    const question = {
-      title: t('common.discardTitle'),
-      action: t('common.discard'),
-      destructive: true,
-    };
-    if (saved.current || (await confirm(question))) navigation.dispatch(data.action);
+    if (saved.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
   return (leave) => {

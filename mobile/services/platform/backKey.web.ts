@@ -1,8 +1,13 @@
 let listeners: (() => void)[] = [];
 
-window.addEventListener('keydown', (event) => {
-  if (event.key === 'Escape' && !event.isComposing) listeners.at(-1)?.();
-});
+// Captured, since a text field keeps its keys to itself.
+window.addEventListener(
+  'keydown',
+  (event) => {
+    if (event.key === 'Escape' && !event.isComposing) listeners.at(-1)?.();
+  },
+  { capture: true },
+);
 
 export function onBackKey(listener: () => void): () => void {
   listeners.push(listener);

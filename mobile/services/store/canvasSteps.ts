@@ -2,10 +2,12 @@ import {
   distinctVertices,
   geometryProblem,
   LIMITS,
+  MIN_VERTICES,
   type Plot,
   type Shape,
   type SheetPoint,
 } from '@repair-record/core';
+import { changedFields } from '../changedFields';
 import { canvasActions, type Draft, type Moment } from './canvasSlice';
 import type { CanvasThunk, CanvasWorld } from './canvasStore';
 
@@ -36,15 +38,23 @@ const takeStep =
     dispatch(stepTaken({ before, after }));
   };
 
+/** Changes only what the step changed, so that a colleague's later edit or deletion stands. */
+function replay(world: CanvasWorld, { plot: from }: Moment, { plot: to }: Moment): void {
+  if (!from || !to) return;
+  const current = world.plot(to.id) ?? from;
+  if (current.deleted && !from.deleted) return world.refuse('not-found');
+  world.savePlot({ ...current, ...changedFields(from, to) });
+}
+
 export const undo = (): CanvasThunk => (dispatch, getState, world) => {
-  const plot = getState().past.at(-1)?.before.plot;
-  if (plot) world.savePlot(plot);
+  const step = getState().past.at(-1);
+  if (step) replay(world, step.after, step.before);
   dispatch(stepUndone());
 };
 
 export const redo = (): CanvasThunk => (dispatch, getState, world) => {
-  const plot = getState().future.at(-1)?.after.plot;
-  if (plot) world.savePlot(plot);
+  const step = getState().future.at(-1);
+  if (step) replay(world, step.before, step.after);
   dispatch(stepRedone());
 };
 
@@ -88,8 +98,10 @@ export const finishDraft =
 /** Choosing another type first finishes what is being drawn, so nothing is lost or retyped. */
 export const chooseType =
   (typeId: string | null): CanvasThunk =>
-  (dispatch) => {
-    if (dispatch(finishDraft())) dispatch(typeChosen(typeId));
+  (dispatch, getState, world) => {
+    const { draft } = getState();
+    if (draft && draft.points.length < MIN_VERTICES[draft.shape]) world.refuse('plot-unfinished');
+    else if (dispatch(finishDraft())) dispatch(typeChosen(typeId));
   };
 
 export type PlotEdit = Partial<
@@ -99,10 +111,10 @@ export type PlotEdit = Partial<
 export const editPlot =
   (plotId: string, edit: PlotEdit): CanvasThunk =>
   (dispatch, getState, world) => {
-    const plot = world.plots().findLast(({ id }) => id === plotId);
+    const plot = world.plot(plotId);
     const type = world.types().find(({ id }) => id === plot?.repairTypeId);
-    if (!plot || !type) return world.refuse('not-found');
-    const points = distinctVertices(type.shape, edit.points ?? plot.points);
+    if (!plot || plot.deleted || !type) return world.refuse('not-found');
+    const points = edit.points ? distinctVertices(type.shape, edit.points) : plot.points;
     const problem = edit.points && geometryProblem(type.shape, points);
     if (problem) return world.refuse(problem);
     dispatch(takeStep({ draft: getState().draft, plot: { ...plot, ...edit, points } }, plot));

@@ -8,6 +8,8 @@ export interface CanvasWorld {
   drawingId: string;
   types: () => readonly RepairType[];
   plots: () => readonly Plot[];
+  /** As it stands now, even if deleted. */
+  plot: (id: string) => Plot | undefined;
   savePlot: (plot: Plot) => void;
   newId: () => string;
   /** Tells the member why a step was not taken, by problem code. */

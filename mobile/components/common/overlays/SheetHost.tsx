@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -13,19 +13,34 @@ import { colours, sizes } from '@/constants/theme';
 import { useObservable } from '@/services/observable';
 import { onBackKey } from '@/services/platform/backKey';
 import { Text } from '../Text';
-import { openSheets, type OpenSheet } from './sheets';
+import { confirmDiscard } from './confirm';
+import { holdsNothing, markTyped, openSheets, TypingListener, type OpenSheet } from './sheets';
+import { useSheetFocus } from './useSheetFocus';
 
 const OPENING = { duration: 160 };
 
-function Sheet({ title, content, holdsInput, dismiss }: Omit<OpenSheet, 'key'>) {
+function Sheet({ sheet }: { sheet: OpenSheet }) {
+  const { key, title, content, pinned, typed, dismiss } = sheet;
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  useEffect(() => onBackKey(dismiss), [dismiss]);
+  const dialog = useRef<View>(null);
+  useSheetFocus(dialog);
+  const back = useEffectEvent(async () => {
+    if (!pinned && (!typed || (await confirmDiscard()))) dismiss();
+  });
+  useEffect(() => onBackKey(() => void back()), []);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-      <View role="dialog" aria-modal aria-label={title} style={styles.frame}>
-        {!holdsInput && (
+      <View
+        ref={dialog}
+        role="dialog"
+        tabIndex={-1}
+        aria-modal
+        aria-label={title}
+        style={styles.frame}
+      >
+        {holdsNothing(sheet) && (
           <Pressable
             role="button"
             aria-label={t('common.close')}
@@ -36,7 +51,7 @@ function Sheet({ title, content, holdsInput, dismiss }: Omit<OpenSheet, 'key'>) 
         <BottomSheet
           accessible={false}
           animationConfigs={OPENING}
-          enablePanDownToClose={!holdsInput}
+          enablePanDownToClose={holdsNothing(sheet)}
           enableContentPanningGesture={false}
           onClose={dismiss}
           topInset={insets.top + sizes.header}
@@ -49,7 +64,7 @@ function Sheet({ title, content, holdsInput, dismiss }: Omit<OpenSheet, 'key'>) 
               <Text role="heading" size="sheetTitle" weight="medium">
                 {title}
               </Text>
-              {content}
+              <TypingListener value={() => markTyped(key)}>{content}</TypingListener>
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
@@ -60,12 +75,12 @@ function Sheet({ title, content, holdsInput, dismiss }: Omit<OpenSheet, 'key'>) 
 
 /** Mounted once, at the root. */
 export function SheetHost() {
-  return useObservable(openSheets).map(({ key, ...sheet }) => <Sheet key={key} {...sheet} />);
+  return useObservable(openSheets).map((sheet) => <Sheet key={sheet.key} sheet={sheet} />);
 }
 
 const styles = StyleSheet.create({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colours.scrim },
-  frame: { flex: 1 },
+  frame: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   sheet: { borderTopLeftRadius: 24, borderTopRightRadius: 24, borderRadius: 0 },
   handle: { width: 32, height: 4, backgroundColor: colours.secondaryText },
   content: { gap: sizes.gap, paddingHorizontal: sizes.page },

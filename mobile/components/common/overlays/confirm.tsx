@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { i18n } from '@/locales';
 import { Text } from '../Text';
 import { SheetActions } from './SheetActions';
 import { presentSheet } from './sheets';
@@ -32,3 +33,10 @@ export async function confirm({
   ));
   return answer ?? false;
 }
+
+export const confirmDiscard = (): Promise<boolean> =>
+  confirm({
+    title: i18n.t('common.discardTitle'),
+    action: i18n.t('common.discard'),
+    destructive: true,
+  });

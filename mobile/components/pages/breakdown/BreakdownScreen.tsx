@@ -9,6 +9,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { shieldLastTap } from '@/components/common/overlays/tapShield';
 import { toastSuccess } from '@/components/common/overlays/toasts';
 import { Text } from '@/components/common/Text';
 import { TextField } from '@/components/common/TextField';
@@ -43,6 +44,7 @@ export function BreakdownScreen({ propertyId }: { propertyId: string }) {
         feedback: replica.feedback(),
         items: replica.settlementItemsOf(propertyId),
       });
+      shieldLastTap();
       setReview({ proposed, skipped });
     } catch (refusal) {
       setError(describeError(refusal));

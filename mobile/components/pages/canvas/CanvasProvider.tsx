@@ -3,11 +3,10 @@ import { Provider } from 'react-redux';
 import { toastError, toastProblem } from '@/components/common/overlays/toasts';
 import { describeProblem } from '@/services/describeError';
 import { newId } from '@/services/newId';
-import { useRemembered } from '@/services/storage/useRemembered';
-import type { Draft } from '@/services/store/canvasSlice';
 import { createCanvasStore } from '@/services/store/canvasStore';
 import { currentReplica, save } from '@/services/sync/current';
 import { useCanvasPreferences } from './canvasPreferences';
+import { useKeptDraft } from './useKeptDraft';
 
 interface Props {
   drawingId: string;
@@ -18,13 +17,14 @@ function StoreProvider({
   drawingId,
   children,
   kept,
-}: Props & { kept: ReturnType<typeof useRemembered<Draft>> }) {
+}: Props & { kept: ReturnType<typeof useKeptDraft> }) {
   const [store] = useState(() =>
     createCanvasStore(
       {
         drawingId,
         types: () => currentReplica().types(),
         plots: () => currentReplica().plotsOf(drawingId),
+        plot: (id) => currentReplica().latest('plot', id),
         savePlot: (plot) => save('plot', plot),
         newId,
         refuse: (problem) => toastProblem(describeProblem(problem)),
@@ -48,7 +48,7 @@ function StoreProvider({
 
 /** The tool state of one drawing, beginning with any plot that was left unfinished. */
 export function CanvasProvider(props: Props) {
-  const kept = useRemembered<Draft>(`draft/${props.drawingId}`);
+  const kept = useKeptDraft(props.drawingId);
   const { loaded } = useCanvasPreferences();
   return loaded && kept.loaded && <StoreProvider {...props} kept={kept} />;
 }

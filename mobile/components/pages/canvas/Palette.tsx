@@ -10,12 +10,13 @@ import { choose } from '@/components/common/overlays/choose';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { useLandscape } from '@/components/layout/useLandscape';
-import { colours, sizes } from '@/constants/theme';
+import { colours, sizes, textSizes } from '@/constants/theme';
 import { spokenType } from '@/services/quantityText';
 import { chooseType } from '@/services/store/canvasSteps';
 import { useCanvas, useCanvasDispatch } from '@/services/store/canvasStore';
 import { useRepairTypes } from '@/services/sync/hooks';
 import { useKeyLetters } from './canvasHooks';
+import { shortName } from './shortName';
 import { typeChoice } from '@/components/common/marks/typeChoice';
 
 const IN_VIEW = 10;
@@ -32,6 +33,7 @@ const TypeButton = memo(function TypeButton({
   width: number;
 }) {
   const dispatch = useCanvasDispatch();
+  const { fontScale } = useWindowDimensions();
   const chosen = useCanvas((state) => state.typeId === type.id);
   return (
     <Touchable
@@ -43,7 +45,7 @@ const TypeButton = memo(function TypeButton({
     >
       <Swatch type={type} keyLetter={keyLetter} />
       <Text size="label" weight="medium" numberOfLines={2} style={styles.name}>
-        {type.name}
+        {shortName(type.name, (2 * (width - 20)) / (textSizes.label * fontScale))}
       </Text>
     </Touchable>
   );

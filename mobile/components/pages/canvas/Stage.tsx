@@ -1,11 +1,12 @@
 import { type Drawing, type Placement, type Plot, type ScreenPoint } from '@repair-record/core';
 import { useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DOUBLE_TAP_MS } from '@/components/common/overlays/tapShield';
 import { cameraOn } from '@/components/pages/viewer/camera';
 import { spotUnder } from '@/components/pages/viewer/pointing';
 import { Viewer, type ViewerHandle } from '@/components/pages/viewer/Viewer';
 import { ZOOM_BUTTONS_WIDTH } from '@/components/pages/viewer/ZoomButtons';
-import { useCanvasDispatch } from '@/services/store/canvasStore';
+import { useCanvasStore } from '@/services/store/canvasStore';
 import { tapCanvas } from '@/services/store/canvasTouches';
 import { useCanvasPreferences } from './canvasPreferences';
 import { EditingLayer } from './EditingLayer';
@@ -16,12 +17,21 @@ import { useCanvasDrags } from './useCanvasDrags';
 
 /** The drawing with its marks, and what floats over it. */
 export function Stage({ drawing }: { drawing: Drawing }) {
-  const dispatch = useCanvasDispatch();
+  const { dispatch, getState } = useCanvasStore();
   const { markSize, legendShown } = useCanvasPreferences();
   const viewer = useRef<ViewerHandle>(null);
 
-  const tap = (at: ScreenPoint, placement: Placement, long = false) =>
+  const closing = useRef({ at: { x: 0, y: 0 }, time: -Infinity });
+
+  function tap(at: ScreenPoint, placement: Placement, long = false) {
+    // A double tap that closes an area must not begin the next one.
+    const { current: last } = closing;
+    if (performance.now() - last.time < DOUBLE_TAP_MS && distance(at, last.at) < FINGER_REACH)
+      return;
+    const wasDrawing = getState().draft !== null;
     dispatch(tapCanvas({ at, spot: spotUnder(at, placement), long, placement, markSize }));
+    if (wasDrawing && !getState().draft) closing.current = { at, time: performance.now() };
+  }
   const { preview, claimDrag } = useCanvasDrags(drawing.id, tap);
   const visit = useCallback((plot: Plot) => viewer.current?.jump(cameraOn(plot.points)), []);
 

@@ -42,6 +42,4 @@ function TextQuestion<Answer>({
 
 /** A sheet with one field. Resolves undefined if it is cancelled. */
 export const askForText = <Answer,>(question: Question<Answer>) =>
-  presentSheet<Answer>(question.label, (close) => <TextQuestion {...question} close={close} />, {
-    holdsInput: true,
-  });
+  presentSheet<Answer>(question.label, (close) => <TextQuestion {...question} close={close} />);

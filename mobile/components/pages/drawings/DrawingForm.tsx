@@ -1,6 +1,6 @@
 import { DRAWING_KINDS, nameField, type Drawing } from '@repair-record/core';
 import { useForm } from '@tanstack/react-form';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { FormText } from '@/components/common/FormText';
@@ -24,6 +24,11 @@ export function DrawingForm({ initial: { name, kind }, onSubmit, children }: Pro
     validators: { onSubmit: schema },
     onSubmit: ({ value }) => onSubmit(v.parse(schema, value)),
   });
+  // The name follows a newly chosen file, until it has been typed.
+  useEffect(() => {
+    if (!form.getFieldMeta('name')?.isDirty)
+      form.setFieldValue('name', name, { dontUpdateMeta: true });
+  }, [form, name]);
   const kinds = DRAWING_KINDS.map((value) => ({ value, label: t(`drawings.${value}`) }));
   return (
     <>

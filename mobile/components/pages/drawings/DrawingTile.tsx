@@ -12,6 +12,7 @@ import { Inline } from '@/components/common/Inline';
 import { choose } from '@/components/common/overlays/choose';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { useKeptDraft } from '@/components/pages/canvas/useKeptDraft';
 import { colours, sizes } from '@/constants/theme';
 import { useDrawingImage } from '@/services/sync/drawingImages';
 import { useIsWaiting, useReplica } from '@/services/sync/hooks';
@@ -23,6 +24,7 @@ export const DrawingTile = memo(function DrawingTile({ drawing }: { drawing: Dra
   const { uri } = useDrawingImage(drawing.imageRef);
   const drawingId = drawing.id;
   const plotCount = useReplica((replica) => replica.plotsOf(drawingId).length);
+  const unfinished = useKeptDraft(drawingId).value !== null;
   const waiting = useIsWaiting(drawingId);
 
   const offerActions = async () => {
@@ -61,6 +63,7 @@ export const DrawingTile = memo(function DrawingTile({ drawing }: { drawing: Dra
         </View>
         <Inline wrap style={styles.badges}>
           {drawing.metresPerPixel === null && <Badge tone="waiting" label={t('totals.unscaled')} />}
+          {unfinished && <Badge tone="waiting" label={t('drawings.unfinished')} />}
           {waiting && <Badge tone="waiting" label={t('properties.waiting')} />}
         </Inline>
       </Touchable>

@@ -8,17 +8,13 @@ import { currentReplica, save } from '@/services/sync/current';
 import { DrawingForm, type DrawingDetails } from './DrawingForm';
 
 export async function renameDrawing(drawing: Drawing) {
-  const details = await presentSheet<DrawingDetails>(
-    i18n.t('drawings.rename'),
-    (close) => (
-      <DrawingForm initial={drawing} onSubmit={close}>
-        {(submit) => (
-          <SheetActions action={i18n.t('common.save')} onAction={submit} onCancel={close} />
-        )}
-      </DrawingForm>
-    ),
-    { holdsInput: true },
-  );
+  const details = await presentSheet<DrawingDetails>(i18n.t('drawings.rename'), (close) => (
+    <DrawingForm initial={drawing} onSubmit={close}>
+      {(submit) => (
+        <SheetActions action={i18n.t('common.save')} onAction={submit} onCancel={close} />
+      )}
+    </DrawingForm>
+  ));
   if (details) save('drawing', { id: drawing.id, ...changedFields(drawing, details) });
 }
 

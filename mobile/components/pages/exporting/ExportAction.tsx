@@ -26,8 +26,9 @@ export function ExportAction({ propertyId, choice, empty }: Props) {
         <Progress label={t(`exporting.step_${step.name}`, { percent })} fraction={step.fraction} />
       );
     }
-    if (!online || hasCode(error, 'offline')) return <Notice text={t('exporting.offline')} />;
+    if (!online) return <Notice text={t('exporting.offline')} />;
     if (empty) return <Notice text={t('exporting.nothingChosen')} />;
+    if (hasCode(error, 'offline')) return <Notice text={t('exporting.interrupted')} />;
     if (error) return <Notice tone="danger" text={describeError(error)} />;
     return fileName ? (
       <Notice tone="success" text={t('exporting.done', { name: fileName })} />

@@ -22,13 +22,9 @@ export function MembersScreen() {
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
   async function invite() {
-    const invitation = await presentSheet<Invitation>(
-      t('accounts.invite'),
-      (close) => <InviteForm onClose={close} />,
-      {
-        holdsInput: true,
-      },
-    );
+    const invitation = await presentSheet<Invitation>(t('accounts.invite'), (close) => (
+      <InviteForm onClose={close} />
+    ));
     if (!invitation) return;
     const { member, password, mailSent } = invitation;
     await showPassword(member.email, password, mailSent ? undefined : t('accounts.mailNotSent'));

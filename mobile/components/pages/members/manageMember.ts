@@ -17,10 +17,12 @@ function actionsFor({ id, email, role, status }: Member): Action[] {
     value: async () =>
       (await confirm({ title: email, message, action: label, destructive: true })) && act(),
   });
-  const changeRole: Action = {
-    label: t(role === 'admin' ? 'accounts.makeMember' : 'accounts.makeAdmin'),
-    value: () => updateMember(id, { role: role === 'admin' ? 'member' : 'admin' }),
-  };
+  const changeRole: Action =
+    role === 'admin'
+      ? asking(t('accounts.makeMember'), t('accounts.demoteWarning'), () =>
+          updateMember(id, { role: 'member' }),
+        )
+      : { label: t('accounts.makeAdmin'), value: () => updateMember(id, { role: 'admin' }) };
   const resend: Action = {
     label: t('accounts.resendLink'),
     value: () => resendInvitation(id).then(() => toastSuccess(t('accounts.linkSent'))),

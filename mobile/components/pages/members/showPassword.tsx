@@ -20,7 +20,7 @@ export const showPassword = (email: string, password: string, warning?: string) 
         <Button large label={i18n.t('common.close')} onPress={close} />
       </>
     ),
-    { holdsInput: true },
+    { pinned: true },
   );
 
 const styles = StyleSheet.create({

@@ -47,8 +47,6 @@ function PropertyForm({ property, close }: { property?: Property; close: () => v
 
 /** Without a property, it creates one. */
 export const openPropertyForm = (property?: Property) =>
-  presentSheet(
-    i18n.t(property ? 'properties.edit' : 'properties.new'),
-    (close) => <PropertyForm property={property} close={close} />,
-    { holdsInput: true },
-  );
+  presentSheet(i18n.t(property ? 'properties.edit' : 'properties.new'), (close) => (
+    <PropertyForm property={property} close={close} />
+  ));

@@ -45,7 +45,11 @@ function Summary({ property }: { property: Property }) {
         </Fill>
         {readyOffline && <Badge tone="success" label={t('properties.readyOffline')} />}
       </Inline>
-      {!!property.notes && <Text size="value">{property.notes}</Text>}
+      {!!property.notes && (
+        <Text size="value" numberOfLines={5}>
+          {property.notes}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -28,9 +28,7 @@ export function SettingsScreen() {
   const member = useMember();
 
   const changePassword = () =>
-    presentSheet(t('accounts.changePassword'), (close) => <PasswordForm onClose={close} />, {
-      holdsInput: true,
-    });
+    presentSheet(t('accounts.changePassword'), (close) => <PasswordForm onClose={close} />);
 
   async function askAndSignOut() {
     const { replica, uploadQueue } = currentWorkspace();

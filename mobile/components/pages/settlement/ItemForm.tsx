@@ -16,8 +16,10 @@ import { FormText } from '@/components/common/FormText';
 import { Inline } from '@/components/common/Inline';
 import { confirm } from '@/components/common/overlays/confirm';
 import { SheetActions } from '@/components/common/overlays/SheetActions';
+import { toastProblem } from '@/components/common/overlays/toasts';
 import { TypeSelect } from '@/components/common/TypeSelect';
 import { changedFields } from '@/services/changedFields';
+import { describeProblem } from '@/services/describeError';
 import { newId } from '@/services/newId';
 import { currentReplica, save } from '@/services/sync/current';
 import { FIGURE_KEYBOARD } from './figureText';
@@ -43,7 +45,10 @@ export function ItemForm({ propertyId, saved, onClose }: Props) {
     validators: { onDynamic: formSchema },
     onSubmit: ({ value }) => {
       const values = v.parse(formSchema, value);
-      const sortOrder = nextSortOrder(currentReplica().settlementItemsOf(propertyId));
+      const items = currentReplica().settlementItemsOf(propertyId);
+      if (saved && !items.some((item) => item.id === id))
+        return toastProblem(describeProblem('not-found'));
+      const sortOrder = nextSortOrder(items);
       const fields = saved
         ? changedFields(saved, values)
         : { ...values, propertyId, source: 'manual' as const, sortOrder };

@@ -37,11 +37,9 @@ export function SettlementScreen({ propertyId }: { propertyId: string }) {
   if (!property) return <GonePage />;
 
   const edit = (saved?: SettlementItem) =>
-    presentSheet(
-      t(saved ? 'settlement.editItem' : 'settlement.add'),
-      (close) => <ItemForm propertyId={propertyId} saved={saved} onClose={close} />,
-      { holdsInput: true },
-    );
+    presentSheet(t(saved ? 'settlement.editItem' : 'settlement.add'), (close) => (
+      <ItemForm propertyId={propertyId} saved={saved} onClose={close} />
+    ));
 
   return (
     <Page

@@ -20,7 +20,8 @@ import { LegendRow } from './LegendRow';
 import { PlotStepper } from './PlotStepper';
 import { RevealingList } from './RevealingList';
 
-const WIDTH = { names: 240, withQuantities: 320 };
+const WIDTH = { base: 240, quantities: 80, longNames: 110 };
+const LONG_NAME = 20;
 
 // Each points to the corner that it leads to.
 const MOVE_ICONS = {
@@ -46,8 +47,9 @@ export function Legend({
   const focusTypeId = useCanvas((state) => state.focusTypeId);
   const selectedTypeId = useSelectedPlot(drawingId)?.repairTypeId;
   const [optionsOpen, setOptionsOpen] = useState(false);
+  const hasLongNames = entries.some(({ type }) => type.name.length > LONG_NAME);
   const width =
-    (totalsShown ? WIDTH.names : WIDTH.withQuantities) *
+    (WIDTH.base + (totalsShown ? 0 : WIDTH.quantities) + (hasLongNames ? WIDTH.longNames : 0)) *
     Math.max(1, useWindowDimensions().fontScale);
   const nextCorner = CORNERS[(CORNERS.indexOf(legendCorner) + 1) % CORNERS.length];
 

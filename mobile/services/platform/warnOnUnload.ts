@@ -1,0 +1,2 @@
+/** A tablet has no tab to close. Returns how to stop warning. */
+export const warnOnUnload = (): (() => void) => () => {};
