@@ -129,7 +129,7 @@ test('acceptance 11: the file has a marked sheet per drawing, and the figures on
       rows.map((row) => row[column]),
     );
   }
-  await expect(page.getByText('scale not set on 1 drawing')).toHaveCount(
+  await expect(page.getByText('scale not set on 1 drawing').filter({ visible: true })).toHaveCount(
     totals.rows.filter((row) => row.Remarks).length,
   );
 

@@ -101,7 +101,9 @@ test('rows and the total flag a missing scale, another unit and a type linked tw
     amount: '501',
   });
   await expect(page.getByTestId('total-amount')).toHaveText('1,002');
-  await expect(page.getByText('scale not set on 1 drawing')).toHaveCount(3);
+  await expect(page.getByText('scale not set on 1 drawing').filter({ visible: true })).toHaveCount(
+    3,
+  );
   await expect(page.getByText('type linked to more than one item')).toHaveCount(3);
   await expect(page.getByText(/^unit differs/)).toHaveCount(2);
   await expect(itemRow(page, 'Sealing')).toContainText('unit differs');

@@ -28,7 +28,7 @@ test('a double tap neither confirms a deletion nor plots through a sheet', async
   await doubleTap(page, page.getByRole('menuitem', { name: 'Rebar spall' }));
   await expect(page.getByTestId('quantity')).toHaveText(['1']);
 
-  await button(page, 'Back').tap();
+  await page.goto(`${server.url}/properties/${drawing.propertyId}`);
   await button(page, `Actions for ${drawing.name}`).tap();
   await doubleTap(page, page.getByRole('menuitem', { name: 'Delete' }));
   await expect(sheet(page)).toContainText('It cannot be undone');
@@ -53,34 +53,32 @@ test('a link is followed after signing in, and a drawing left unfinished says so
   await expect(page.getByTestId('drawing')).toContainText('unfinished plot');
 });
 
-test.describe('at a desk', () => {
-  test('a form works by keyboard, and Escape asks before losing what was typed', async ({
-    page,
-    server,
-  }) => {
-    await signIn(page, server);
-    await button(page, 'New property').press('Enter');
-    await expect(sheet(page)).toBeVisible();
-    for (let press = 0; press < 9; press++) {
-      await page.keyboard.press('Tab');
-      await expect(sheet(page).locator(':focus')).toHaveCount(1);
-    }
-    await field(page, 'Name').fill('Block B');
-    await page.keyboard.press('Escape');
-    await expect(sheet(page)).toContainText('Discard your changes?');
-    await button(sheet(page), 'Cancel').click();
-    await field(page, 'Name').press('Enter');
-    await expect(button(page, /Block B/)).toBeVisible();
-  });
+test('a form works by keyboard, and Escape asks before losing what was typed', async ({
+  page,
+  server,
+}) => {
+  await signIn(page, server);
+  await button(page, 'New property').press('Enter');
+  await expect(sheet(page)).toBeVisible();
+  for (let press = 0; press < 9; press++) {
+    await page.keyboard.press('Tab');
+    await expect(sheet(page).locator(':focus')).toHaveCount(1);
+  }
+  await field(page, 'Name').fill('Block B');
+  await page.keyboard.press('Escape');
+  await expect(sheet(page)).toContainText('Discard your changes?');
+  await button(sheet(page), 'Cancel').click();
+  await field(page, 'Name').press('Enter');
+  await expect(button(page, /Block B/)).toBeVisible();
+});
 
-  test('the browser’s Back takes a question away with its page', async ({ page, server, api }) => {
-    await api.addProperty();
-    await signIn(page, server);
-    await button(page, /Test Block A/).click();
-    await button(page, 'Delete property').click();
-    await expect(sheet(page)).toBeVisible();
-    await page.goBack();
-    await expect(page.getByRole('dialog')).toHaveCount(0);
-    await expect(button(page, /Test Block A/)).toBeVisible();
-  });
+test('the browser’s Back takes a question away with its page', async ({ page, server, api }) => {
+  await api.addProperty();
+  await signIn(page, server);
+  await button(page, /Test Block A/).click();
+  await button(page, 'Delete property').click();
+  await expect(sheet(page)).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(button(page, /Test Block A/)).toBeVisible();
 });

@@ -1,4 +1,11 @@
-import { type Drawing, type Placement, type Plot, type ScreenPoint } from '@repair-record/core';
+import {
+  distance,
+  FINGER_REACH,
+  type Drawing,
+  type Placement,
+  type Plot,
+  type ScreenPoint,
+} from '@repair-record/core';
 import { useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DOUBLE_TAP_MS } from '@/components/common/overlays/tapShield';
