@@ -1,7 +1,7 @@
 import type { Drawing, Placement, ScreenPoint, Viewport } from '@repair-record/core';
-import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Notice } from '@/components/common/Notice';
@@ -13,6 +13,7 @@ import type { Drag } from './touchTracker';
 import { useCamera } from './useCamera';
 import { useViewerTouches } from './useViewerTouches';
 import { useBrowserInput } from './useBrowserInput';
+import { useViewport } from './useViewport';
 import { ZoomButtons } from './ZoomButtons';
 
 /** What a layer needs to draw in register with the drawing. */
@@ -98,17 +99,9 @@ function MeasuredViewer({
 
 /** The zoomable drawing, with whatever a screen draws over it. */
 export function Viewer(props: Props) {
-  const [viewport, setViewport] = useState<Viewport>();
-  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
-    const { width, height } = layout;
-    // A screen that another covers measures nothing; it keeps its camera for the way back.
-    if (width === 0 || height === 0) return;
-    setViewport((known) =>
-      known?.width === width && known.height === height ? known : { width, height },
-    );
-  };
+  const { stage, viewport, onLayout } = useViewport();
   return (
-    <View testID="stage" onLayout={measure} style={styles.surface}>
+    <View ref={stage} testID="stage" onLayout={onLayout} style={styles.surface}>
       {viewport && <MeasuredViewer {...props} viewport={viewport} />}
     </View>
   );
