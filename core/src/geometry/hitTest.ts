@@ -2,7 +2,7 @@ import { screenBounds, symbolAnchors } from '../marks/anchors';
 import { MARK_SIZES, type MarkSize } from '../marks/metrics';
 import type { Plot, RepairType } from '../model/entities';
 import { toScreen, type Placement, type ScreenPoint } from '../model/points';
-import { distance, signedArea } from './measure';
+import { distance, encloses, signedArea } from './measure';
 
 /** Half a finger's width, in screen points. */
 export const FINGER_REACH = 22;
@@ -26,14 +26,6 @@ function gapToSegment(at: ScreenPoint, from: ScreenPoint, to: ScreenPoint): numb
 
 const gapToPath = (at: ScreenPoint, path: readonly ScreenPoint[]): number =>
   Math.min(...path.slice(1).map((to, i) => gapToSegment(at, path[i], to)));
-
-function encloses(ring: readonly ScreenPoint[], { x, y }: ScreenPoint): boolean {
-  const crossings = ring.filter((a, i) => {
-    const b = ring[(i + 1) % ring.length];
-    return a.y > y !== b.y > y && x < a.x + ((y - a.y) / (b.y - a.y)) * (b.x - a.x);
-  });
-  return crossings.length % 2 === 1;
-}
 
 /** The nearest plot of these types within reach, or else the smallest area around the spot. */
 export function plotAt<P extends Pick<Plot, 'repairTypeId' | 'points'>>(

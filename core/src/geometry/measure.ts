@@ -25,3 +25,11 @@ export const areaPx = (ring: readonly SheetPoint[], size: ImageSize): number =>
   Math.abs(signedArea(ring)) * size.widthPx * size.heightPx;
 
 export const distance = <P extends Point>(a: P, b: P): number => Math.hypot(a.x - b.x, a.y - b.y);
+
+export function encloses<P extends Point>(ring: readonly P[], { x, y }: P): boolean {
+  const crossings = ring.filter((a, i) => {
+    const b = ring[(i + 1) % ring.length];
+    return a.y > y !== b.y > y && x < a.x + ((y - a.y) / (b.y - a.y)) * (b.x - a.x);
+  });
+  return crossings.length % 2 === 1;
+}

@@ -1,3 +1,4 @@
+import { encloses } from '../geometry/measure';
 import type { MarkSymbol } from '../model/entities';
 import { numbers } from './pathText';
 
@@ -83,15 +84,4 @@ export function symbolRegion(symbol: MarkSymbol, size: number, margin = 0) {
   if (symbol === 'circle') return (x: number, y: number) => Math.hypot(x, y) <= size / 2 + margin;
   const ring = grown(CORNERS[symbol], size, margin).map(([x, y]) => ({ x, y }));
   return (x: number, y: number) => encloses(ring, { x, y });
-}
-
-function encloses(ring: { x: number; y: number }[], { x, y }: { x: number; y: number }): boolean {
-  return (
-    ring.filter((a, i) => {
-      const b = ring[(i + 1) % ring.length];
-      return a.y > y !== b.y > y && x < a.x + ((y - a.y) / (b.y - a.y)) * (b.x - a.x);
-    }).length %
-      2 ===
-    1
-  );
 }
