@@ -1,4 +1,5 @@
-import { useSyncExternalStore } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useCallback, useSyncExternalStore } from 'react';
 import { useObservable } from '../observable';
 import { currentReplica, currentWorkspace } from './current';
 import type { Replica } from './replica/Replica';
@@ -6,7 +7,19 @@ import type { Replica } from './replica/Replica';
 /** `select` must give the same value for as long as the data is unchanged. */
 export function useReplica<Value>(select: (replica: Replica) => Value): Value {
   const replica = currentReplica();
-  return useSyncExternalStore(replica.subscribe, () => select(replica));
+  const screen = use(NavigationContext);
+  // A covered screen catches up when it comes back, so a tap renders the canvas alone.
+  const subscribe = useCallback(
+    (changed: () => void) => {
+      const stops = [
+        replica.subscribe(() => screen?.isFocused() !== false && changed()),
+        screen?.addListener('focus', changed),
+      ];
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [replica, screen],
+  );
+  return useSyncExternalStore(subscribe, () => select(replica));
 }
 
 export const useRepairTypes = () => useReplica((replica) => replica.types());

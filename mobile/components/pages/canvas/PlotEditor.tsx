@@ -143,8 +143,8 @@ export function PlotEditor({
 }
 
 const styles = StyleSheet.create({
-  yielding: { flexShrink: 1 },
+  yielding: { flexShrink: 1, paddingHorizontal: 8 },
   stepper: { gap: 0, borderRadius: sizes.radius, backgroundColor: colours.iconGround },
-  step: { minWidth: 52, minHeight: 52 },
-  count: { minWidth: 52, alignItems: 'center', justifyContent: 'center' },
+  step: { minWidth: 48, minHeight: 52 },
+  count: { alignItems: 'center', justifyContent: 'center' },
 });

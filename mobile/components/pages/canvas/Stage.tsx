@@ -40,7 +40,10 @@ export function Stage({ drawing }: { drawing: Drawing }) {
     if (wasDrawing && !getState().draft) closing.current = { at, time: performance.now() };
   }
   const { preview, claimDrag } = useCanvasDrags(drawing.id, tap);
-  const visit = useCallback((plot: Plot) => viewer.current?.jump(cameraOn(plot.points)), []);
+  const visit = useCallback(
+    (plot: Plot, shiftX: number) => viewer.current?.jump(cameraOn(plot.points), shiftX),
+    [],
+  );
 
   const layer = { drawingId: drawing.id, markSize, preview };
   return (

@@ -6,11 +6,7 @@ import { drawingTotals } from '@/services/totals';
 
 export function useSelectedPlot(drawingId: string): Plot | undefined {
   const selectedId = useCanvas((state) => state.selectedId);
-  return useReplica((replica) =>
-    selectedId === null
-      ? undefined
-      : replica.plotsOf(drawingId).findLast(({ id }) => id === selectedId),
-  );
+  return useReplica((replica) => replica.plotOn(drawingId, selectedId ?? ''));
 }
 
 export const useRepairType = (typeId: string | null | undefined) =>

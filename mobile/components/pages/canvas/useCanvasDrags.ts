@@ -59,7 +59,7 @@ export function useCanvasDrags(
     const { draft, selectedId, tracing } = state;
     const replica = currentReplica();
 
-    const selected = replica.plotsOf(drawingId).findLast(({ id }) => id === selectedId);
+    const selected = replica.plotOn(drawingId, selectedId ?? '');
     const plotDrag =
       selected &&
       dragVertex(selected.points, from, placement, {

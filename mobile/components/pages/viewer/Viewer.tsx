@@ -23,7 +23,7 @@ export interface Frame {
 }
 
 export interface ViewerHandle {
-  jump: (camera: Camera) => void;
+  jump: (camera: Camera, shiftX?: number) => void;
 }
 
 interface Props {

@@ -22,6 +22,8 @@ export const SHEET: Placement = { left: 0, top: 0, width: 960, height: 960 };
 export const FIT: Camera = { zoom: 1, centre: { x: 0.5, y: 0.5 } };
 const ZOOM_RANGE = { min: 0.8, max: 15 };
 const FIT_MARGIN = 12;
+/** How far past the drawing's edge the centre may go, as a share of the viewport. */
+const OVERSHOOT = 0.35;
 
 const clamp = (value: number, min: number, max: number) => Math.min(max, Math.max(min, value));
 
@@ -69,11 +71,13 @@ export function moveCamera(
   const held = toSheet(move.from, placeDrawing(camera, image, viewport));
   const zoom = clamp(camera.zoom * move.scale, ZOOM_RANGE.min, ZOOM_RANGE.max);
   const { width, height } = placeDrawing({ ...camera, zoom }, image, viewport);
-  // The centre stays on the drawing, so the drawing cannot be pushed out of sight.
-  const centre = clampToSheet({
-    x: held.x + (viewport.width / 2 - move.to.x) / width,
-    y: held.y + (viewport.height / 2 - move.to.y) / height,
-  });
+  // The drawing can be drawn out from under the legend, but never pushed out of sight.
+  const spareX = (OVERSHOOT * viewport.width) / width;
+  const spareY = (OVERSHOOT * viewport.height) / height;
+  const centre = {
+    x: clamp(held.x + (viewport.width / 2 - move.to.x) / width, -spareX, 1 + spareX),
+    y: clamp(held.y + (viewport.height / 2 - move.to.y) / height, -spareY, 1 + spareY),
+  };
   return { zoom, centre };
 }
 

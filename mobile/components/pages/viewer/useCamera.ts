@@ -1,7 +1,7 @@
 import type { ImageSize, Viewport } from '@repair-record/core';
 import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
-import { FIT, moveCamera, placeDrawing, type Camera, type CameraMove } from './camera';
+import { FIT, middleOf, moveCamera, placeDrawing, type Camera, type CameraMove } from './camera';
 
 /**
  * The camera twice over: `live` follows the fingers without a render, and `placement` is where it
@@ -29,8 +29,17 @@ export function useCamera({ widthPx, heightPx }: ImageSize, viewport: Viewport) 
       settle,
       follow,
       move: (move: CameraMove) => follow(moveCamera(moving.current, move, image, viewport)),
-      jump(camera: Camera) {
-        follow(camera);
+      /** `shiftX` puts the camera's centre that far right of the viewport's. */
+      jump(camera: Camera, shiftX = 0) {
+        const from = middleOf(viewport);
+        follow(
+          moveCamera(
+            camera,
+            { from, to: { ...from, x: from.x + shiftX }, scale: 1 },
+            image,
+            viewport,
+          ),
+        );
         settle();
       },
     };

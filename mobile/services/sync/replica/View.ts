@@ -53,6 +53,8 @@ export class View {
     return (sheet.list ??= Array.from(sheet.plots.values()));
   };
 
+  plotOn = (drawingId: string, id: string) => this.sheets.get(drawingId)?.plots.get(id);
+
   protected row<E extends ListedEntity>(entity: E, id: string): Row<E> | undefined {
     return this.rows[entity].get(id) as Row<E> | undefined;
   }

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Fill, Inline } from '@/components/common/Inline';
 import { Notice } from '@/components/common/Notice';
 import { Text } from '@/components/common/Text';
+import { ZOOM_BUTTONS_WIDTH } from '@/components/pages/viewer/ZoomButtons';
 import { colours } from '@/constants/theme';
 import { drawingQuantity } from '@/services/quantityText';
 import { useCanvas } from '@/services/store/canvasStore';
@@ -36,7 +37,8 @@ export function Legend({
   onVisit,
 }: {
   drawingId: string;
-  onVisit: (plot: Plot) => void;
+  /** `shiftX` leads to the middle of what the legend leaves uncovered. */
+  onVisit: (plot: Plot, shiftX: number) => void;
 }) {
   const { t } = useTranslation();
   const { legendCorner, legendListsAll, totalsShown, prefer } = useCanvasPreferences();
@@ -51,6 +53,7 @@ export function Legend({
   const width =
     (WIDTH.base + (totalsShown ? 0 : WIDTH.quantities) + (hasLongNames ? WIDTH.longNames : 0)) *
     Math.max(1, useWindowDimensions().fontScale);
+  const shiftX = legendCorner.endsWith('Left') ? width / 2 : -(width + ZOOM_BUTTONS_WIDTH) / 2;
   const nextCorner = CORNERS[(CORNERS.indexOf(legendCorner) + 1) % CORNERS.length];
 
   return (
@@ -91,7 +94,11 @@ export function Legend({
           ))}
         </RevealingList>
         {focusTypeId && (
-          <PlotStepper drawingId={drawingId} typeId={focusTypeId} onVisit={onVisit} />
+          <PlotStepper
+            drawingId={drawingId}
+            typeId={focusTypeId}
+            onVisit={(plot) => onVisit(plot, shiftX)}
+          />
         )}
       </Card>
     </View>
