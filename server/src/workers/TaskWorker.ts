@@ -1,7 +1,8 @@
 import { Worker } from 'node:worker_threads';
+import { bundleWorker } from './bundle';
 import { OUT_OF_MEMORY_EXIT_CODE, type ReportProgress, type WorkerMessage } from './protocol';
 
-/** An idle worker ends, which gives its memory back. Starting one takes under a second. */
+/** An idle worker ends, which gives its memory back. */
 const IDLE_MS = 3000;
 
 export interface WorkerLimits {
@@ -14,6 +15,7 @@ export class OverLimitError extends Error {}
 
 /** Runs one task at a time in a thread, which starts on demand and is replaced after a failure. */
 export class TaskWorker<Input, Output> {
+  private script: string | undefined;
   private thread: Worker | undefined;
   private queue: Promise<unknown> = Promise.resolve();
   private idleTimer: NodeJS.Timeout | undefined;
@@ -40,9 +42,10 @@ export class TaskWorker<Input, Output> {
   }
 
   private async runNow(input: Input, onProgress?: ReportProgress): Promise<Output> {
+    this.script ??= await bundleWorker(this.entry);
     if (this.closed) throw new Error('The worker is closed.');
     clearTimeout(this.idleTimer);
-    const thread = (this.thread ??= this.startThread());
+    const thread = (this.thread ??= this.startThread(this.script));
     const finished = new AbortController();
 
     try {
@@ -74,9 +77,9 @@ export class TaskWorker<Input, Output> {
     }
   }
 
-  private startThread(): Worker {
-    const thread = new Worker(new URL('./boot.js', import.meta.url), {
-      workerData: this.entry.href,
+  private startThread(script: string): Worker {
+    const thread = new Worker(script, {
+      eval: true,
       execArgv: [],
       resourceLimits: { maxOldGenerationSizeMb: this.limits.heapMb, maxYoungGenerationSizeMb: 6 },
     });
