@@ -1,20 +1,10 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import {
-  sumTotals,
-  totalsByType,
-  type Drawing,
-  type Plot,
-  type RepairType,
-  type TypeTotal,
-} from '@repair-record/core';
+import { sumTotals, totalsOfDrawing, type RepairType, type TypeTotal } from '@repair-record/core';
 import { useReplica } from './sync/hooks';
 import type { Replica } from './sync/replica/Replica';
 
 // Rows keep their identity until they change, so a tap measures only the drawing that it touched.
-const measure = weakMapMemoize(
-  (types: readonly RepairType[], drawing: Drawing, plots: readonly Plot[]) =>
-    totalsByType(types, [drawing], plots),
-);
+const measure = weakMapMemoize(totalsOfDrawing);
 const sum = weakMapMemoize((types: readonly RepairType[], ...perDrawing: TypeTotal[][]) =>
   sumTotals(types, perDrawing),
 );

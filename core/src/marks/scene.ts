@@ -1,4 +1,5 @@
 import type { Shape } from '../model/entities';
+import { sameItems } from '../model/sameItems';
 import { skipBuried } from './crowd';
 import { drawTile, type TilePaths } from './drawTile';
 import type { Hatch, MarkLook, ScenePath } from './inks';
@@ -50,9 +51,6 @@ function inPaintingOrder(layers: readonly Layer[]): ScenePath[] {
   return paths;
 }
 
-const same = <T>(a: readonly T[], b: readonly T[]): boolean =>
-  a === b || (a.length === b.length && a.every((item, index) => item === b[index]));
-
 export const framingKey = ({ placement: p, viewport, metrics }: Framing): string =>
   [p.left, p.top, p.width, p.height, viewport.width, viewport.height, metrics.symbolSize].join();
 
@@ -85,7 +83,7 @@ export function createSceneBuilder(): (input: SceneInput) => Scene {
     const typePens = types.map((type) => penOf(type, input));
     const framing = framingKey(input);
     const settings = [framing, focusTypeId, ...typeIds, ...typePens];
-    if (same(settings, last.settings) && same(plots, last.plots)) return last.scene;
+    if (sameItems(settings, last.settings) && sameItems(plots, last.plots)) return last.scene;
 
     const sorted = sortIntoTiles(typeIds, plots, input)
       .map((tiles, index) => ({ typeId: typeIds[index], pen: typePens[index], tiles }))
@@ -98,7 +96,9 @@ export function createSceneBuilder(): (input: SceneInput) => Scene {
         const before = reusable.find((layer) => layer.typeId === typeId && layer.pen === pen);
         const drawn = tiles.map((tile) => {
           const kept = before?.tiles.find(({ index }) => index === tile.index);
-          return kept && same(kept.outlined, tile.outlined) && same(kept.marked, tile.marked)
+          return kept &&
+            sameItems(kept.outlined, tile.outlined) &&
+            sameItems(kept.marked, tile.marked)
             ? kept
             : { ...tile, paths: drawTile(typeId, pen, tile, input) };
         });

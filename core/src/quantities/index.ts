@@ -1,3 +1,4 @@
+export * from './drawingTotals';
 export * from './readNumber';
 export * from './rounding';
 export * from './settlement';

@@ -75,12 +75,12 @@ export function totalsByType(
     }));
 }
 
-/** Adds up totals of separate drawings, so that a tap re-measures one drawing only. */
+/** Adds up the totals of separate sets of plots. */
 export function sumTotals(
   types: readonly { id: string }[],
-  perDrawing: readonly (readonly TypeTotal[])[],
+  sets: readonly (readonly TypeTotal[])[],
 ): TypeTotal[] {
-  const all = perDrawing.flat();
+  const all = sets.flat();
   return types.flatMap(({ id }) => {
     const parts = all.filter((total) => total.repairTypeId === id);
     if (parts.length === 0) return [];
@@ -88,7 +88,7 @@ export function sumTotals(
       repairTypeId: id,
       quantity: parts.reduce((sum, part) => sum + part.quantity, 0),
       plotCount: parts.reduce((sum, part) => sum + part.plotCount, 0),
-      unscaledDrawingIds: parts.flatMap((part) => part.unscaledDrawingIds),
+      unscaledDrawingIds: [...new Set(parts.flatMap((part) => part.unscaledDrawingIds))],
     };
   });
 }
