@@ -5,6 +5,8 @@ import { buildWebApp, installPackages } from './lib/setup.js';
 
 const CONTENTS = [
   'README.md',
+  'CHANGELOG.md',
+  'LOOK.md',
   'docs',
   'package-lock.json',
   'build/web',
