@@ -35,14 +35,8 @@ test('the tarball starts outside the checkout, does the core job and stops clean
   } finally {
     await server.stop();
   }
-  await expect
-    .poll(() =>
-      fetch(`${server.url}/api/health`).then(
-        () => 'up',
-        () => 'down',
-      ),
-    )
-    .toBe('down');
+  expect(server.process.exitCode).toBe(0);
+  await expect(fetch(`${server.url}/api/health`)).rejects.toThrow();
   await server.remove();
   rmSync(folder, { recursive: true });
 });
