@@ -161,7 +161,6 @@ async function plotOffline(page, server, api) {
   await canvas.tap([500, 300]);
   await expect(canvas.total('Cracked tile')).toHaveText('1 sheet');
   await button(page, 'Back').tap();
-  await button(page, /^Test Block A/).tap();
   await button(page, 'Export').tap();
   await generate(page).tap();
   await expect(button(page, 'Retry')).toBeVisible();

@@ -1,20 +1,13 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
-import { sessionState } from '@/services/session/session';
-import { currentReplica } from '@/services/sync/current';
 import type { Routes } from './routes';
-
-function propertyIdOf({ propertyId, drawingId }: { propertyId?: string; drawingId?: string } = {}) {
-  if (!drawingId || sessionState.get().status !== 'ready') return propertyId;
-  return currentReplica().drawing(drawingId)?.propertyId;
-}
 
 /** A page of a property opens on top of that property, so that Back leads there. */
 const withParent: typeof getStateFromPath = (path, config) => {
   const state = getStateFromPath(path, config);
   const [tabs, page] = state?.routes ?? [];
-  const propertyId = page?.name !== 'Property' && propertyIdOf(page?.params);
-  if (!propertyId) return state;
+  const { propertyId }: { propertyId?: string } = page?.params ?? {};
+  if (!propertyId || page.name === 'Property') return state;
   return { index: 2, routes: [tabs, { name: 'Property', params: { propertyId } }, page] };
 };
 

@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Drawing } from '@repair-record/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -25,6 +26,10 @@ function DraftGuard() {
 
 export function CanvasScreen({ drawing }: { drawing: Drawing }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  // Opened from a link, the canvas has no property beneath it to go back to.
+  const toProperty = () =>
+    navigation.dispatch(StackActions.popTo('Property', { propertyId: drawing.propertyId }));
   const landscape = useLandscape();
   const { totalsShown } = useCanvasPreferences();
   const property = useProperty(drawing.propertyId)?.name;
@@ -40,6 +45,7 @@ export function CanvasScreen({ drawing }: { drawing: Drawing }) {
         fixed
         title={drawing.name}
         subtitle={subtitle}
+        onBack={toProperty}
         status={<SyncBadge />}
         actions={!narrow && actions}
       >
