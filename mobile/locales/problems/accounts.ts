@@ -1,0 +1,38 @@
+import { defineText } from '../defineText';
+
+export const accounts = defineText(
+  {
+    'not-a-server-address': 'Enter an address such as https://repairs.example.com.',
+    'needs-https': 'Use https:// for a server outside your own network.',
+    'not-an-email': 'Enter an e-mail address.',
+    'password-required': 'Enter the password.',
+    'password-too-short': 'Use at least {{minPasswordLength}} characters.',
+    'password-too-long': 'Use at most {{nameLength}} characters.',
+    'admin-only': 'Only an administrator can do this.',
+    'signed-out': 'Sign in again. Your unsent work is kept.',
+    'wrong-password': 'The e-mail address or password is wrong.',
+    'too-many-attempts': 'Too many attempts. Wait a minute and try again.',
+    'account-disabled': 'Account disabled, contact your administrator',
+    'email-unverified': 'The e-mail address is not verified yet.',
+    'email-taken': 'This address already has an account.',
+    'last-admin': 'The company needs at least one active administrator.',
+    'mail-failed': 'The e-mail could not be sent.',
+  },
+  {
+    'not-a-server-address': 'https://repairs.example.com のようなアドレスを入力してください。',
+    'needs-https': '社内ネットワーク以外のサーバーには https:// を使ってください。',
+    'not-an-email': 'メールアドレスを入力してください。',
+    'password-required': 'パスワードを入力してください。',
+    'password-too-short': '{{minPasswordLength}}文字以上にしてください。',
+    'password-too-long': '{{nameLength}}文字以内にしてください。',
+    'admin-only': '管理者のみ実行できます。',
+    'signed-out': '再度サインインしてください。未送信の作業は保持されています。',
+    'wrong-password': 'メールアドレスまたはパスワードが違います。',
+    'too-many-attempts': '試行回数が多すぎます。1分ほど待ってからお試しください。',
+    'account-disabled': 'アカウントは無効です。管理者に連絡してください',
+    'email-unverified': 'メールアドレスがまだ確認されていません。',
+    'email-taken': 'このアドレスのアカウントは既にあります。',
+    'last-admin': '有効な管理者が1人以上必要です。',
+    'mail-failed': 'メールを送信できませんでした。',
+  },
+);
