@@ -14,11 +14,12 @@ import {
   totalsByType,
   totalsOfDrawing,
 } from '../src';
+import measuredCases from './cases/measured.json';
 import settlementCases from './cases/settlement.json';
 import totalsCases from './cases/totals.json';
 
 describe('totals', () => {
-  test.each(totalsCases)('$name', ({ types, drawings, plots, expected }) => {
+  test.each([...totalsCases, ...measuredCases])('$name', ({ types, drawings, plots, expected }) => {
     const totals = totalsByType(types, drawings, plots);
     const shown = totals.map(({ repairTypeId, quantity, ...rest }) => [
       repairTypeId,

@@ -9,6 +9,7 @@ export const LIMITS = {
   pdfEdgePx: 2400,
   verticesPerPlot: 2000,
   pointCount: 9999,
+  tapedMetres: 1000,
   changesPerPush: 1000,
   pushBytes: 8 * MEGABYTE,
   nameLength: 200,

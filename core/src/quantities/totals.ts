@@ -3,7 +3,7 @@ import type { Drawing, Plot, RepairType, Unit } from '../model/entities';
 
 type MeasuredType = Pick<RepairType, 'shape' | 'unit'>;
 type MeasuredDrawing = Pick<Drawing, 'widthPx' | 'heightPx' | 'metresPerPixel'>;
-type MeasuredPlot = Pick<Plot, 'points' | 'count'>;
+type MeasuredPlot = Pick<Plot, 'points' | 'count'> & Partial<Pick<Plot, 'measured'>>;
 
 export interface TypeTotal {
   repairTypeId: string;
@@ -15,8 +15,8 @@ export interface TypeTotal {
 
 export const needsScale = (unit: Unit): boolean => unit === 'm' || unit === 'm2';
 
-/** One plot's quantity in its type's unit, or null where that needs a scale that is not set. */
-export function plotQuantity(
+/** A plot's quantity as drawn, or null where that needs a scale that is not set. */
+export function drawnQuantity(
   type: MeasuredType,
   drawing: MeasuredDrawing,
   plot: MeasuredPlot,
@@ -32,6 +32,17 @@ export function plotQuantity(
       return scale === null ? null : areaPx(plot.points, drawing) * scale * scale;
   }
 }
+
+/** A plot's quantity from the tape, or null if it has no taped size in its type's unit. */
+export function tapedQuantity({ unit }: MeasuredType, { measured }: MeasuredPlot): number | null {
+  if (!measured) return null;
+  if ('length' in measured) return unit === 'm' ? measured.length : null;
+  return unit === 'm2' ? measured.width * measured.height : null;
+}
+
+/** What a plot adds to its type's total: a taped size beats a drawn one. */
+export const plotQuantity: typeof drawnQuantity = (type, drawing, plot) =>
+  tapedQuantity(type, plot) ?? drawnQuantity(type, drawing, plot);
 
 /** Totals in the order of `types`, for each type that has plots on these drawings. */
 export function totalsByType(

@@ -21,6 +21,7 @@ const newPlot = (
   id: world.newId(),
   drawingId: world.drawingId,
   count: 1,
+  measured: null,
   note: '',
   deleted: false,
   updatedAt: new Date().toISOString(),

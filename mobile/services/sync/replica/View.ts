@@ -20,6 +20,7 @@ const looksTheSame = (a: Plot, b: Plot): boolean =>
   a.repairTypeId === b.repairTypeId &&
   a.count === b.count &&
   a.note === b.note &&
+  JSON.stringify(a.measured) === JSON.stringify(b.measured) &&
   a.points.length === b.points.length &&
   a.points.every(({ x, y }, index) => x === b.points[index]?.x && y === b.points[index]?.y);
 

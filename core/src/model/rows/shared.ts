@@ -1,0 +1,12 @@
+import * as v from 'valibot';
+import { idField, timeField } from '../fields';
+import type { SheetPoint } from '../points';
+
+export const wholeNumber = v.pipe(v.number(), v.safeInteger());
+export const positiveWholeNumber = v.pipe(wholeNumber, v.minValue(1));
+
+const fraction = v.pipe(v.number(), v.minValue(0), v.maxValue(1));
+export const sheetPoint: v.GenericSchema<SheetPoint> = v.object({ x: fraction, y: fraction });
+
+export const rowFields = { id: idField, updatedAt: timeField };
+export const deletableRowFields = { ...rowFields, deleted: v.optional(v.boolean(), false) };
