@@ -1,6 +1,7 @@
 export * from './accountApi';
 export * from './apiError';
 export * from './entities';
+export * from './exportApi';
 export * from './fields';
 export * from './fileApi';
 export * from './language';
