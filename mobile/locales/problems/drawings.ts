@@ -10,6 +10,9 @@ export const drawings = defineText(
     'image-damaged': 'This image is damaged or incomplete.',
     'image-too-large': 'This image is larger than 25 MB.',
     'image-too-many-pixels': 'This image has more than 150 megapixels.',
+    'image-progressive-too-large':
+      'This image is too large for a progressive JPEG or an interlaced PNG. Save it without that option, or smaller.',
+    'ratio-unreadable': 'Enter the ratio as 1:100, or just 100.',
     'not-a-pdf': 'This file is not a PDF.',
     'pdf-protected': 'This PDF is protected by a password. Save a copy without it.',
     'pdf-damaged': 'This PDF is damaged and cannot be read.',
@@ -25,6 +28,9 @@ export const drawings = defineText(
     'image-damaged': '画像が壊れているか、途中で切れています。',
     'image-too-large': '画像が25MBを超えています。',
     'image-too-many-pixels': '画像が1億5000万画素を超えています。',
+    'image-progressive-too-large':
+      'プログレッシブJPEG・インターレースPNGとしては大きすぎます。その設定を外すか、縮小して保存してください。',
+    'ratio-unreadable': '縮尺は 1/100 または 100 のように入力してください。',
     'not-a-pdf': 'PDFファイルではありません。',
     'pdf-protected': 'PDFがパスワードで保護されています。保護を解除して保存してください。',
     'pdf-damaged': 'PDFが壊れていて読み取れません。',
