@@ -19,6 +19,12 @@ export interface Step {
   after: Moment;
 }
 
+/** Asks the viewer to show these points: `closely`, or by the least move that will do. */
+export interface Sight {
+  points: SheetPoint[];
+  closely: boolean;
+}
+
 export interface CanvasState {
   typeId: string | null;
   tracing: boolean;
@@ -26,6 +32,7 @@ export interface CanvasState {
   selectedId: string | null;
   hiddenTypeIds: string[];
   focusTypeId: string | null;
+  sight: Sight | null;
   past: Step[];
   future: Step[];
 }
@@ -37,14 +44,26 @@ export const IDLE_CANVAS: CanvasState = {
   selectedId: null,
   hiddenTypeIds: [],
   focusTypeId: null,
+  sight: null,
   past: [],
   future: [],
 };
 
-/** What a member is working on is never hidden or faded. */
-function reveal(state: CanvasState, typeId: string) {
+function show(state: CanvasState, typeId: string) {
   const hiddenAt = state.hiddenTypeIds.indexOf(typeId);
   if (hiddenAt >= 0) state.hiddenTypeIds.splice(hiddenAt, 1);
+}
+
+function hide(state: CanvasState, typeIds: string[]) {
+  state.hiddenTypeIds = typeIds;
+  state.selectedId = null;
+  if (state.focusTypeId && typeIds.includes(state.focusTypeId)) state.focusTypeId = null;
+  if (state.typeId && typeIds.includes(state.typeId) && !state.draft) state.typeId = null;
+}
+
+/** What a member is working on is never hidden or faded. */
+function reveal(state: CanvasState, typeId: string) {
+  show(state, typeId);
   if (state.focusTypeId !== typeId) state.focusTypeId = null;
 }
 
@@ -71,6 +90,10 @@ export const { actions: canvasActions, reducer: canvasReducer } = createSlice({
     plotSelected(state, { payload: plotId }: PayloadAction<string | null>) {
       state.selectedId = plotId;
     },
+    plotVisited(state, { payload: plot }: PayloadAction<Plot>) {
+      state.selectedId = plot.id;
+      state.sight = { points: plot.points, closely: true };
+    },
     stepTaken(state, { payload: step }: PayloadAction<Step>) {
       state.past.push(step);
       state.future = [];
@@ -94,11 +117,12 @@ export const { actions: canvasActions, reducer: canvasReducer } = createSlice({
       state.focusTypeId = focusing ? typeId : null;
     },
     visibilityToggled(state, { payload: typeId }: PayloadAction<string>) {
-      if (state.hiddenTypeIds.includes(typeId)) return reveal(state, typeId);
-      state.hiddenTypeIds.push(typeId);
-      state.selectedId = null;
-      if (state.focusTypeId === typeId) state.focusTypeId = null;
-      if (state.typeId === typeId && !state.draft) state.typeId = null;
+      if (state.hiddenTypeIds.includes(typeId)) show(state, typeId);
+      else hide(state, [...state.hiddenTypeIds, typeId]);
+    },
+    /** "Only this type": the payload names all the others. */
+    typesHidden(state, { payload: typeIds }: PayloadAction<string[]>) {
+      hide(state, typeIds);
     },
     allTypesShown(state) {
       state.hiddenTypeIds = [];

@@ -3,29 +3,24 @@ import {
   FINGER_REACH,
   type Drawing,
   type Placement,
-  type Plot,
   type ScreenPoint,
 } from '@repair-record/core';
-import { useCallback, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef } from 'react';
 import { DOUBLE_TAP_MS } from '@/components/common/overlays/tapShield';
 import { cameraOn } from '@/components/pages/viewer/camera';
 import { spotUnder } from '@/components/pages/viewer/pointing';
 import { Viewer, type ViewerHandle } from '@/components/pages/viewer/Viewer';
-import { ZOOM_BUTTONS_WIDTH } from '@/components/pages/viewer/ZoomButtons';
-import { useCanvasStore } from '@/services/store/canvasStore';
+import { useCanvas, useCanvasStore } from '@/services/store/canvasStore';
 import { tapCanvas } from '@/services/store/canvasTouches';
 import { useCanvasPreferences } from './canvasPreferences';
 import { EditingLayer } from './EditingLayer';
-import { Legend } from './legend/Legend';
-import { LegendChips } from './legend/LegendChips';
 import { PlotsLayer } from './PlotsLayer';
 import { useCanvasDrags } from './useCanvasDrags';
 
-/** The drawing with its marks, and what floats over it. */
+/** The drawing with its marks. */
 export function Stage({ drawing }: { drawing: Drawing }) {
   const { dispatch, getState } = useCanvasStore();
-  const { markSize, legendShown } = useCanvasPreferences();
+  const { markSize } = useCanvasPreferences();
   const viewer = useRef<ViewerHandle>(null);
 
   const closing = useRef({ at: { x: 0, y: 0 }, time: -Infinity });
@@ -40,37 +35,20 @@ export function Stage({ drawing }: { drawing: Drawing }) {
     if (wasDrawing && !getState().draft) closing.current = { at, time: performance.now() };
   }
   const { preview, claimDrag } = useCanvasDrags(drawing.id, tap);
-  const visit = useCallback(
-    (plot: Plot, shiftX: number) => viewer.current?.jump(cameraOn(plot.points), shiftX),
-    [],
-  );
+  const sight = useCanvas((state) => state.sight);
+  useEffect(() => {
+    if (sight) viewer.current?.jump(cameraOn(sight.points));
+  }, [sight]);
 
   const layer = { drawingId: drawing.id, markSize, preview };
   return (
-    <View style={styles.stage}>
-      <Viewer ref={viewer} drawing={drawing} onTap={tap} claimDrag={claimDrag}>
-        {(frame) => (
-          <>
-            <PlotsLayer {...layer} {...frame} />
-            <EditingLayer {...layer} {...frame} />
-          </>
-        )}
-      </Viewer>
-      <View style={styles.overlay}>
-        <LegendChips />
-        {legendShown && <Legend drawingId={drawing.id} onVisit={visit} />}
-      </View>
-    </View>
+    <Viewer ref={viewer} drawing={drawing} onTap={tap} claimDrag={claimDrag}>
+      {(frame) => (
+        <>
+          <PlotsLayer {...layer} {...frame} />
+          <EditingLayer {...layer} {...frame} />
+        </>
+      )}
+    </Viewer>
   );
 }
-
-const styles = StyleSheet.create({
-  stage: { flex: 1 },
-  overlay: {
-    ...StyleSheet.absoluteFill,
-    right: ZOOM_BUTTONS_WIDTH,
-    padding: 8,
-    gap: 8,
-    pointerEvents: 'box-none',
-  },
-});
