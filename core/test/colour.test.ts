@@ -1,4 +1,4 @@
-import { differenceCiede2000, wcagContrast } from 'culori';
+import { differenceCiede2000, hsl, wcagContrast } from 'culori';
 import { describe, expect, test } from 'vitest';
 import {
   clearLook,
@@ -9,7 +9,10 @@ import {
   SUGGESTED_COLOURS,
   suggestLook,
   typeConflict,
+  withFreeLook,
+  withFreeName,
 } from '../src/marks/colour';
+import { haloColour } from '../src/marks';
 import { SHAPES, starterTypes, SYMBOLS } from '../src/model';
 
 const starters = starterTypes('en').map((type) => ({ ...type, id: type.name }));
@@ -67,12 +70,19 @@ describe('suggested colours', () => {
   test('start with the starters, differ, and show on white', () => {
     expect(SUGGESTED_COLOURS.slice(0, 10)).toEqual(starters.map((type) => type.colour));
     expect(SUGGESTED_COLOURS.length).toBeGreaterThanOrEqual(16);
-    for (const colour of SUGGESTED_COLOURS)
-      expect(wcagContrast(colour, 'white')).toBeGreaterThanOrEqual(3);
+    for (const colour of SUGGESTED_COLOURS) {
+      const halo = isFaint(colour) ? haloColour(colour) : 'white';
+      expect(wcagContrast(colour, halo)).toBeGreaterThanOrEqual(3);
+    }
     for (const [a, b] of pairsOf(SUGGESTED_COLOURS)) {
       expect(ciede2000(a, b)).toBeGreaterThan(12);
       expect(blindGap(a, b)).toBeGreaterThan(7.5);
     }
+  });
+
+  test('only an orange and a yellow rely on a dark halo', () => {
+    const hues = SUGGESTED_COLOURS.filter(isFaint).map((colour) => Math.round(hsl(colour).h));
+    expect(hues).toEqual([39, 54]);
   });
 
   test('pale colours are faint', () => {
@@ -123,9 +133,30 @@ describe.each([
   });
 });
 
-test('an archived type frees its look', () => {
+test('an archived type keeps its look from new types, since its plots stay drawn', () => {
   const archived = starters.map((type) => ({ ...type, archived: true }));
-  expect(suggestLook('line', archived)).toEqual(suggestLook('line', []));
+  expect(suggestLook('line', archived)).toEqual(suggestLook('line', starters));
+  expect(nearClash({ ...named('Wide crack'), id: 'new' }, archived).other.name).toBe('Wide crack');
+});
+
+describe('a new type that arrives second', () => {
+  const first = { id: 'a', name: 'Rust', shape: 'line', ...suggestLook('line', starters) };
+  const others = [...starters, first];
+
+  test('gets a clear look if its own is taken, and else keeps it', () => {
+    const second = withFreeLook({ ...first, id: 'b', name: 'Stain' }, others);
+    expect(nearClash(second, others)).toBeNull();
+    expect(second).toMatchObject({ id: 'b', name: 'Stain', shape: 'line' });
+    expect(withFreeLook(second, others)).toBe(second);
+  });
+
+  test('is numbered if its name is taken, within the limit on names', () => {
+    const second = withFreeName({ ...first, id: 'b', name: 'RUST' }, others);
+    expect(second.name).toBe('RUST (2)');
+    expect(withFreeName({ ...first, id: 'c' }, [...others, second]).name).toBe('Rust (3)');
+    const long = { ...first, name: `x${'𠮷'.repeat(99)}` };
+    expect(withFreeName({ ...long, id: 'b' }, [long]).name).toBe(`x${'𠮷'.repeat(97)} (2)`);
+  });
 });
 
 describe('conflicts', () => {
@@ -145,7 +176,7 @@ describe('conflicts', () => {
     ['an archived copy', { ...wide, id: 'new', archived: true }, null],
   ])('%s', (_, type, conflict) => expect(typeConflict(type, starters)).toBe(conflict));
 
-  test('an archived type holds neither its name nor its look', () => {
+  test('an archived type’s name and look are not refused', () => {
     expect(typeConflict({ ...wide, id: 'new' }, [{ ...wide, archived: true }])).toBeNull();
   });
 });

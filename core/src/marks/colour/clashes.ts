@@ -35,7 +35,7 @@ interface NearClash<T> {
   vision: ComparedVision;
 }
 
-/** The other active types, from the most like `type` to the least. */
+/** The other types, from the most like `type` to the least. */
 export function mostAlike<T extends Styled>(type: Styled, types: readonly T[]): T[] {
   const own = appearanceOf(type.colour);
   const gapTo = ({ colour, shape, symbol }: Styled): number =>
@@ -48,7 +48,7 @@ export function mostAlike<T extends Styled>(type: Styled, types: readonly T[]): 
     .map(({ other }) => other);
 }
 
-/** The active type that `type` is most easily mistaken for, if there is one. */
+/** The type that `type` is most easily mistaken for, if there is one. */
 export function nearClash<T extends Styled>(
   type: Styled,
   types: readonly T[],

@@ -3,24 +3,30 @@ import * as v from 'valibot';
 import { colourField } from '../../model/fields';
 import { starterTypes } from '../../model/starterTypes';
 
-/** Each in turn is the strong colour furthest from all before it, colour blindness included. */
+/** Strong colours far from the starters and from each other, colour blindness included. */
 const FURTHER_COLOURS = [
   '#FF5577',
   '#8866AA',
-  '#443311',
   '#BB2288',
   '#557755',
   '#0000BB',
   '#AA6600',
-  '#443355',
   '#EE22DD',
   '#774455',
 ];
 
+/** Orange and yellow are clear only while pale, so they rely on the dark halo of pale marks. */
+const PALE_COLOURS = ['#FFA500', '#FFE600'];
+
 export const SUGGESTED_COLOURS: readonly string[] = [
   ...starterTypes('en').map(({ colour }) => colour),
   ...FURTHER_COLOURS,
+  ...PALE_COLOURS,
 ];
+
+/** The same colours round the colour wheel, which is how people look for one. */
+export const coloursByHue = (): string[] =>
+  [...SUGGESTED_COLOURS].sort((a, b) => (lch(a)?.h ?? 0) - (lch(b)?.h ?? 0));
 
 const MIN_CONTRAST = 3;
 // Darker or greyer than this, a mark passes for the drawing's own line work.

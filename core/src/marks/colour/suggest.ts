@@ -1,7 +1,7 @@
 import { SYMBOLS, type MarkSymbol, type Shape } from '../../model/entities';
 import { confusedIn, seen, type Seen } from './clashes';
 import { rivalsOf, sameColour, type Look, type Styled } from './conflicts';
-import { reserveColours, SUGGESTED_COLOURS } from './palette';
+import { isFaint, reserveColours, SUGGESTED_COLOURS } from './palette';
 import { appearanceOf, distance, separation, type Appearance } from './vision';
 
 interface Candidate {
@@ -15,7 +15,7 @@ let candidates: { suggested: Candidate[]; reserve: Candidate[] } | undefined;
 function candidateColours(): NonNullable<typeof candidates> {
   const convert = (colour: string): Candidate => ({ colour, appearance: appearanceOf(colour) });
   candidates ??= {
-    suggested: SUGGESTED_COLOURS.map(convert),
+    suggested: SUGGESTED_COLOURS.filter((colour) => !isFaint(colour)).map(convert),
     reserve: reserveColours().map(convert),
   };
   return candidates;
@@ -58,9 +58,9 @@ function furthest(
   return best;
 }
 
-/** The most distinct free look for a new type of this shape. */
+/** The most distinct free look for a new type of this shape. Archived types keep theirs. */
 export function suggestLook(shape: Shape, types: readonly Styled[]): Look {
-  const rivals = rivalsOf({}, types).map(seen);
+  const rivals = types.map(seen);
   const symbols = freestSymbols(shape, rivals);
   const optionsIn = (colours: readonly Candidate[]): Seen[] =>
     symbols.flatMap((symbol) => colours.map((candidate) => ({ ...candidate, shape, symbol })));

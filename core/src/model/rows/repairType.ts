@@ -17,6 +17,22 @@ export const UNITS_BY_SHAPE: Record<Shape, readonly [Unit, ...Unit[]]> = {
   area: ['m2', 'count'],
 };
 
+/** What a black-and-white copy shows of a type. */
+export type Mark = `${Shape}/${MarkSymbol}`;
+
+export const markOf = ({ shape, symbol }: { shape: Shape; symbol: MarkSymbol }): Mark =>
+  `${shape}/${symbol}`;
+
+const MARKS = SHAPES.flatMap((shape) => SYMBOLS.map((symbol) => markOf({ shape, symbol })));
+
+/** A type's key letter under each mark that it has had: 0 is A. */
+const keyIndexesField = v.record(
+  v.picklist(MARKS),
+  v.pipe(wholeNumber, v.minValue(0), v.maxValue(9999)),
+);
+
+export type KeyIndexes = v.InferOutput<typeof keyIndexesField>;
+
 export const repairTypeSchema = v.pipe(
   v.object({
     ...rowFields,
@@ -27,6 +43,7 @@ export const repairTypeSchema = v.pipe(
     unit: v.picklist(UNITS),
     archived: v.optional(v.boolean(), false),
     sortOrder: v.optional(wholeNumber, 0),
+    keyIndexes: v.optional(keyIndexesField),
   }),
   v.check(({ shape, unit }) => UNITS_BY_SHAPE[shape].includes(unit), 'unit-not-for-shape'),
 );

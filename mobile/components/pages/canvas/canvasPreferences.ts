@@ -11,6 +11,7 @@ const DEFAULTS = {
   legendShown: false,
   legendCorner: 'bottomRight' as (typeof CORNERS)[number],
   legendListsAll: false,
+  quantitiesShown: true,
   markSize: 'medium' as MarkSize,
 };
 

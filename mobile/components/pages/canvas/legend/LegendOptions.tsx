@@ -6,7 +6,7 @@ import { useCanvasPreferences } from '../canvasPreferences';
 
 export function LegendOptions() {
   const { t } = useTranslation();
-  const { legendListsAll, markSize, prefer } = useCanvasPreferences();
+  const { legendListsAll, markSize, quantitiesShown, prefer } = useCanvasPreferences();
   const sizes = (['small', 'medium', 'large'] as const).map((value) => ({
     value,
     label: t(`legend.${value}`),
@@ -18,6 +18,11 @@ export function LegendOptions() {
         options={sizes}
         value={markSize}
         onChange={(size) => prefer({ markSize: size })}
+      />
+      <CheckRow
+        label={t('legend.quantities')}
+        checked={quantitiesShown}
+        onChange={(shown) => prefer({ quantitiesShown: shown })}
       />
       <CheckRow
         label={t('legend.showAll')}

@@ -1,0 +1,2 @@
+export * from './entries';
+export { companyKeyLetters, keyIndexesOnSaving } from './keyLetters';
