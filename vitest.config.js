@@ -6,6 +6,7 @@ const project = (name, include) => ({ extends: true, test: { name, include: [inc
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('mobile', import.meta.url)) } },
   test: {
+    globalSetup: 'scripts/lib/serverBundle.js',
     testTimeout: 120_000,
     hookTimeout: 120_000,
     projects: [

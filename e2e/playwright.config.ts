@@ -3,11 +3,10 @@ import { LAUNCH, TABLET } from './support/tablet';
 
 export default defineConfig({
   testMatch: '**/*.spec.ts',
+  globalSetup: '../scripts/lib/serverBundle.js',
   outputDir: '../test-results',
   fullyParallel: true,
   workers: 2,
-  // A test that passes only on its second try is still listed, as flaky.
-  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -1,5 +1,7 @@
 import { handOver } from './lib/run.js';
+import bundleServer from './lib/serverBundle.js';
 import { installPackages } from './lib/setup.js';
 
 installPackages();
-handOver('server/src/admin/main.ts', process.argv.slice(2));
+await bundleServer();
+handOver('server/dist/admin.js', ...process.argv.slice(2));

@@ -1,4 +1,6 @@
+import bundleServer from './lib/serverBundle.js';
 import { buildWebApp, installPackages } from './lib/setup.js';
 
 installPackages();
 buildWebApp();
+await bundleServer();

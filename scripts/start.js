@@ -1,6 +1,8 @@
 import { handOver } from './lib/run.js';
+import bundleServer from './lib/serverBundle.js';
 import { buildWebApp, installPackages } from './lib/setup.js';
 
 installPackages();
 if (!process.argv.includes('--api-only')) buildWebApp();
-handOver(process.argv.includes('--demo') ? 'server/src/demo/main.ts' : 'server/src/main.ts');
+await bundleServer();
+handOver(process.argv.includes('--demo') ? 'server/dist/demo.js' : 'server/dist/main.js');

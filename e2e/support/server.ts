@@ -20,7 +20,7 @@ async function freePort() {
 /** The real server, as its own process, on a temporary folder. */
 export async function startServer(
   settings = {},
-  { command = [process.execPath, '--import', 'tsx', 'server/src/main.ts'], cwd = ROOT } = {},
+  { command = [process.execPath, 'server/dist/main.js'], cwd = ROOT } = {},
 ) {
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;

@@ -4,12 +4,12 @@ import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
-/** @typedef {{cwd?: string, env?: Record<string, string>}} Settings */
+/** @typedef {{cwd?: string, env?: Record<string, string>, quiet?: boolean}} Settings */
 
 /** @type {(settings?: Settings) => import('node:child_process').SpawnOptions} */
-const options = ({ cwd = '.', env } = {}) => ({
+const options = ({ cwd = '.', env, quiet } = {}) => ({
   cwd: join(ROOT, cwd),
-  stdio: 'inherit',
+  stdio: quiet ? 'ignore' : 'inherit',
   env: {
     ...process.env,
     PATH: join(ROOT, 'node_modules', '.bin') + delimiter + process.env.PATH,
@@ -36,13 +36,13 @@ export function run(command, args, settings) {
 }
 
 /**
- * Hands over to a TypeScript program: signals reach it, and its exit code becomes ours.
- * @type {(file: string, args?: string[]) => void}
+ * Hands over to Node with these arguments: signals reach it, and its exit code becomes ours.
+ * @type {(...args: string[]) => void}
  */
-export function handOver(file, args = []) {
+export function handOver(...args) {
   // Otherwise glibc keeps each thread's freed bitmaps: about 130 MB after an export.
   const env = { MALLOC_MMAP_THRESHOLD_: '1048576' };
-  const child = spawn(process.execPath, ['--import', 'tsx', file, ...args], options({ env }));
+  const child = spawn(process.execPath, args, options({ env }));
   for (const name of ['SIGINT', 'SIGTERM']) process.on(name, (signal) => child.kill(signal));
   child.on('exit', (code) => process.exit(code ?? 1));
 }

@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
@@ -55,6 +56,8 @@ export function buildApp(context: AppContext): FastifyInstance {
   });
   // Any origin may call: a request carries a bearer token, never a cookie.
   app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
+  // Requests stay uncompressed, so that a body's limit is also the limit of its cost.
+  app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   app.register(multipart);
   app.register(
     async (api) => {

@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
 import { createFirstCompany, type SignIn } from './accounts/companies';
 import { buildApp } from './app';
 import type { Config } from './config';
@@ -15,6 +16,14 @@ export interface RunningServer {
   firstSignIn?: SignIn;
   /** Lets the requests in hand finish, then closes the database. */
   close(): Promise<void>;
+}
+
+/**
+ * While SQLite waits for another process's write, such as a restore, no request is served. So the
+ * server waits only as long as an ordinary write takes, and then answers "busy".
+ */
+async function waitBrieflyForLocks({ config, db }: AppContext): Promise<void> {
+  if (!config.databaseUrl) await sql`pragma busy_timeout = 100`.execute(db);
 }
 
 export async function startServer(config: Config): Promise<RunningServer> {
@@ -36,6 +45,7 @@ export async function startServer(config: Config): Promise<RunningServer> {
   try {
     await app.listen({ host: config.host, port: config.port });
     const firstSignIn = await createFirstCompany(context.db, config.firstCompany).finally(opened);
+    await waitBrieflyForLocks(context);
     return { url: publicUrl(app, config), app, context, firstSignIn, close };
   } catch (error) {
     await close();

@@ -23,10 +23,10 @@ function problemOf(error: unknown): ExportProblem {
 
 /** Runs the database's export jobs one at a time. Every server process has one. */
 export class ExportRunner {
-  private readonly worker = new TaskWorker<WorkbookOrder, Uint8Array>(
-    new URL('./worker.ts', import.meta.url),
-    { silenceMs: 2 * MINUTE, heapMb: 512 },
-  );
+  private readonly worker = new TaskWorker<WorkbookOrder, Uint8Array>('exportWorker', {
+    silenceMs: 2 * MINUTE,
+    heapMb: 512,
+  });
   private timer: NodeJS.Timeout | undefined;
   private running: Promise<void> | undefined;
   private stopped = false;

@@ -41,6 +41,9 @@ function asApiError(error: FastifyError, request: FastifyRequest): ApiError {
   const { statusCode = 500, message } = error;
   if (statusCode === 413) return new ApiError(413, 'too-large', 'The request is too large.');
   if (statusCode < 500) return new ApiError(statusCode, 'bad-request', message);
+  if (error.code?.startsWith('SQLITE_BUSY')) {
+    return new ApiError(503, 'busy', 'The server is busy. Try again shortly.');
+  }
   // The route's pattern, since a real URL can hold a verification token.
   logError(`${request.method} ${request.routeOptions.url}`, error);
   return isDiskFull(error)

@@ -1,5 +1,5 @@
 import { Worker } from 'node:worker_threads';
-import { bundleWorker } from './bundle';
+import { workerScript, type WorkerName } from '../workerScript';
 import { OUT_OF_MEMORY_EXIT_CODE, type ReportProgress, type WorkerMessage } from './protocol';
 
 /** An idle worker ends, which gives its memory back. */
@@ -15,15 +15,13 @@ export class OverLimitError extends Error {}
 
 /** Runs one task at a time in a thread, which starts on demand and is replaced after a failure. */
 export class TaskWorker<Input, Output> {
-  private script: string | undefined;
   private thread: Worker | undefined;
   private queue: Promise<unknown> = Promise.resolve();
   private idleTimer: NodeJS.Timeout | undefined;
   private closed = false;
 
-  /** `entry` is a module that calls `serveTask`. */
   constructor(
-    private readonly entry: URL,
+    private readonly name: WorkerName,
     private readonly limits: WorkerLimits,
   ) {}
 
@@ -42,10 +40,9 @@ export class TaskWorker<Input, Output> {
   }
 
   private async runNow(input: Input, onProgress?: ReportProgress): Promise<Output> {
-    this.script ??= await bundleWorker(this.entry);
     if (this.closed) throw new Error('The worker is closed.');
     clearTimeout(this.idleTimer);
-    const thread = (this.thread ??= this.startThread(this.script));
+    const thread = (this.thread ??= this.startThread());
     const finished = new AbortController();
 
     try {
@@ -77,9 +74,8 @@ export class TaskWorker<Input, Output> {
     }
   }
 
-  private startThread(script: string): Worker {
-    const thread = new Worker(script, {
-      eval: true,
+  private startThread(): Worker {
+    const thread = new Worker(workerScript(this.name), {
       execArgv: [],
       resourceLimits: { maxOldGenerationSizeMb: this.limits.heapMb, maxYoungGenerationSizeMb: 6 },
     });

@@ -52,7 +52,7 @@ export const serverProcess = async (settings = {}, options) =>
 
 /** Runs `npm run admin` with that server's settings. */
 export async function admin({ env }, ...args) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/admin/main.ts', ...args], {
+  const child = spawn(process.execPath, ['server/dist/admin.js', ...args], {
     cwd: ROOT,
     env: { ...process.env, ...env },
   });

@@ -31,7 +31,7 @@ export class PdfReader {
   private readonly worker: TaskWorker<PdfRequest, PdfReply>;
 
   constructor(limits = WORKER_LIMITS) {
-    this.worker = new TaskWorker(new URL('./worker.ts', import.meta.url), limits);
+    this.worker = new TaskWorker('pdfWorker', limits);
   }
 
   async countPages(path: string): Promise<number> {
