@@ -3,6 +3,7 @@ const MEGABYTE = 1024 * 1024;
 export const LIMITS = {
   imageBytes: 25 * MEGABYTE,
   imagePixels: 150_000_000,
+  imageDecodeBytes: 300_000_000,
   displayEdgePx: 4096,
   pdfBytes: 100 * MEGABYTE,
   pdfPages: 50,

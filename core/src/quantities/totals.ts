@@ -15,6 +15,12 @@ export interface TypeTotal {
 
 export const needsScale = (unit: Unit): boolean => unit === 'm' || unit === 'm2';
 
+/** A total's figure, or null where none of its plots can be measured for want of a scale. */
+export const knownQuantity = (
+  total: Pick<TypeTotal, 'quantity' | 'unscaledDrawingIds'>,
+): number | null =>
+  total.quantity === 0 && total.unscaledDrawingIds.length > 0 ? null : total.quantity;
+
 /** A plot's quantity as drawn, or null where that needs a scale that is not set. */
 export function drawnQuantity(
   type: MeasuredType,
