@@ -11,7 +11,7 @@ const APP = ['@/*', '@repair-record/mobile', '**/mobile/**'];
 const SERVER = ['@repair-record/server', '**/server/**'];
 
 export default defineConfig(
-  globalIgnores(['build', 'data', 'test-results', 'mobile/{.expo,android,ios}']),
+  globalIgnores(['build', 'server/dist', 'data', 'test-results', 'mobile/{.expo,android,ios}']),
   { files: ['mobile/**/*.{js,ts,tsx}'], extends: [expo] },
   { files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended] },
   {
@@ -37,6 +37,11 @@ export default defineConfig(
     ['mobile/**/*.{ts,tsx}'],
     SERVER,
     'The app shares code with the server through core only.',
+  ),
+  forbid(
+    ['mobile/components/{common,layout}/**'],
+    [...SERVER, '**/pages/**', '@/app/*'],
+    'The kit and the shell know nothing of pages.',
   ),
   forbid(
     ['mobile/services/**'],

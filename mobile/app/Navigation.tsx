@@ -1,26 +1,24 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Coverable } from '@/components/common/overlays/Coverable';
 import { dismissSheets, holdsNothing } from '@/components/common/overlays/sheets';
 import { shieldLastTap } from '@/components/common/overlays/tapShield';
-import { linking } from '@/components/layout/linking';
+import { HoldsEdgeSwipes } from '@/components/layout/HoldsEdgeSwipes';
 import type { Routes } from '@/components/layout/routes';
 import { useSession } from '@/services/session/hooks';
-import { AddDrawingRoute } from './addDrawing';
-import { BreakdownRoute } from './breakdown';
-import { CanvasRoute } from './canvas';
-import { ExportingRoute } from './exporting';
-import { PropertyRoute } from './property';
-import { RepairTypeRoute } from './repairType';
-import { ScaleRoute } from './scale';
-import { SettlementRoute } from './settlement';
-import { SignInRoute } from './signIn';
+import { linking } from './linking';
+import { PAGES, type PageName, type PageRoute } from './routeTable';
 import { Tabs } from './Tabs';
-import { TotalsRoute } from './totals';
-import { VerifyEmailRoute } from './verifyEmail';
 
 const Stack = createNativeStackNavigator<Routes>();
+const pages = Object.entries(PAGES) as [PageName, PageRoute<PageName>][];
+
+const PANNING = {
+  options: { gestureEnabled: false },
+  layout: ({ children }: { children: ReactNode }) => <HoldsEdgeSwipes>{children}</HoldsEdgeSwipes>,
+};
 
 function leavePage() {
   shieldLastTap();
@@ -35,38 +33,25 @@ export function Navigation() {
   // Waiting here keeps the opened URL until it is known who is signed in.
   if (status === 'loading') return null;
   return (
-    <NavigationContainer
-      linking={linking}
-      onStateChange={leavePage}
-      documentTitle={{ formatter: () => t('common.appName') }}
-    >
-      <Stack.Navigator
-        // A link opened while signed out is followed after signing in.
-        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
-        screenOptions={{ headerShown: false }}
+    <Coverable level={0}>
+      <NavigationContainer
+        linking={linking}
+        onStateChange={leavePage}
+        documentTitle={{ formatter: () => t('common.appName') }}
       >
-        {status === 'signedOut' && <Stack.Screen name="SignIn" component={SignInRoute} />}
-        {status === 'unverified' && (
-          <Stack.Screen name="VerifyEmail" component={VerifyEmailRoute} />
-        )}
-        {status === 'ready' && (
-          <>
-            <Stack.Screen name="Tabs" component={Tabs} />
-            <Stack.Screen name="RepairType" component={RepairTypeRoute} />
-            <Stack.Screen name="Property" component={PropertyRoute} />
-            <Stack.Screen name="AddDrawing" component={AddDrawingRoute} />
-            <Stack.Screen name="Totals" component={TotalsRoute} />
-            <Stack.Screen name="Settlement" component={SettlementRoute} />
-            <Stack.Screen name="Breakdown" component={BreakdownRoute} />
-            <Stack.Screen name="Export" component={ExportingRoute} />
-            {/* A swipe on these pans the drawing; it must not go back. */}
-            <Stack.Group screenOptions={{ gestureEnabled: false }}>
-              <Stack.Screen name="Canvas" component={CanvasRoute} />
-              <Stack.Screen name="Scale" component={ScaleRoute} />
-            </Stack.Group>
-          </>
-        )}
-      </Stack.Navigator>
-    </NavigationContainer>
+        <Stack.Navigator
+          // A link opened while signed out is followed after signing in.
+          UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+          screenOptions={{ headerShown: false }}
+        >
+          {status === 'ready' && <Stack.Screen name="Tabs" component={Tabs} />}
+          {pages
+            .filter(([, { session = 'ready' }]) => session === status)
+            .map(([name, { component, pans }]) => (
+              <Stack.Screen key={name} name={name} component={component} {...(pans && PANNING)} />
+            ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </Coverable>
   );
 }

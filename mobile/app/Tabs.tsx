@@ -5,10 +5,7 @@ import { TabBar } from '@/components/layout/TabBar';
 import { useLandscape } from '@/components/layout/useLandscape';
 import { colours } from '@/constants/theme';
 import { useMember } from '@/services/session/hooks';
-import { MembersRoute } from './members';
-import { PropertiesRoute } from './properties';
-import { RepairTypesRoute } from './repairTypes';
-import { SettingsRoute } from './settings';
+import { TABS } from './routeTable';
 
 const Drawer = createDrawerNavigator<TabRoutes>();
 
@@ -30,10 +27,11 @@ export function Tabs() {
         drawerStyle: landscape ? styles.drawer : styles.noDrawer,
       }}
     >
-      <Drawer.Screen name="Properties" component={PropertiesRoute} />
-      <Drawer.Screen name="RepairTypes" component={RepairTypesRoute} />
-      {role === 'admin' && <Drawer.Screen name="Members" component={MembersRoute} />}
-      <Drawer.Screen name="Settings" component={SettingsRoute} />
+      {(Object.keys(TABS) as (keyof TabRoutes)[])
+        .filter((name) => role === 'admin' || !TABS[name].adminOnly)
+        .map((name) => (
+          <Drawer.Screen key={name} name={name} component={TABS[name].component} />
+        ))}
     </Drawer.Navigator>
   );
 }

@@ -1,4 +1,4 @@
-import { GonePage } from '@/components/layout/Page';
+import { GonePage } from '@/components/pages/GonePage';
 import type { RouteProps } from '@/components/layout/routes';
 import { AddDrawingScreen } from '@/components/pages/drawings/AddDrawingScreen';
 import { useProperty } from '@/services/sync/hooks';

@@ -1,4 +1,4 @@
-import { GonePage } from '@/components/layout/Page';
+import { GonePage } from '@/components/pages/GonePage';
 import type { RouteProps } from '@/components/layout/routes';
 import { CanvasScreen } from '@/components/pages/canvas/CanvasScreen';
 import { useDrawing } from '@/services/sync/hooks';

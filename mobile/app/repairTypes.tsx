@@ -1,5 +1,1 @@
-import { RepairTypesScreen } from '@/components/pages/repairTypes/RepairTypesScreen';
-
-export function RepairTypesRoute() {
-  return <RepairTypesScreen />;
-}
+export { RepairTypesScreen as RepairTypesRoute } from '@/components/pages/repairTypes/RepairTypesScreen';

@@ -1,4 +1,4 @@
-import { GonePage } from '@/components/layout/Page';
+import { GonePage } from '@/components/pages/GonePage';
 import type { RouteProps } from '@/components/layout/routes';
 import { ScaleScreen } from '@/components/pages/scale/ScaleScreen';
 import { useDrawing } from '@/services/sync/hooks';

@@ -1,4 +1,4 @@
-import { GonePage } from '@/components/layout/Page';
+import { GonePage } from '@/components/pages/GonePage';
 import type { RouteProps } from '@/components/layout/routes';
 import { TotalsScreen } from '@/components/pages/totals/TotalsScreen';
 import { useProperty } from '@/services/sync/hooks';

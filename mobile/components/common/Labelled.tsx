@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colours, sizes } from '@/constants/theme';
+import { LiveText } from './LiveText';
 import { Text } from './Text';
 
 export interface LabelProps {
@@ -28,9 +29,9 @@ export function Labelled({
       )}
       {children}
       {!!error && (
-        <Text size="value" tone="danger" role="alert">
+        <LiveText size="value" tone="danger" role="alert">
           {error}
-        </Text>
+        </LiveText>
       )}
     </View>
   );

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { sizes } from '@/constants/theme';
 import { GROUNDS } from './Badge';
 import { Inline } from './Inline';
+import { useAnnouncement } from './LiveText';
 import { Text } from './Text';
 
 interface Props {
@@ -14,6 +15,7 @@ interface Props {
 
 /** A message that stays on the page for as long as it is true. */
 export function Notice({ text, tone = 'waiting', children }: Props) {
+  useAnnouncement(text);
   return (
     <Inline wrap style={[styles.notice, { backgroundColor: GROUNDS[tone] }]}>
       <Text

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
-import { Text } from './Text';
+import { LiveText } from './LiveText';
 
 /** A bar under what is being done. Without a `fraction`, the bar only shows activity. */
 export function Progress({ label, fraction }: { label: string; fraction?: number }) {
   return (
     <View style={styles.group}>
-      <Text size="value" tone="secondaryText" aria-live="polite">
+      <LiveText size="value" tone="secondaryText" role="status">
         {label}
-      </Text>
+      </LiveText>
       <View style={styles.bar}>
         <ProgressBar
           aria-label={label}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/common/IconButton';
 import { Inline } from '@/components/common/Inline';
-import { Text } from '@/components/common/Text';
+import { OneLine } from '@/components/common/OneLine';
 import { colours, sizes } from '@/constants/theme';
 
 export interface HeaderProps {
@@ -36,14 +36,8 @@ export function Header({ title, subtitle, isTab, onBack, status, actions }: Head
         {status}
       </Inline>
       <View style={styles.titles}>
-        <Text role="heading" weight="medium" numberOfLines={1} style={styles.title}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text size="label" tone="secondaryText" numberOfLines={1} style={styles.title}>
-            {subtitle}
-          </Text>
-        )}
+        <OneLine role="heading" weight="medium" text={title} />
+        {!!subtitle && <OneLine size="label" tone="secondaryText" text={subtitle} />}
       </View>
       <Inline style={styles.actions}>{actions}</Inline>
     </View>
@@ -61,6 +55,5 @@ const styles = StyleSheet.create({
   // The sides never shrink, so the title gives way; equal minimums keep it centred.
   side: { minWidth: '28%', gap: 4 },
   titles: { flex: 1, minWidth: 0 },
-  title: { textAlign: 'center' },
   actions: { minWidth: '28%', gap: 8, justifyContent: 'flex-end' },
 });

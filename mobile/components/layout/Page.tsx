@@ -3,10 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { EmptyState } from '@/components/common/EmptyState';
-import { SyncBadge } from '@/components/pages/settings/SyncBadge';
 import { colours, sizes } from '@/constants/theme';
-import { useDownloaded } from '@/services/sync/hooks';
 import { Header, type HeaderProps } from './Header';
 
 interface Props extends HeaderProps {
@@ -46,17 +43,6 @@ export function Page({ children, loading, fixed, narrow, footer, ...header }: Pr
         )}
       </View>
     </KeyboardAvoidingView>
-  );
-}
-
-/** What a link to a deleted or unknown row opens. */
-export function GonePage() {
-  const downloaded = useDownloaded();
-  const { t } = useTranslation();
-  return (
-    <Page title={t('common.appName')} actions={<SyncBadge />} loading={!downloaded}>
-      <EmptyState text={t(downloaded ? 'common.gone' : 'common.loading')} />
-    </Page>
   );
 }
 

@@ -46,7 +46,13 @@ export function TabBar({ state, navigation, upright }: Props) {
             style={[styles.tab, !upright && styles.share, active && styles.active]}
           >
             <Icon name={TABS[name].icon} tone={tone} />
-            <Text size="label" weight="medium" tone={tone} style={styles.label}>
+            <Text
+              size="label"
+              weight="medium"
+              tone={tone}
+              maxFontSizeMultiplier={1.3}
+              style={styles.label}
+            >
               {t(TABS[name].label)}
             </Text>
           </Touchable>

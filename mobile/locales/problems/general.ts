@@ -11,6 +11,7 @@ export const general = defineText(
     'bad-request': 'The server could not read the request.',
     'too-large': 'This is too large to send.',
     'server-error': 'The server had a problem. Try again.',
+    busy: 'The server is busy. Try again in a minute.',
     'storage-full': "The server's disk is full. Tell your administrator.",
   },
   {
@@ -23,6 +24,7 @@ export const general = defineText(
     'bad-request': 'サーバーが要求を読み取れませんでした。',
     'too-large': '大きすぎて送信できません。',
     'server-error': 'サーバーで問題が発生しました。もう一度お試しください。',
+    busy: 'サーバーが処理中です。しばらくしてからお試しください。',
     'storage-full': 'サーバーの空き容量がありません。管理者に連絡してください。',
   },
 );

@@ -12,8 +12,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colours, sizes } from '@/constants/theme';
 import { useObservable } from '@/services/observable';
 import { onBackKey } from '@/services/platform/backKey';
+import { useAnnouncement } from '../LiveText';
 import { Text } from '../Text';
 import { confirmDiscard } from './confirm';
+import { Coverable } from './Coverable';
 import { holdsNothing, markTyped, openSheets, TypingListener, type OpenSheet } from './sheets';
 import { useSheetFocus } from './useSheetFocus';
 
@@ -26,6 +28,7 @@ function Sheet({ sheet }: { sheet: OpenSheet }) {
   const insets = useSafeAreaInsets();
   const dialog = useRef<View>(null);
   useSheetFocus(dialog);
+  useAnnouncement(title);
   const back = useEffectEvent(async () => {
     if (!pinned && (!typed || (await confirmDiscard()))) dismiss();
   });
@@ -75,7 +78,11 @@ function Sheet({ sheet }: { sheet: OpenSheet }) {
 
 /** Mounted once, at the root. */
 export function SheetHost() {
-  return useObservable(openSheets).map((sheet) => <Sheet key={sheet.key} sheet={sheet} />);
+  return useObservable(openSheets).map((sheet, index) => (
+    <Coverable key={sheet.key} level={index + 1}>
+      <Sheet sheet={sheet} />
+    </Coverable>
+  ));
 }
 
 const styles = StyleSheet.create({

@@ -3,5 +3,5 @@ import type { View } from 'react-native';
 
 export type UseSheetFocus = (sheet: RefObject<View | null>) => void;
 
-/** On a tablet, `aria-modal` does this. */
+/** A tablet has no Tab key to hold in. */
 export const useSheetFocus: UseSheetFocus = () => {};

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/common/EmptyState';
-import { GonePage, Page } from '@/components/layout/Page';
+import { Page } from '@/components/layout/Page';
+import { GonePage } from '@/components/pages/GonePage';
 import { describeProblem } from '@/services/describeError';
 import { useMember } from '@/services/session/hooks';
 import { useDownloaded, useRepairTypes } from '@/services/sync/hooks';

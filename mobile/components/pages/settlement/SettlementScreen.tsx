@@ -8,7 +8,8 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { Fill, Inline } from '@/components/common/Inline';
 import { presentSheet } from '@/components/common/overlays/sheets';
 import { Text } from '@/components/common/Text';
-import { GonePage, Page, pageContentStyle } from '@/components/layout/Page';
+import { Page, pageContentStyle } from '@/components/layout/Page';
+import { GonePage } from '@/components/pages/GonePage';
 import {
   useDownloaded,
   useProperty,

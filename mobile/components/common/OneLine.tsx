@@ -1,0 +1,32 @@
+import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './Text';
+
+type Props = Omit<ComponentProps<typeof Text>, 'children' | 'style'> & { text: string };
+
+const START_AND_END = /^(.{8,}?)(\s*.{12})$/su;
+
+/** Cuts a long name in its middle, since names in a set mostly differ at the end. */
+export function OneLine({ text, role, ...look }: Props) {
+  const [, start = text, end] = START_AND_END.exec(text) ?? [];
+  // A browser's own ellipsis can only stand at the end.
+  return (
+    <View accessible role={role} aria-label={text} style={styles.line}>
+      <Text {...look} numberOfLines={1} style={styles.start}>
+        {start}
+      </Text>
+      {end && <Text {...look}>{end}</Text>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    alignSelf: 'center',
+    maxWidth: '100%',
+    overflow: 'hidden',
+  },
+  start: { flexShrink: 1 },
+});
