@@ -1,5 +1,6 @@
 export * from './breakdown';
 export * from './geometry';
+export * from './legend';
 export * from './marks';
 export * from './model';
 export * from './quantities';
