@@ -1,4 +1,4 @@
-import { use, useState } from 'react';
+import { use, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colours, fonts, sizes, textSizes } from '@/constants/theme';
@@ -6,7 +6,7 @@ import { IconButton } from './IconButton';
 import { fieldBoxStyle, Labelled, type LabelProps } from './Labelled';
 import { TypingListener } from './overlays/sheets';
 
-export type TextFieldProps = LabelProps & Omit<TextInputProps, 'style'>;
+export type TextFieldProps = LabelProps & Omit<TextInputProps, 'style'> & { ref?: Ref<TextInput> };
 
 export function TextField({
   label,
