@@ -43,6 +43,18 @@ export const useIsWaiting = (rowId: string) => useReplica((replica) => replica.i
 /** False while the device holds only part of a download, so that totals may be short. */
 export const useDownloaded = () => useReplica((replica) => replica.position.downloaded);
 
+/**
+ * Keeps a property's plots and items at hand while the caller is mounted. Its totals are whole only
+ * when `ready`; `absent` is not on this device, and not to be had now.
+ */
+export function usePropertyState(propertyId: string): 'ready' | 'loading' | 'absent' {
+  return useReplica((replica) => replica.position.downloaded || !propertyId) ? 'ready' : 'loading';
+}
+
+/** Right also where the device does not hold the plots. */
+export const usePlotCount = (drawingId: string) =>
+  useReplica((replica) => replica.plotsOf(drawingId).length);
+
 /** Changes with every round of sync, so it suits small components. */
 export function useSyncStatus() {
   return {

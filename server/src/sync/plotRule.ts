@@ -23,7 +23,7 @@ export function decidePlot(batch: Batch, { payload }: IncomingChange): Verdict<'
   const stored = batch.find('plot', payload.id);
   // A deletion need not repeat the plot, but it competes by its own time.
   const whole = payload.deleted ? { ...stored, updatedAt: undefined, ...payload } : payload;
-  const sent = parseOrReject(plotSchema, whole);
+  const sent = parseOrReject(plotSchema, { ...whole, createdBy: undefined });
 
   if (batch.require('drawing', sent.drawingId).deleted) {
     if (sent.deleted && !stored) return { status: 'superseded', row: sent };

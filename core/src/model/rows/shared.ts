@@ -8,5 +8,13 @@ export const positiveWholeNumber = v.pipe(wholeNumber, v.minValue(1));
 const fraction = v.pipe(v.number(), v.minValue(0), v.maxValue(1));
 export const sheetPoint: v.GenericSchema<SheetPoint> = v.object({ x: fraction, y: fraction });
 
-export const rowFields = { id: idField, updatedAt: timeField };
+/** About a row, not part of its content. The server fills in all but the id. */
+export const rowFields = {
+  id: idField,
+  updatedAt: timeField,
+  createdAt: v.optional(timeField),
+  createdBy: v.optional(idField),
+  /** When each field was last written, for those that were written after `createdAt`. */
+  fieldTimes: v.optional(v.record(v.string(), timeField)),
+};
 export const deletableRowFields = { ...rowFields, deleted: v.optional(v.boolean(), false) };

@@ -14,6 +14,9 @@ export function countPlots(): ReadonlyMap<string, number> {
   return counts;
 }
 
+/** The plots that hold a type to its shape, with those in Recently deleted. */
+export const plotsHoldingShape = (typeId: string): number => countPlots().get(typeId) ?? 0;
+
 /** Counts only while the screen is in view: a tab stays mounted under the canvas. */
 export function usePlotCounts(): ReadonlyMap<string, number> {
   const [counts, setCounts] = useState(countPlots);
