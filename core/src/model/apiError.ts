@@ -6,6 +6,7 @@ export type ApiErrorCode =
   | 'storage-full'
   | 'busy'
   | 'new-epoch'
+  | 'app-too-old'
   | 'signed-out'
   | 'wrong-password'
   | 'too-many-attempts'
