@@ -11,6 +11,7 @@ const webDir = temporaryFolder();
 let server;
 beforeAll(async () => {
   writeFileSync(join(webDir, 'index.html'), PAGE);
+  writeFileSync(join(webDir, 'app.js'), 'repair();'.repeat(1000));
   server = await testServer({}, { webDir });
 });
 afterAll(async () => {
@@ -45,4 +46,12 @@ test('a POST without a body may name any content type', async () => {
   const headers = { 'content-type': 'application/json' };
   const reply = await send(server, server.api, 'POST', '/account/verification', undefined, headers);
   expect(reply.status).toBe(200);
+});
+
+test.each(['/app.js', '/api/sync/pull'])('%s travels compressed', async (path) => {
+  const reply = await fetch(server.url + path, {
+    headers: { 'accept-encoding': 'gzip', authorization: `Bearer ${server.api.token}` },
+  });
+  expect(reply.headers.get('content-encoding')).toBe('gzip');
+  expect((await reply.text()).length).toBeGreaterThan(1024);
 });
