@@ -39,9 +39,9 @@ export const repairTypes = defineText(
     fixBoth: 'Use this look',
     shapeBlocked: 'The shape cannot change',
     shapeBlockedWhy_one:
-      '{{count}} plot uses “{{name}}”, and another shape would change what it measures. Archive this type and add a new one: its plot stays in the totals and the legend.',
+      '{{count}} plot uses “{{name}}”, counting Recently deleted, and another shape would change what it measures. Archive this type and add a new one: its plot stays in the totals and the legend.',
     shapeBlockedWhy_other:
-      '{{count, number}} plots use “{{name}}”, and another shape would change what they measure. Archive this type and add a new one: its plots stay in the totals and the legend.',
+      '{{count, number}} plots use “{{name}}”, counting Recently deleted, and another shape would change what they measure. Archive this type and add a new one: its plots stay in the totals and the legend.',
     unitTitle: 'Change the unit from {{before}} to {{after}}?',
     unitWhy: 'The totals of “{{name}}” change in these properties, and so do their settlements.',
     unitAction: 'Change unit',
@@ -49,6 +49,7 @@ export const repairTypes = defineText(
     restore: 'Restore',
     archivedNote:
       'Archived types leave the palette. Their plots stay in the totals and the legend.',
+    archivedName: '{{name}} (archived)',
     archivedDone: '“{{name}}” is archived.',
     restoredDone: '“{{name}}” is restored.',
   },
@@ -90,13 +91,14 @@ export const repairTypes = defineText(
     fixBoth: 'この色と記号にする',
     shapeBlocked: '形状は変更できません',
     shapeBlockedWhy_other:
-      '「{{name}}」は{{count, number}}件のプロットで使われており、形状を変えると数量の意味が変わります。この種別をアーカイブして新しい種別を追加してください。プロットは集計と凡例に残ります。',
+      '「{{name}}」は{{count, number}}件のプロット（最近削除した項目を含む）で使われており、形状を変えると数量の意味が変わります。この種別をアーカイブして新しい種別を追加してください。プロットは集計と凡例に残ります。',
     unitTitle: '単位を{{before}}から{{after}}に変更しますか？',
     unitWhy: '次の物件で「{{name}}」の集計と精算が変わります。',
     unitAction: '単位を変更',
     archive: 'アーカイブ',
     restore: '復元',
     archivedNote: 'アーカイブした種別はパレットに表示されません。プロットは集計と凡例に残ります。',
+    archivedName: '{{name}}（アーカイブ済み）',
     archivedDone: '「{{name}}」をアーカイブしました。',
     restoredDone: '「{{name}}」を復元しました。',
   },

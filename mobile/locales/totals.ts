@@ -12,6 +12,7 @@ export const totals = defineText(
     footnote:
       'Sums use unrounded quantities, so they can differ from the rounded figures added up.',
     unscaled: 'scale not set',
+    tapedOnly: 'taped only: scale not set',
     unscaledOn_one: 'scale not set on {{count}} drawing',
     unscaledOn_other: 'scale not set on {{count}} drawings',
     unit_count: 'count',
@@ -41,6 +42,7 @@ export const totals = defineText(
     loading: '集計を読み込み中です。',
     footnote: '合計は丸める前の数量で計算するため、表示値の和と異なる場合があります。',
     unscaled: '縮尺未設定',
+    tapedOnly: '実測分のみ：縮尺未設定',
     unscaledOn_other: '図面{{count}}枚が縮尺未設定',
     unit_count: '箇所',
     unit_sheet: '枚',

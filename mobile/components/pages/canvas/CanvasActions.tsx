@@ -1,11 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Drawing } from '@repair-record/core';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { redo, undo } from '@/services/store/canvasSteps';
 import { useCanvas, useCanvasDispatch } from '@/services/store/canvasStore';
 import { useCanvasPreferences } from './canvasPreferences';
+import { ViewChip } from './legend/ViewChip';
+
+const WORDED_FROM = 1000;
 
 export function CanvasActions({ drawing }: { drawing: Drawing }) {
   const { t } = useTranslation();
@@ -14,8 +18,10 @@ export function CanvasActions({ drawing }: { drawing: Drawing }) {
   const canUndo = useCanvas((state) => state.past.length > 0);
   const canRedo = useCanvas((state) => state.future.length > 0);
   const { totalsShown, legendShown, prefer } = useCanvasPreferences();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <>
+      <ViewChip worded={width >= WORDED_FROM * fontScale} />
       <IconButton
         icon="ruler"
         tone={drawing.metresPerPixel === null ? 'waiting' : 'primary'}

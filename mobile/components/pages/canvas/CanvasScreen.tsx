@@ -1,22 +1,21 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Drawing } from '@repair-record/core';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { Inline } from '@/components/common/Inline';
 import { Page } from '@/components/layout/Page';
-import { useLandscape } from '@/components/layout/useLandscape';
-import { useNarrow } from '@/components/layout/useNarrow';
 import { SyncBadge } from '@/components/pages/settings/SyncBadge';
 import { colours, sizes } from '@/constants/theme';
 import { useProperty } from '@/services/sync/hooks';
 import { CanvasActions } from './CanvasActions';
 import { useCanvasPreferences } from './canvasPreferences';
 import { CanvasProvider } from './CanvasProvider';
+import { Panel } from './legend/Panel';
+import { screenShares } from './legend/screenShares';
 import { ModeBar } from './ModeBar';
-import { Palette } from './Palette';
+import { Palette } from './palette/Palette';
 import { Stage } from './Stage';
-import { TotalsPanel } from './TotalsPanel';
 import { useDraftGuard } from './useDraftGuard';
 
 function DraftGuard() {
@@ -30,14 +29,13 @@ export function CanvasScreen({ drawing }: { drawing: Drawing }) {
   // Opened from a link, the canvas has no property beneath it to go back to.
   const toProperty = () =>
     navigation.dispatch(StackActions.popTo('Property', { propertyId: drawing.propertyId }));
-  const landscape = useLandscape();
-  const { totalsShown } = useCanvasPreferences();
+  const { totalsShown, legendShown } = useCanvasPreferences();
   const property = useProperty(drawing.propertyId)?.name;
   const subtitle = t(drawing.metresPerPixel === null ? 'canvas.scaleNotSet' : 'canvas.scaleSet', {
     property,
   });
   const actions = <CanvasActions drawing={drawing} />;
-  const narrow = useNarrow();
+  const { narrow, panel, paletteHeight } = screenShares(useWindowDimensions(), legendShown);
   return (
     <CanvasProvider key={drawing.id} drawingId={drawing.id}>
       <DraftGuard />
@@ -51,14 +49,14 @@ export function CanvasScreen({ drawing }: { drawing: Drawing }) {
       >
         {narrow && <Inline style={styles.actions}>{actions}</Inline>}
         <View style={styles.screen}>
-          <View style={[styles.panels, landscape && styles.sideBySide]}>
+          <View style={[styles.panels, panel === 'beside' && styles.sideBySide]}>
             <Card style={styles.drawing}>
               <Stage drawing={drawing} />
               <ModeBar drawing={drawing} />
             </Card>
-            {totalsShown && <TotalsPanel drawing={drawing} />}
+            {(totalsShown || legendShown) && <Panel drawing={drawing} place={panel} />}
           </View>
-          <Palette drawingId={drawing.id} />
+          <Palette propertyId={drawing.propertyId} maxHeight={paletteHeight} />
         </View>
       </Page>
     </CanvasProvider>
@@ -67,7 +65,8 @@ export function CanvasScreen({ drawing }: { drawing: Drawing }) {
 
 const styles = StyleSheet.create({
   actions: {
-    gap: 4,
+    gap: 2,
+    flexWrap: 'wrap',
     justifyContent: 'space-evenly',
     paddingBottom: 6,
     backgroundColor: colours.card,

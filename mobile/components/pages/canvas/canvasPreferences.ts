@@ -3,13 +3,9 @@ import { useCallback, useMemo } from 'react';
 import { toastError } from '@/components/common/overlays/toasts';
 import { useRemembered } from '@/services/storage/useRemembered';
 
-/** Clockwise. */
-export const CORNERS = ['bottomRight', 'bottomLeft', 'topLeft', 'topRight'] as const;
-
 const DEFAULTS = {
   totalsShown: true,
   legendShown: false,
-  legendCorner: 'bottomRight' as (typeof CORNERS)[number],
   legendListsAll: false,
   quantitiesShown: true,
   markSize: 'medium' as MarkSize,

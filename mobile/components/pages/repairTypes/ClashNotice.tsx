@@ -1,8 +1,8 @@
 import {
   clearLook,
   colourAsSeen,
+  isLookTaken,
   nearClash,
-  sameLook,
   type Look,
   type MarkLook,
   type RepairType,
@@ -14,9 +14,11 @@ import { StyleSheet, View } from 'react-native';
 import { Inline } from '@/components/common/Inline';
 import { Swatch } from '@/components/common/marks/Swatch';
 import { Notice } from '@/components/common/Notice';
+import { shieldLastTap } from '@/components/common/overlays/tapShield';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { colours, sizes } from '@/constants/theme';
+import { nameOf } from './LookTiles';
 
 interface Props {
   draft: RepairType;
@@ -52,7 +54,7 @@ export function ClashNotice({ draft, types, onFix }: Props) {
   if (!clash) return null;
 
   const { other, vision, fix } = clash;
-  const refused = sameLook(draft, other);
+  const refused = isLookTaken({ ...draft, archived: false }, [other]);
   const fixLabel = (look: Look) =>
     look.colour === colour
       ? t('repairTypes.fixSymbol', { symbol: t(`common.${look.symbol}`) })
@@ -61,14 +63,21 @@ export function ClashNotice({ draft, types, onFix }: Props) {
     <Notice
       tone={refused ? 'danger' : 'waiting'}
       text={t(refused ? 'repairTypes.lookTaken' : `repairTypes.clash_${vision}`, {
-        name: other.name,
+        name: nameOf(other),
       })}
     >
       <Inline wrap testID="clash" style={styles.details}>
         <Pair looks={[draft, other]} vision="colour" />
         {vision !== 'colour' && <Pair looks={[draft, other]} vision={vision} />}
         {fix && (
-          <Touchable onPress={() => onFix(fix)} style={styles.fix}>
+          <Touchable
+            onPress={() => {
+              // The notice goes, and a second tap would fall on the form.
+              shieldLastTap();
+              onFix(fix);
+            }}
+            style={styles.fix}
+          >
             <Swatch type={{ shape, ...fix }} />
             <Text size="value" weight="medium" tone="primary">
               {fixLabel(fix)}

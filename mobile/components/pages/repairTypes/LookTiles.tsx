@@ -20,8 +20,11 @@ interface Props<Value extends string> {
   onChange: (value: Value) => void;
 }
 
+export const nameOf = ({ name, archived }: RepairType): string =>
+  archived ? i18n.t('repairTypes.archivedName', { name }) : name;
+
 export const namesOf = (types: readonly RepairType[]): string =>
-  types.map(({ name }) => name).join(i18n.t('repairTypes.listSeparator'));
+  types.map(nameOf).join(i18n.t('repairTypes.listSeparator'));
 
 /** A choice of symbols or colours, each with the types that already have it. */
 export function LookTiles<Value extends string>({ label, options, value, onChange }: Props<Value>) {

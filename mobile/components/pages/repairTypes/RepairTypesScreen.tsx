@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { SHAPES, type RepairType } from '@repair-record/core';
+import { companyKeyLetters, SHAPES, type RepairType } from '@repair-record/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/common/Button';
@@ -23,6 +23,7 @@ export function RepairTypesScreen() {
   const { width, fontScale } = useWindowDimensions();
   const isAdmin = useMember().role === 'admin';
   const types = useRepairTypes();
+  const keyLetters = companyKeyLetters(types);
   const plotCounts = usePlotCounts();
   const downloaded = useDownloaded();
 
@@ -75,7 +76,7 @@ export function RepairTypesScreen() {
             {members.map((type) => (
               <View key={type.id} style={[styles.cell, { width: `${100 / columns}%` }]}>
                 <ListRow
-                  leading={<Swatch type={type} />}
+                  leading={<Swatch type={type} keyLetter={keyLetters.get(type.id)} />}
                   title={type.name}
                   subtitle={describe(type)}
                   onPress={isAdmin ? () => open(type.id) : undefined}

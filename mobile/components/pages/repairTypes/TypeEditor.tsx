@@ -1,7 +1,7 @@
-import type { RepairType } from '@repair-record/core';
-import { useRef } from 'react';
+import { keyIndexesOnSaving, type RepairType } from '@repair-record/core';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Fill, Inline } from '@/components/common/Inline';
 import { Page, pageContentStyle } from '@/components/layout/Page';
@@ -21,7 +21,7 @@ export function TypeEditor({ saved, types }: Props) {
   const { t } = useTranslation();
   const landscape = useLandscape();
   const typeForm = useTypeForm(saved, types);
-  const { draft, submitAs, chooseLook } = typeForm;
+  const { draft, drawn, fault, saving, submitAs, chooseLook } = typeForm;
 
   const fields = useRef<ScrollView>(null);
   const typingHex = useRef(false);
@@ -29,29 +29,38 @@ export function TypeEditor({ saved, types }: Props) {
   // The hex field comes last, where a clash notice that appears below would cover it.
   const keepHexInView = () => typingHex.current && fields.current?.scrollToEnd({ animated: false });
 
-  function submit(archived: boolean) {
-    if (!draft.name) fields.current?.scrollTo({ y: 0 });
-    void submitAs(archived);
-  }
+  // Save would seem dead while its error is scrolled out of view.
+  const content = useRef<View>(null);
+  const nameRef = useRef<View>(null);
+  const hexRef = useRef<View>(null);
+  useEffect(() => {
+    if (!fault || !content.current) return;
+    const field = { name: nameRef, hex: hexRef }[fault.field].current;
+    field?.measureLayout(content.current, (_left, top) =>
+      fields.current?.scrollTo({ y: Math.max(0, top - 2 * sizes.page), animated: false }),
+    );
+  }, [fault]);
 
-  const preview = <TypePreview draft={draft} types={types} />;
+  const lettered = { ...draft, keyIndexes: keyIndexesOnSaving(draft, types) };
+  const preview = <TypePreview draft={lettered} types={drawn} />;
   const actions = (
     <>
-      <ClashNotice draft={draft} types={types} onFix={chooseLook} />
+      <ClashNotice draft={draft} types={drawn} onFix={chooseLook} />
       <Inline>
         {saved && (
           <Button
             large
             look="outlined"
             label={t(draft.archived ? 'repairTypes.restore' : 'repairTypes.archive')}
-            onPress={() => submit(!draft.archived)}
+            onPress={() => submitAs(!draft.archived)}
             style={styles.action}
           />
         )}
         <Button
           large
           label={t('common.save')}
-          onPress={() => submit(draft.archived)}
+          busy={saving}
+          onPress={() => submitAs(draft.archived)}
           style={styles.action}
         />
       </Inline>
@@ -68,18 +77,16 @@ export function TypeEditor({ saved, types }: Props) {
     >
       <Fill style={styles.columns}>
         <Fill>
-          <ScrollView
-            ref={fields}
-            onLayout={keepHexInView}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={pageContentStyle}
-          >
-            {!landscape && preview}
-            <TypeFields
-              typeForm={typeForm}
-              types={types}
-              onHexFocus={(focused) => (typingHex.current = focused)}
-            />
+          <ScrollView ref={fields} onLayout={keepHexInView} keyboardShouldPersistTaps="handled">
+            <View ref={content} collapsable={false} style={pageContentStyle}>
+              {!landscape && preview}
+              <TypeFields
+                typeForm={typeForm}
+                nameRef={nameRef}
+                hexRef={hexRef}
+                onHexFocus={(focused) => (typingHex.current = focused)}
+              />
+            </View>
           </ScrollView>
         </Fill>
         {landscape && (

@@ -1,15 +1,15 @@
 import {
+  coloursByHue,
   isFaint,
   rivalsOf,
   sameColour,
   SHAPES,
   SUGGESTED_COLOURS,
   SYMBOLS,
-  typeConflict,
   UNITS_BY_SHAPE,
   type MarkSymbol,
-  type RepairType,
 } from '@repair-record/core';
+import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/common/Card';
@@ -26,37 +26,41 @@ import { TYPED_RULES, type TypeForm } from './useTypeForm';
 
 interface Props {
   typeForm: TypeForm;
-  types: readonly RepairType[];
+  nameRef: Ref<View>;
+  hexRef: Ref<View>;
   onHexFocus: (focused: boolean) => void;
 }
 
-export function TypeFields({ typeForm, types, onHexFocus }: Props) {
+export function TypeFields({ typeForm, nameRef, hexRef, onHexFocus }: Props) {
   const { t } = useTranslation();
-  const { form, draft, chooseShape, chooseLook, typeHex } = typeForm;
-  const rivals = rivalsOf(draft, types);
+  const { form, draft, drawn, nameTaken, chooseShape, chooseLook, typeHex } = typeForm;
+  const rivals = rivalsOf(draft, drawn);
   const withSymbol = (symbol: MarkSymbol) =>
     rivals.filter((rival) => rival.shape === draft.shape && rival.symbol === symbol);
   const withColour = (colour: string) => rivals.filter((rival) => sameColour(rival.colour, colour));
-  const nameTaken = typeConflict({ ...draft, archived: false }, types) === 'name-taken';
   const colourUsers = namesOf(withColour(draft.colour));
   const symbolUsers = namesOf(withSymbol(draft.symbol));
   const hints = [
-    isFaint(draft.colour) ? t('repairTypes.faint') : '',
+    isFaint(draft.colour) && !SUGGESTED_COLOURS.includes(draft.colour)
+      ? t('repairTypes.faint')
+      : '',
     colourUsers && t('repairTypes.colourUsedBy', { names: colourUsers }),
     symbolUsers && t('repairTypes.symbolUsedBy', { names: symbolUsers }),
   ].filter(Boolean);
 
   return (
     <Card>
-      <form.Field name="name" validators={TYPED_RULES.name}>
-        {(field) => (
-          <FormText
-            field={field}
-            label={t('common.name')}
-            error={nameTaken ? describeProblem('name-taken') : fieldError(field)}
-          />
-        )}
-      </form.Field>
+      <View ref={nameRef} collapsable={false}>
+        <form.Field name="name" validators={TYPED_RULES.name}>
+          {(field) => (
+            <FormText
+              field={field}
+              label={t('common.name')}
+              error={nameTaken ? describeProblem('name-taken') : fieldError(field)}
+            />
+          )}
+        </form.Field>
+      </View>
       <Inline wrap>
         <Segmented
           label={t('repairTypes.shape')}
@@ -90,7 +94,7 @@ export function TypeFields({ typeForm, types, onHexFocus }: Props) {
       />
       <LookTiles
         label={t('repairTypes.colour')}
-        options={SUGGESTED_COLOURS.map((colour) => ({
+        options={coloursByHue().map((colour) => ({
           value: colour,
           name: colour,
           sample: <View style={[styles.chip, { backgroundColor: colour }]} />,
@@ -99,7 +103,7 @@ export function TypeFields({ typeForm, types, onHexFocus }: Props) {
         value={draft.colour}
         onChange={(colour) => chooseLook({ colour })}
       />
-      <Inline style={styles.hexRow}>
+      <View ref={hexRef} collapsable={false} style={styles.hexRow}>
         <form.Field name="hex" validators={TYPED_RULES.hex}>
           {(field) => (
             <FormText
@@ -116,7 +120,7 @@ export function TypeFields({ typeForm, types, onHexFocus }: Props) {
           )}
         </form.Field>
         <View style={[styles.ownColour, { backgroundColor: draft.colour }]} />
-      </Inline>
+      </View>
 
       {hints.map((hint) => (
         <Text key={hint} size="value" tone="secondaryText">
@@ -131,7 +135,7 @@ const styles = StyleSheet.create({
   shape: { flexGrow: 3, flexBasis: 210 },
   unit: { flexGrow: 2, flexBasis: 140 },
   chip: { alignSelf: 'stretch', height: 24, borderRadius: 4 },
-  hexRow: { alignItems: 'flex-end' },
+  hexRow: { flexDirection: 'row', alignItems: 'flex-end', gap: sizes.gap },
   hex: { flex: 1 },
   ownColour: {
     width: sizes.field * 2,

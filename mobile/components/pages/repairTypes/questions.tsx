@@ -1,10 +1,11 @@
-import { totalsByType, type RepairType, type TypeTotal, type Unit } from '@repair-record/core';
+import { knownQuantity, type RepairType, type TypeTotal, type Unit } from '@repair-record/core';
 import { Fill, Inline } from '@/components/common/Inline';
 import { confirm } from '@/components/common/overlays/confirm';
+import { toastError } from '@/components/common/overlays/toasts';
 import { Text } from '@/components/common/Text';
 import { i18n } from '@/locales';
 import { quantityText, unitName, unscaledText } from '@/services/quantityText';
-import { currentReplica } from '@/services/sync/current';
+import { previewUnitChange } from '@/services/sync/unitChange';
 
 /** Explains why the shape is fixed. Resolves true if the type is to be archived instead. */
 export const offerArchiving = ({ name }: RepairType, plotCount: number): Promise<boolean> =>
@@ -14,20 +15,16 @@ export const offerArchiving = ({ name }: RepairType, plotCount: number): Promise
     action: i18n.t('repairTypes.archive'),
   });
 
-function totalText({ quantity, unscaledDrawingIds: { length } }: TypeTotal, unit: Unit): string {
-  return quantityText(quantity, unit) + (length > 0 ? ` (${unscaledText(length)})` : '');
+function totalText(total: TypeTotal, unit: Unit): string {
+  const quantity = knownQuantity(total);
+  const unscaled = quantity === null ? 0 : total.unscaledDrawingIds.length;
+  return quantityText(quantity, unit) + (unscaled > 0 ? ` (${unscaledText(unscaled)})` : '');
 }
 
 /** Shows each property's total before and after. A type with no plots needs no question. */
 export async function confirmUnitChange(type: RepairType, unit: Unit): Promise<boolean> {
-  const replica = currentReplica();
-  const touched = replica.properties().flatMap((property) => {
-    const drawings = replica.drawingsOf(property.id);
-    const plots = drawings.flatMap(({ id }) => replica.plotsOf(id));
-    const [before] = totalsByType([type], drawings, plots);
-    const [after] = totalsByType([{ ...type, unit }], drawings, plots);
-    return before && after ? { property, before, after } : [];
-  });
+  const touched = await previewUnitChange(type, unit).catch(toastError);
+  if (!touched) return false;
   if (touched.length === 0) return true;
   return confirm({
     title: i18n.t('repairTypes.unitTitle', { before: unitName(type.unit), after: unitName(unit) }),

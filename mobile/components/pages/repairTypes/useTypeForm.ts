@@ -1,5 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import {
+  isNameTaken,
+  keyIndexesOnSaving,
+  markOf,
   nameField,
   nextSortOrder,
   readColour,
@@ -13,7 +16,7 @@ import {
   type Shape,
 } from '@repair-record/core';
 import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toastProblem, toastSuccess } from '@/components/common/overlays/toasts';
 import { useDiscardGuard } from '@/components/layout/useDiscardGuard';
@@ -21,12 +24,14 @@ import { changedFields } from '@/services/changedFields';
 import { describeProblem } from '@/services/describeError';
 import { newId } from '@/services/newId';
 import { save } from '@/services/sync/current';
-import { countPlots } from './plotCounts';
+import { plotsHoldingShape, usePlotCounts } from './plotCounts';
 import { confirmUnitChange, offerArchiving } from './questions';
 
 export const TYPED_RULES = { name: { onDynamic: nameField }, hex: { onDynamic: typedColourField } };
 
-function newType(types: readonly RepairType[]): RepairType {
+export type TypedField = keyof typeof TYPED_RULES;
+
+function newType(types: readonly RepairType[], drawn: readonly RepairType[]): RepairType {
   const [shape] = SHAPES;
   return {
     id: newId(),
@@ -34,7 +39,7 @@ function newType(types: readonly RepairType[]): RepairType {
     name: '',
     shape,
     unit: UNITS_BY_SHAPE[shape][0],
-    ...suggestLook(shape, types),
+    ...suggestLook(shape, drawn),
     archived: false,
     sortOrder: nextSortOrder(types),
   };
@@ -49,7 +54,14 @@ const typeOf = ({ hex, ...type }: RepairType & { hex: string }): RepairType => (
 export function useTypeForm(saved: RepairType | undefined, types: readonly RepairType[]) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [opened] = useState(() => saved ?? newType(types));
+  const plotCounts = usePlotCounts();
+  // An archived type's look is free again only if it is on no drawing.
+  const drawn = useMemo(
+    () => types.filter(({ id, archived }) => !archived || plotCounts.get(id)),
+    [types, plotCounts],
+  );
+  const [opened] = useState(() => saved ?? newType(types, drawn));
+  const [fault, setFault] = useState<{ field: TypedField }>();
   const lookChosen = useRef(saved !== undefined);
 
   const form = useForm({
@@ -58,15 +70,18 @@ export function useTypeForm(saved: RepairType | undefined, types: readonly Repai
     onSubmitMeta: { archived: opened.archived },
     validationLogic: revalidateLogic(),
     onSubmit: ({ value, meta }): Promise<void> => submit({ ...typeOf(value), ...meta }),
+    onSubmitInvalid: ({ formApi }) =>
+      setFault({ field: formApi.getFieldMeta('name')?.isValid ? 'hex' : 'name' }),
   });
   const draft = typeOf(useStore(form.store, (state) => state.values));
+  const saving = useStore(form.store, (state) => state.isSubmitting);
   const leave = useDiscardGuard(Object.keys(changedFields(opened, draft)).length > 0);
 
   const submitAs = (archived: boolean) => form.handleSubmit({ archived });
 
   /** Explains, and offers archiving, where plots hold the type to its shape. */
   function shapeIsBlocked(shape: Shape): boolean {
-    const plotCount = countPlots().get(opened.id);
+    const plotCount = plotsHoldingShape(opened.id);
     if (!saved || !plotCount || shape === saved.shape) return false;
     void offerArchiving(saved, plotCount).then((archive) => {
       setShape(saved.shape);
@@ -80,11 +95,15 @@ export function useTypeForm(saved: RepairType | undefined, types: readonly Repai
     const changes = saved ? changedFields(opened, type) : type;
     const result = { ...(saved ?? type), ...changes };
     const conflict = typeConflict(result, types);
+    if (conflict === 'name-taken') return setFault({ field: 'name' });
     if (conflict) return toastProblem(describeProblem(conflict));
     if (shapeIsBlocked(result.shape)) return;
     if (saved && result.unit !== saved.unit && !(await confirmUnitChange(saved, result.unit)))
       return;
-    if (Object.keys(changes).length > 0) save('repairType', { ...changes, id: type.id });
+    // The server settles the key letter. This one serves until it has.
+    const newMark = !saved || markOf(saved) !== markOf(result);
+    const key = newMark && { keyIndexes: keyIndexesOnSaving(result, types) };
+    if (Object.keys(changes).length > 0) save('repairType', { ...changes, ...key, id: type.id });
     if (type.archived !== opened.archived) {
       toastSuccess(
         t(type.archived ? 'repairTypes.archivedDone' : 'repairTypes.restoredDone', {
@@ -107,12 +126,18 @@ export function useTypeForm(saved: RepairType | undefined, types: readonly Repai
     if (shape === form.getFieldValue('shape')) return;
     form.setFieldValue('shape', shape);
     form.setFieldValue('unit', shape === opened.shape ? opened.unit : units[0]);
-    if (!lookChosen.current) showLook(suggestLook(shape, types));
+    if (!lookChosen.current) showLook(suggestLook(shape, drawn));
   }
 
   return {
     form,
     draft,
+    /** The types whose looks are taken. */
+    drawn,
+    nameTaken: isNameTaken({ ...draft, archived: false }, types),
+    /** The field that stopped the last save. It is a new object at each try. */
+    fault,
+    saving,
     submitAs,
     chooseShape(shape: Shape) {
       if (!shapeIsBlocked(shape)) setShape(shape);

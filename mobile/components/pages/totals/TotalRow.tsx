@@ -1,82 +1,100 @@
-import type { RepairType } from '@repair-record/core';
+import { fitsIn, type RepairType } from '@repair-record/core';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Fill } from '@/components/common/Inline';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Swatch } from '@/components/common/marks/Swatch';
 import { Text } from '@/components/common/Text';
 import { colours } from '@/constants/theme';
-import { quantityText, spokenQuantity, spokenType, unscaledText } from '@/services/quantityText';
+import { i18n } from '@/locales';
+import { quantityText, spokenQuantity, spokenType } from '@/services/quantityText';
+import type { Figures } from './figures';
 
-interface Props {
-  type: RepairType;
-  keyLetter: string | null;
-  quantity: number | null;
-  plotCount: number;
-  /** How many drawings the quantity leaves out. */
-  unscaledCount: number;
-  half?: boolean;
-}
+/** Past this, a name takes the row's whole width, and its quantity goes beneath. */
+const SHORT_NAME_EMS = 9;
 
-export const TotalRow = memo(function TotalRow({
-  type,
-  keyLetter,
-  quantity,
-  plotCount,
-  unscaledCount,
-  half,
-}: Props) {
-  const { t } = useTranslation();
-  const detail = [t('common.plots', { count: plotCount }), type.archived && t('common.archived')]
+const detailOf = (type: RepairType, plotCount: number): string =>
+  [i18n.t('common.plots', { count: plotCount }), type.archived && i18n.t('common.archived')]
     .filter(Boolean)
     .join(' · ');
-  const warning = unscaledCount > 0 && unscaledText(unscaledCount);
-  const spoken = [
+
+export const spokenTotal = ({ type, keyLetter, quantity, warning, plotCount }: Figures): string =>
+  [
     spokenType(type, keyLetter),
     spokenQuantity(quantity, type.unit),
     warning,
-    detail,
-  ];
-  return (
-    <View
-      accessible
-      role="listitem"
-      aria-label={spoken.filter(Boolean).join(', ')}
-      style={[styles.row, half && styles.half]}
+    detailOf(type, plotCount),
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+/** A type's mark, name and quantity, for a row to lay side by side. */
+export function TotalCells({ muted, ...figures }: Figures & { muted?: boolean }) {
+  const { type, keyLetter, quantity, plotCount, warning } = figures;
+  const tone = muted ? 'secondaryText' : 'text';
+  const beside = fitsIn(type.name, { ems: SHORT_NAME_EMS / PixelRatio.getFontScale(), lines: 1 });
+  const detail = (
+    <Text size="label" tone="secondaryText">
+      {detailOf(type, plotCount)}
+    </Text>
+  );
+  const figure = (
+    <Text
+      testID="quantity"
+      size={quantity === null ? 'label' : 'body'}
+      weight="medium"
+      tone={quantity === null || warning ? 'waiting' : tone}
+      style={styles.figure}
     >
+      {quantityText(quantity, type.unit)}
+    </Text>
+  );
+  return (
+    <>
       <Swatch type={type} keyLetter={keyLetter} />
-      <Fill>
-        <Text size="value">{type.name}</Text>
-        <Text size="label" tone="secondaryText">
-          {detail}
+      <View style={styles.words}>
+        <Text size="value" tone={tone}>
+          {type.name}
         </Text>
+        {beside ? (
+          detail
+        ) : (
+          <View style={styles.beneath}>
+            {detail}
+            {figure}
+          </View>
+        )}
         {warning && (
           <Text size="label" weight="medium" tone="waiting">
             {warning}
           </Text>
         )}
-      </Fill>
-      <Text
-        testID="quantity"
-        size={quantity === null ? 'label' : 'body'}
-        weight="medium"
-        tone={quantity === null || warning ? 'waiting' : 'text'}
-      >
-        {quantityText(quantity, type.unit)}
-      </Text>
+      </View>
+      {beside && figure}
+    </>
+  );
+}
+
+export const TotalRow = memo(function TotalRow({ half, ...figures }: Figures & { half?: boolean }) {
+  return (
+    <View
+      accessible
+      role="listitem"
+      aria-label={spokenTotal(figures)}
+      style={[rowStyles.row, rowStyles.cells, half && rowStyles.half]}
+    >
+      <TotalCells {...figures} />
     </View>
   );
 });
 
+export const rowStyles = StyleSheet.create({
+  list: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  row: { width: '100%', flexDirection: 'row', borderTopWidth: 1, borderColor: colours.track },
+  half: { width: '48.5%' },
+  cells: { minHeight: 47, flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 5 },
+});
+
 const styles = StyleSheet.create({
-  row: {
-    width: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingVertical: 7,
-    borderTopWidth: 1,
-    borderColor: colours.track,
-  },
-  half: { width: '48%' },
+  words: { flex: 1, minWidth: 0 },
+  beneath: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
+  figure: { marginLeft: 'auto' },
 });

@@ -1,57 +1,50 @@
 import { legendEntries, type TypeTotal } from '@repair-record/core';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Notice } from '@/components/common/Notice';
-import { drawingQuantity } from '@/services/quantityText';
+import { usePropertyState, useRepairTypes } from '@/services/sync/hooks';
 import { useDrawingTotals, usePropertyTotals } from '@/services/totals';
-import { useDownloaded, useRepairTypes } from '@/services/sync/hooks';
-import { TotalRow } from './TotalRow';
+import { figuresOf, type Figures, type Scope } from './figures';
+import { rowStyles, TotalRow } from './TotalRow';
 
-interface Layout {
-  twoColumns?: boolean;
+export interface ListProps {
+  propertyId: string;
+  /** Lists the active types that have no plots too. */
+  showAll?: boolean;
+  /** Gives a row, keyed by its type. */
+  renderRow?: (figures: Figures) => ReactNode;
 }
 
+const plainRow = (figures: Figures) => <TotalRow key={figures.type.id} {...figures} />;
+
 function TotalsList({
+  propertyId,
   totals,
   scope,
-  twoColumns,
-}: Layout & { totals: TypeTotal[]; scope: 'drawing' | 'property' }) {
+  showAll,
+  renderRow = plainRow,
+}: ListProps & { totals: TypeTotal[]; scope: Scope }) {
   const { t } = useTranslation();
-  const entries = legendEntries(useRepairTypes(), totals);
-  const downloaded = useDownloaded();
+  const entries = legendEntries(useRepairTypes(), totals, { showAll });
+  const state = usePropertyState(propertyId);
+  // Part of a total would pass for all of it.
+  if (state !== 'ready') {
+    return <Notice text={t(state === 'absent' ? 'sync.notOnDevice' : 'totals.loading')} />;
+  }
+  if (entries.length === 0) return <EmptyState text={t('totals.none')} />;
   return (
-    <View testID={`${scope}-totals`}>
-      {!downloaded && <Notice text={t('totals.loading')} />}
-      {downloaded && entries.length === 0 && <EmptyState text={t('totals.none')} />}
-      <View role="list" style={styles.list}>
-        {entries.map(
-          ({ type, total, keyLetter }) =>
-            total && (
-              <TotalRow
-                key={type.id}
-                type={type}
-                keyLetter={keyLetter}
-                plotCount={total.plotCount}
-                quantity={scope === 'drawing' ? drawingQuantity(total) : total.quantity}
-                unscaledCount={scope === 'drawing' ? 0 : total.unscaledDrawingIds.length}
-                half={twoColumns}
-              />
-            ),
-        )}
-      </View>
+    <View role="list" testID={`${scope}-totals`} style={rowStyles.list}>
+      {entries.map((entry) => renderRow(figuresOf(entry, scope)))}
     </View>
   );
 }
 
-export function DrawingTotals({ drawingId, ...layout }: Layout & { drawingId: string }) {
-  return <TotalsList scope="drawing" totals={useDrawingTotals(drawingId)} {...layout} />;
+export function DrawingTotals({ drawingId, ...list }: ListProps & { drawingId: string }) {
+  return <TotalsList scope="drawing" totals={useDrawingTotals(drawingId)} {...list} />;
 }
 
-export function PropertyTotals({ propertyId, ...layout }: Layout & { propertyId: string }) {
-  return <TotalsList scope="property" totals={usePropertyTotals(propertyId)} {...layout} />;
+export function PropertyTotals(list: ListProps) {
+  return <TotalsList scope="property" totals={usePropertyTotals(list.propertyId)} {...list} />;
 }
-
-const styles = StyleSheet.create({
-  list: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
-});

@@ -21,7 +21,7 @@ export function TotalsScreen({ property }: { property: Property }) {
         }
         renderItem={({ item }) => (
           <TotalsCard title={item.name}>
-            <DrawingTotals drawingId={item.id} />
+            <DrawingTotals propertyId={property.id} drawingId={item.id} />
           </TotalsCard>
         )}
       />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CheckRow } from '@/components/common/CheckRow';
 import { Segmented } from '@/components/common/Segmented';
+import { Text } from '@/components/common/Text';
 import { useCanvasPreferences } from '../canvasPreferences';
 
 export function LegendOptions() {
@@ -24,6 +25,9 @@ export function LegendOptions() {
         checked={quantitiesShown}
         onChange={(shown) => prefer({ quantitiesShown: shown })}
       />
+      <Text size="label" tone="secondaryText" style={styles.note}>
+        {t('legend.underlined')}
+      </Text>
       <CheckRow
         label={t('legend.showAll')}
         checked={legendListsAll}
@@ -33,4 +37,7 @@ export function LegendOptions() {
   );
 }
 
-const styles = StyleSheet.create({ options: { paddingHorizontal: 8 } });
+const styles = StyleSheet.create({
+  options: { gap: 4, paddingVertical: 4 },
+  note: { marginTop: -12, marginLeft: 32, pointerEvents: 'none' },
+});

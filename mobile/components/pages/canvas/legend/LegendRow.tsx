@@ -1,102 +1,72 @@
-import type { RepairType } from '@repair-record/core';
-import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, use, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
-import { Fill } from '@/components/common/Inline';
-import { Swatch } from '@/components/common/marks/Swatch';
-import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { colours, sizes } from '@/constants/theme';
-import { quantityText, spokenQuantity, spokenType } from '@/services/quantityText';
+import type { Figures } from '@/components/pages/totals/figures';
+import { rowStyles, spokenTotal, TotalCells } from '@/components/pages/totals/TotalRow';
+import { colours } from '@/constants/theme';
+import { i18n } from '@/locales';
 import { canvasActions } from '@/services/store/canvasSlice';
-import { useCanvas, useCanvasDispatch } from '@/services/store/canvasStore';
+import { useCanvasDispatch } from '@/services/store/canvasStore';
+import { RevealRow } from './ScrollList';
 
-interface Props {
-  type: RepairType;
-  keyLetter: string | null;
-  quantity: number | null;
-  showsQuantity: boolean;
+interface Props extends Figures {
+  half: boolean;
+  hidden: boolean;
+  /** The type is in front. */
+  focused: boolean;
   /** The selected plot is of this type. */
   highlighted: boolean;
 }
 
-export const LegendRow = memo(function LegendRow({
-  type,
-  keyLetter,
-  quantity,
-  showsQuantity,
-  highlighted,
-}: Props) {
-  const { t } = useTranslation();
+/** No state changes its size, so the rows stay where a finger last found them. */
+export const LegendRow = memo(function LegendRow(props: Props) {
+  const { half, hidden, focused, highlighted, ...figures } = props;
+  const { id, name } = figures.type;
   const dispatch = useCanvasDispatch();
-  const hidden = useCanvas((state) => state.hiddenTypeIds.includes(type.id));
-  const focused = useCanvas((state) => state.focusTypeId === type.id);
-  const spoken = [
-    spokenType(type, keyLetter),
-    spokenQuantity(quantity, type.unit),
-    type.archived && t('common.archived'),
-  ];
+  const row = useRef<View>(null);
+  const reveal = use(RevealRow);
+  useEffect(() => {
+    if (highlighted && row.current) reveal(row.current);
+  }, [highlighted, reveal]);
+  const spoken = spokenTotal(figures);
   return (
     <View
+      ref={row}
       role="listitem"
+      aria-label={spoken}
       aria-selected={highlighted}
-      style={[styles.row, highlighted && styles.highlighted, focused && styles.focused]}
+      style={[rowStyles.row, half && rowStyles.half]}
     >
+      {(focused || highlighted) && <View style={[styles.ground, focused && styles.focused]} />}
       <Touchable
-        aria-label={spoken.filter(Boolean).join(', ')}
+        aria-label={spoken}
         aria-expanded={focused}
-        onPress={() => dispatch(canvasActions.focusToggled(type.id))}
-        style={styles.entry}
+        onPress={() => dispatch(canvasActions.focusToggled(id))}
+        style={[rowStyles.cells, styles.entry]}
       >
-        <View style={hidden && styles.faded}>
-          <Swatch type={type} keyLetter={keyLetter} />
-        </View>
-        <Fill>
-          <Text
-            size="value"
-            weight={focused || highlighted ? 'medium' : 'regular'}
-            tone={hidden ? 'secondaryText' : 'text'}
-          >
-            {type.name}
-          </Text>
-          {type.archived && (
-            <Text size="label" tone="secondaryText">
-              {t('common.archived')}
-            </Text>
-          )}
-        </Fill>
-        {showsQuantity && (
-          <Text
-            testID="quantity"
-            size={quantity === null ? 'label' : 'value'}
-            weight="medium"
-            tone={quantity === null ? 'waiting' : 'text'}
-          >
-            {quantityText(quantity, type.unit)}
-          </Text>
-        )}
+        <TotalCells {...figures} muted={hidden} />
       </Touchable>
       <IconButton
         icon={hidden ? 'eye-off-outline' : 'eye-outline'}
         tone={hidden ? 'waiting' : 'secondaryText'}
-        label={t(hidden ? 'legend.show' : 'legend.hide', { name: type.name })}
-        onPress={() => dispatch(canvasActions.visibilityToggled(type.id))}
+        label={i18n.t(hidden ? 'legend.show' : 'legend.hide', { name })}
+        onPress={() => dispatch(canvasActions.visibilityToggled(id))}
+        style={[styles.eye, hidden && styles.shut]}
       />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: sizes.smallRadius,
-    borderLeftWidth: 4,
-    borderColor: 'transparent',
+  ground: {
+    ...StyleSheet.absoluteFill,
+    marginHorizontal: -4,
+    borderRadius: 8,
+    backgroundColor: colours.iconGround,
   },
-  highlighted: { backgroundColor: colours.iconGround },
-  focused: { borderColor: colours.primary },
-  entry: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 2 },
-  faded: { opacity: 0.3 },
+  focused: { borderWidth: 2, borderColor: colours.primary },
+  entry: { flex: 1, paddingRight: 4 },
+  eye: { marginRight: -4, borderRadius: 8, borderWidth: 5, borderColor: 'transparent' },
+  shut: { backgroundColor: colours.waitingGround, borderColor: colours.card, borderRadius: 13 },
 });
