@@ -4,6 +4,8 @@ import { Text } from './Text';
 
 type Props = Omit<ComponentProps<typeof Text>, 'children' | 'style'> & { text: string };
 
+// A plain space would be dropped at the start of a line.
+const NO_BREAK_SPACE = '\u00A0';
 const START_AND_END = /^(.{8,}?)(\s*.{12})$/su;
 
 /** Cuts a long name in its middle, since names in a set mostly differ at the end. */
@@ -15,7 +17,11 @@ export function OneLine({ text, role, ...look }: Props) {
       <Text {...look} numberOfLines={1} style={styles.start}>
         {start}
       </Text>
-      {end && <Text {...look}>{end}</Text>}
+      {end && (
+        <Text {...look} numberOfLines={1} style={styles.end}>
+          {end.replace(/^\s/, NO_BREAK_SPACE)}
+        </Text>
+      )}
     </View>
   );
 }
@@ -29,4 +35,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   start: { flexShrink: 1 },
+  end: { flexShrink: 0 },
 });
