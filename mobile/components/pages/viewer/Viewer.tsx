@@ -24,6 +24,7 @@ export interface Frame {
 
 export interface ViewerHandle {
   jump: (camera: Camera, shiftX?: number) => void;
+  current: () => Placement;
 }
 
 interface Props {
