@@ -1,4 +1,5 @@
 import type * as Sentry from '@sentry/react-native';
+import { hasCode } from './api/ApiError';
 
 // Without a DSN the bundler leaves Sentry out of the app.
 const sentry: typeof Sentry | undefined = process.env.EXPO_PUBLIC_SENTRY_DSN
@@ -56,6 +57,7 @@ export const identifyMember = (id: string | undefined): void => sentry?.setUser(
 
 /** Does nothing unless a DSN is set. */
 export function reportFailure(task: 'sync' | 'export' | 'storage', error: unknown): void {
+  if (hasCode(error, 'offline', 'cancelled')) return;
   const code = error instanceof Error && 'code' in error ? String(error.code) : '';
   sentry?.captureException(error, { tags: { task, code: CODE.test(code) ? code : undefined } });
 }

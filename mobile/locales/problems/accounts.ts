@@ -2,6 +2,9 @@ import { defineText } from '../defineText';
 
 export const accounts = defineText(
   {
+    'no-connection': 'This device has no connection.',
+    'server-down': 'The server is down. Try again later, or tell your administrator.',
+    cancelled: 'Cancelled.',
     'not-a-server-address': 'Enter an address such as https://repairs.example.com.',
     'needs-https': 'Use https:// for a server outside your own network.',
     'not-an-email': 'Enter an e-mail address.',
@@ -19,6 +22,9 @@ export const accounts = defineText(
     'mail-failed': 'The e-mail could not be sent.',
   },
   {
+    'no-connection': 'この端末はネットワークに接続されていません。',
+    'server-down': 'サーバーが停止しています。時間をおいて試すか、管理者に連絡してください。',
+    cancelled: '中止しました。',
     'not-a-server-address': 'https://repairs.example.com のようなアドレスを入力してください。',
     'needs-https': '社内ネットワーク以外のサーバーには https:// を使ってください。',
     'not-an-email': 'メールアドレスを入力してください。',

@@ -1,3 +1,1 @@
-import type { FileToSend } from './files';
-
-export const filePart = async ({ uri }: FileToSend): Promise<Blob> => (await fetch(uri)).blob();
+export const filePart = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();

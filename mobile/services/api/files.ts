@@ -11,18 +11,38 @@ export interface PickedFile {
 
 export type FileToSend = Pick<PickedFile, 'uri' | 'mimeType'>;
 
-export const TRANSFER_TIMEOUT_MS = 600_000;
+export interface Transfer {
+  signal?: AbortSignal;
+  /** From 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
+
+/** An image or an export on the server. */
+export interface RemoteFile extends Transfer {
+  client: AxiosInstance;
+  ref: string;
+}
+
+export const pathOf = ({ ref }: RemoteFile): string => `/files/${encodeURIComponent(ref)}`;
+
+/** The server is silent while an image or a page waits its turn behind other members'. */
+export const TRANSFER_TIMEOUT_MS = 180_000;
 
 export async function sendFile<Reply>(
   client: AxiosInstance,
-  request: AxiosRequestConfig,
-  file: FileToSend,
+  { onProgress, ...request }: AxiosRequestConfig & Transfer,
+  { uri, mimeType }: FileToSend,
 ): Promise<Reply> {
   const data = new FormData();
-  data.append('file', await filePart(file));
-  const headers = { 'Content-Type': 'multipart/form-data' };
-  return (await client.request<Reply>({ ...request, data, headers, timeout: TRANSFER_TIMEOUT_MS }))
-    .data;
+  data.append('file', await filePart(uri, mimeType));
+  const reply = await client.request<Reply>({
+    timeout: TRANSFER_TIMEOUT_MS,
+    ...request,
+    data,
+    headers: { 'Content-Type': 'multipart/form-data' },
+    onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
+  });
+  return reply.data;
 }
 
 export const uploadFile = <Reply>(path: string, file: PickedFile): Promise<Reply> =>

@@ -1,14 +1,20 @@
 import { XLSX_TYPE } from '@repair-record/core';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { downloadToFile } from '../api/downloadToFile';
+import type { RemoteFile } from '../api/files';
 
 /** Opens the share sheet. The file stays until the next export, as another app may read it late. */
-export async function shareSpreadsheet(name: string, bytes: ArrayBuffer): Promise<void> {
+export async function shareSpreadsheet(
+  name: string,
+  remote: RemoteFile | ArrayBuffer,
+): Promise<void> {
   const folder = new Directory(Paths.cache, 'export');
   if (folder.exists) folder.delete();
   folder.create();
   const file = new File(folder, name);
-  file.write(new Uint8Array(bytes));
+  if ('ref' in remote) await downloadToFile(remote, file);
+  else file.write(new Uint8Array(remote));
   await shareAsync(file.uri, {
     mimeType: XLSX_TYPE,
     UTI: 'org.openxmlformats.spreadsheetml.sheet',

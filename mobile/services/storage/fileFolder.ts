@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { downloadToFile } from '../api/downloadToFile';
 import type { FileFolder } from './types';
 
 export function fileFolder(path: string): FileFolder {
@@ -6,7 +7,7 @@ export function fileFolder(path: string): FileFolder {
   const fileAt = (name: string) => new File(folder(), name);
 
   /** A write can stop halfway, so a file gets its name only once it is whole. */
-  async function place(name: string, fill: (partial: File) => void | Promise<void>) {
+  async function place(name: string, fill: (partial: File) => Promise<void>) {
     folder().create({ intermediates: true, idempotent: true });
     const partial = fileAt(`${name}.partial`);
     await fill(partial);
@@ -21,7 +22,7 @@ export function fileFolder(path: string): FileFolder {
             .map((file) => file.name)
         : [],
     uriOf: async (name) => (fileAt(name).exists ? fileAt(name).uri : undefined),
-    write: (name, bytes) => place(name, (partial) => partial.write(new Uint8Array(bytes))),
+    download: (name, remote) => place(name, (partial) => downloadToFile(remote, partial)),
     copyIn: (name, sourceUri) =>
       place(name, (partial) => new File(sourceUri).copy(partial, { overwrite: true })),
     async remove(name) {

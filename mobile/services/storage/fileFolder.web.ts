@@ -1,3 +1,4 @@
+import { downloadBytes } from '../api/downloadBytes.web';
 import { database, startingWith } from './database.web';
 import type { FileFolder } from './types';
 
@@ -21,7 +22,7 @@ export function fileFolder(path: string): FileFolder {
       }
       return objectUrls.get(name);
     },
-    write,
+    download: async (name, remote) => write(name, await downloadBytes(remote)),
     copyIn: async (name, sourceUri) => write(name, await (await fetch(sourceUri)).arrayBuffer()),
     async remove(name) {
       URL.revokeObjectURL(objectUrls.get(name) ?? '');

@@ -1,3 +1,5 @@
+import type { RemoteFile } from '../api/files';
+
 /** A key and its text. Null stands for no value, so writing it removes the key. */
 export type Entry = readonly [key: string, value: string | null];
 
@@ -16,7 +18,7 @@ export interface KeyValueStore {
 export interface FileFolder {
   names(): Promise<string[]>;
   uriOf(name: string): Promise<string | undefined>;
-  write(name: string, bytes: ArrayBuffer): Promise<void>;
+  download(name: string, remote: RemoteFile): Promise<void>;
   copyIn(name: string, sourceUri: string): Promise<void>;
   remove(name: string): Promise<void>;
 }

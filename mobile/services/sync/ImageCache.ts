@@ -1,3 +1,4 @@
+import type { AxiosInstance } from 'axios';
 import { hasCode } from '../api/ApiError';
 import { createObservable } from '../observable';
 import type { FileFolder } from '../storage/types';
@@ -19,7 +20,7 @@ export class ImageCache {
 
   constructor(
     private readonly folder: FileFolder,
-    private readonly download: (imageRef: string) => Promise<ArrayBuffer>,
+    private readonly client: AxiosInstance,
   ) {}
 
   imageOf(imageRef: string): DrawingImage {
@@ -46,10 +47,10 @@ export class ImageCache {
   }
 
   private async fetch(imageRef: string): Promise<void> {
-    const { folder } = this;
+    const { folder, client } = this;
     try {
       if (!(await folder.uriOf(imageRef)))
-        await folder.write(imageRef, await this.download(imageRef));
+        await folder.download(imageRef, { client, ref: imageRef });
       this.set(imageRef, { uri: await folder.uriOf(imageRef), status: 'ready' });
     } catch (error) {
       // Any other failure would repeat at every sync, so it waits until the image is next shown.

@@ -1,8 +1,8 @@
-import NetInfo from '@react-native-community/netinfo';
 import type { StoredImage } from '@repair-record/core';
 import type { AxiosInstance } from 'axios';
 import { AppState } from 'react-native';
-import { sendFile, TRANSFER_TIMEOUT_MS } from '../api/files';
+import { onConnectionChange } from '../api/connection';
+import { sendFile } from '../api/files';
 import { reportFailure } from '../crashReports';
 import { newId } from '../newId';
 import { fileFolder } from '../storage/fileFolder';
@@ -14,9 +14,6 @@ import { SyncEngine } from './SyncEngine';
 import { SyncSchedule } from './SyncSchedule';
 import { httpTransport } from './transport';
 import { UploadQueue } from './UploadQueue';
-
-// Left alone, NetInfo probes a third party. Our own requests tell whether the server is there.
-NetInfo.configure({ reachabilityShouldRun: () => false });
 
 /** Replicas that storage had no room for when their member was signed out. */
 const unstored = new Map<string, Replica>();
@@ -31,10 +28,7 @@ export async function openWorkspace(scope: string, client: AxiosInstance, afterS
   const imageFolder = fileFolder(`${scope}/images`);
   const engine = new SyncEngine(replica, httpTransport(client, imageFolder));
 
-  const images = new ImageCache(imageFolder, async (imageRef) => {
-    const options = { responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS } as const;
-    return (await client.get<ArrayBuffer>(`/files/${encodeURIComponent(imageRef)}`, options)).data;
-  });
+  const images = new ImageCache(imageFolder, client);
   if (replica.position.downloaded) {
     const drawings = replica.properties().flatMap(({ id }) => replica.drawingsOf(id));
     await images
@@ -65,7 +59,7 @@ export async function openWorkspace(scope: string, client: AxiosInstance, afterS
   });
   const stopListening = [
     replica.subscribe(() => replica.waiting > 0 && schedule.soon()),
-    NetInfo.addEventListener(schedule.soon),
+    onConnectionChange(schedule.soon),
     () => foreground.remove(),
   ];
   schedule.inBackground();

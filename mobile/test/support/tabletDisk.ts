@@ -1,3 +1,5 @@
+import { network } from './tabletNetwork';
+
 /** Stands in for expo-file-system and expo-secure-store, by their documented behaviour. */
 export const disk = {
   documents: 'file:///container-1/Documents',
@@ -5,6 +7,7 @@ export const disk = {
   files: new Map(),
   secrets: new Map(),
   failsHalfway: false,
+  freeBytes: Infinity,
 
   /** What iOS does when the app is updated. */
   moveDocuments(to) {
@@ -18,6 +21,12 @@ export const disk = {
 const join = (parts) => parts.map((part) => part.uri ?? part).join('/');
 
 class File {
+  static async downloadFileAsync(url, target, options) {
+    const { data } = await network.routes[`GET ${url.split('/api')[1]}`](options);
+    target.write(new Uint8Array(data));
+    options.onProgress({ bytesWritten: data.byteLength, totalBytes: data.byteLength });
+  }
+
   constructor(...parts) {
     this.uri = join(parts);
     this.name = this.uri.split('/').at(-1);
@@ -58,6 +67,10 @@ class Directory {
 
   create() {}
 
+  delete() {
+    for (const file of this.list()) file.delete();
+  }
+
   list() {
     return [...disk.files.keys()]
       .filter((uri) => uri.startsWith(`${this.uri}/`))
@@ -69,6 +82,10 @@ export const fileSystem = {
   File,
   Directory,
   Paths: {
+    cache: new Directory('file:///cache'),
+    get availableDiskSpace() {
+      return disk.freeBytes;
+    },
     get document() {
       return new Directory(disk.documents);
     },

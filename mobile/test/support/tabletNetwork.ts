@@ -3,10 +3,10 @@ import axios, { AxiosError } from 'axios';
 /** Answers the app's requests by "METHOD /path". A route without an answer is unreachable. */
 export const network = { routes: {}, requests: [] };
 
-// Clients copy this when they are made, so tests import this module ahead of the app's.
 axios.defaults.adapter = async (config) => {
   network.requests.push(config);
-  const answer = network.routes[`${config.method.toUpperCase()} ${config.url}`];
+  const method = config.method.toUpperCase().replace('HEAD', 'GET');
+  const answer = network.routes[`${method} ${config.url}`];
   if (!answer) throw new AxiosError('Network Error', 'ERR_NETWORK', config);
   const response = { status: 200, headers: {}, config, ...(await answer(config)) };
   if (response.status >= 400)
