@@ -1,6 +1,7 @@
 import { LIMITS } from '@repair-record/core';
 import { i18n } from '@/locales';
 import { problems } from '@/locales/problems';
+import { ApiError } from './api/ApiError';
 
 type ProblemCode = keyof typeof problems.en;
 
@@ -12,5 +13,7 @@ export const describeProblem = (code: unknown): string =>
   i18n.t(`problems.${isKnown(code) ? code : 'unexpected'}`, { replace: LIMITS });
 
 /** Errors that a member can act on carry a problem `code`. */
-export const describeError = (error: unknown): string =>
-  describeProblem(error instanceof Error && 'code' in error ? error.code : undefined);
+export function describeError(error: unknown): string {
+  if (error instanceof ApiError && error.outage) return describeProblem(error.outage);
+  return describeProblem(error instanceof Error && 'code' in error ? error.code : undefined);
+}
