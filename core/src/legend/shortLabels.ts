@@ -9,7 +9,7 @@ const SIZE = `${FIGURE}${UNIT}${BOUND_AFTER}`;
 /** A number or range with its unit and bounds, a word, or a run of one Japanese script. */
 const PIECE = new RegExp(
   [
-    `${BOUND_BEFORE}${SIZE}(?:[-–~〜～×x]?${SIZE})*`,
+    `${BOUND_BEFORE}${SIZE}(?:[-–~〜～×x]${SIZE})*`,
     '[a-zａ-ｚ]?[ァ-ヺーｦ-ﾟ]{1,8}',
     '[a-z\\u00c0-\\u024fａ-ｚ]{1,14}',
     '[ぁ-ゖ]*[一-鿿々]{1,6}[ぁ-ゖ]{0,3}',
@@ -36,32 +36,48 @@ function spell(name: string, pieces: readonly Piece[], kept: ReadonlySet<Piece>)
     .join('');
 }
 
-/** First what sets the name apart from its rivals, then its start, its numbers and its rare words. */
+/** First what sets the name apart from its rivals, then its numbers, its start and its rare words. */
 function byImportance(pieces: readonly Piece[], rivals: readonly ReadonlySet<string>[]): Piece[] {
-  const sharing = (among: typeof rivals, { text }: Piece) => among.filter((r) => r.has(text));
   const rarestFirst = (among: typeof rivals) =>
-    [...pieces].sort((a, b) => sharing(among, a).length - sharing(among, b).length);
+    pieces
+      .map((piece) => ({ piece, sharing: among.filter((rival) => rival.has(piece.text)) }))
+      .sort((a, b) => a.sharing.length - b.sharing.length);
   const telling: Piece[] = [];
   for (let alike = rivals; alike.length > 0;) {
-    const [rarest] = rarestFirst(alike);
-    if (sharing(alike, rarest).length === alike.length) break;
-    telling.push(rarest);
-    alike = sharing(alike, rarest);
+    const [{ piece, sharing }] = rarestFirst(alike);
+    if (sharing.length === alike.length) break;
+    telling.push(piece);
+    alike = sharing;
   }
   const numbers = pieces.filter(({ text }) => /[0-9０-９]/.test(text));
-  return [...new Set([...telling, pieces[0], ...numbers, ...rarestFirst(rivals)])];
+  return [
+    ...new Set([
+      ...telling,
+      ...numbers,
+      pieces[0],
+      ...rarestFirst(rivals).map(({ piece }) => piece),
+    ]),
+  ];
 }
 
-/** Each name whole if it fits, or else cut down to the parts that differ. A number is never cut. */
-export function shortLabels(names: readonly string[], room: TextRoom): string[] {
-  if (names.every((name) => fitsIn(name, room))) return [...names];
+/**
+ * The first `count` names, each whole if it fits, or else cut down to the parts that set it apart
+ * from all of `names`. A number is never cut.
+ */
+export function shortLabels(
+  names: readonly string[],
+  room: TextRoom,
+  count = names.length,
+): string[] {
+  const shown = names.slice(0, count);
+  if (shown.every((name) => fitsIn(name, room))) return shown;
   // A bracket would lose its partner.
   const plain = names.map((name) => name.replace(/[\s()（）「」【】[\]]+/g, ' ').trim());
   const pieces = plain.map((name) =>
     Array.from(name.matchAll(PIECE), (match): Piece => ({ text: match[0], from: match.index })),
   );
   const words = pieces.map((own) => new Set(own.map(({ text }) => text)));
-  return names.map((name, at) => {
+  return shown.map((name, at) => {
     const own = pieces[at];
     if (own.length === 0 || fitsIn(name, room)) return name;
     const rivals = words.filter((_, other) => other !== at);

@@ -12,25 +12,32 @@ const CLOSES = '）」】、。・…ーァィゥェォッャュョっゃゅょ'
 const UNBROKEN = new RegExp(`[${OPENS}]*(?:[${LATIN}]+|\\S)[${CLOSES}]*\\s*`, 'gu');
 
 // Roboto Medium's widths, rounded up. Estimated, since measuring text would cost a second layout.
-const WIDTHS: [RegExp, number][] = [
-  [/[ .,:;'ijl]/, 0.28],
-  [/[()/\-frtI]/, 0.38],
-  [/[mwMW%]/, 0.89],
-  [/[A-Z]/, 0.69],
-  [new RegExp(`[${LATIN}]`), 0.57],
-];
+const WIDTHS = new Map(
+  Object.entries({
+    " .,:;'ijl": 0.28,
+    '()/-frtI': 0.38,
+    'mwMW%': 0.89,
+    ABCDEFGHJKLNOPQRSTUVXYZ: 0.69,
+  }).flatMap(([characters, ems]) => [...characters].map((character) => [character, ems] as const)),
+);
 
-const emsOf = (text: string): number =>
-  [...text].reduce((sum, char) => sum + (WIDTHS.find(([kind]) => kind.test(char))?.[1] ?? 1), 0);
+function emsOf(text: string): number {
+  let sum = 0;
+  for (const character of text) sum += WIDTHS.get(character) ?? (character <= '\u024f' ? 0.57 : 1);
+  return sum;
+}
 
 export function fitsIn(text: string, { ems, lines }: TextRoom): boolean {
+  if (emsOf(text) <= ems) return true;
   let [line, used] = [1, 0];
   for (const part of text.match(UNBROKEN) ?? []) {
-    if (used > 0 && used + emsOf(part.trimEnd()) > ems) [line, used] = [line + 1, 0];
+    const ink = emsOf(part.trimEnd());
+    if (used > 0 && used + ink > ems) [line, used] = [line + 1, 0];
     // A word longer than a line breaks wherever it must.
-    const breaks = Math.max(0, Math.ceil(emsOf(part.trimEnd()) / ems) - 1);
+    const breaks = Math.max(0, Math.ceil(ink / ems) - 1);
     line += breaks;
     used += emsOf(part) - breaks * (ems - 0.5);
+    if (line > lines) return false;
   }
-  return line <= lines;
+  return true;
 }

@@ -65,7 +65,8 @@ export function Palette({ propertyId, maxHeight }: { propertyId: string; maxHeig
     const listed = ids.flatMap((id) => types.find((type) => type.id === id) ?? []);
     const names = listed.map(({ name }) => name);
     const grid = paletteGrid({ names, usedCount, width, maxHeight, landscape, fontScale });
-    const [labels, letters] = [shortLabels(names, grid.label), companyKeyLetters(types)];
+    const labels = shortLabels(names, grid.label, grid.slots);
+    const letters = companyKeyLetters(types);
     const tiles = listed.map((type, at) => ({
       type,
       label: labels[at],
