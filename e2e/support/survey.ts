@@ -1,5 +1,6 @@
-import { readFileSync } from 'node:fs';
-import { resolve } from 'node:path';
+import { existsSync, readFileSync } from 'node:fs';
+import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { dirname, resolve } from 'node:path';
 import { ROOT } from '../../scripts/lib/run.js';
 import { blankImage } from './api';
 import { hasSamples, samplePath } from './samples';
@@ -9,11 +10,21 @@ export const SURVEY = JSON.parse(
   readFileSync(resolve(ROOT, 'core/test/cases/survey.json'), 'utf8'),
 );
 
+// Rendering the page takes seconds, so tests share one picture of it.
+const RENDERED_SHEET = resolve(ROOT, 'build/survey-sheet');
+
 /** The survey's sheet, or without the samples a blank one of its size. */
 export async function surveyImage(api) {
   if (!hasSamples) return api.upload('/images', await blankImage(SURVEY.widthPx, SURVEY.heightPx));
-  const { pdfRef } = await api.upload('/pdfs', readFileSync(samplePath(SURVEY.file)));
-  return api.call('POST', `/pdfs/${pdfRef}/pages/${SURVEY.page}`);
+  if (!existsSync(RENDERED_SHEET)) {
+    const { pdfRef } = await api.upload('/pdfs', readFileSync(samplePath(SURVEY.file)));
+    const { imageRef } = await api.call('POST', `/pdfs/${pdfRef}/pages/${SURVEY.page}`);
+    const partial = `${RENDERED_SHEET}.${imageRef}`;
+    await mkdir(dirname(partial), { recursive: true });
+    await writeFile(partial, (await api.request('GET', `/files/${imageRef}`)).body);
+    await rename(partial, RENDERED_SHEET);
+  }
+  return api.upload('/images', readFileSync(RENDERED_SHEET));
 }
 
 /** Adds the survey's drawing to a property, with `plots` given as in the survey. */
