@@ -19,8 +19,8 @@ afterAll(() => server.remove());
 
 const download = (ref) => fileBytes(api, ref);
 
-async function store(bytes) {
-  const stored = await api.upload('/images', bytes);
+async function store(bytes, query = '') {
+  const stored = await api.upload(`/images?${query}`, bytes);
   const copy = await download(stored.imageRef);
   return { ...stored, copy, metadata: await sharp(copy).metadata() };
 }
@@ -84,6 +84,47 @@ test("a large, turned photo reports its upright size, and the device's copy is s
     heightPx: 5000,
     metadata: { width: 819, height: 4096 },
   });
+});
+
+test.each([1, 2, 3, 4, 5, 6, 7, 8])(
+  'a crop is taken from the turned, upright picture (EXIF orientation %i)',
+  async (orientation) => {
+    const create = { width: 60, height: 40, channels: 3, noise: { type: 'gaussian' } };
+    const original = await sharp({ create }).withMetadata({ orientation }).png().toBuffer();
+    const upright = await sharp(original).autoOrient().toBuffer();
+    for (const turn of [0, 90, 180, 270]) {
+      const { data, info } = await sharp(upright)
+        .rotate(turn)
+        .toBuffer({ resolveWithObject: true });
+      const [across, down] = [info.width / 10, info.height / 10];
+      const part = { left: across, top: 2 * down, width: 5 * across, height: 7 * down };
+      const stored = await store(original, `turn=${turn}&crop=0.1,0.2,0.6,0.9`);
+      expect(stored).toMatchObject({ widthPx: part.width, heightPx: part.height });
+      expect(await pixels(stored.copy)).toEqual(await sharp(data).extract(part).raw().toBuffer());
+    }
+  },
+);
+
+test.each([
+  'turn=45',
+  'turn=x',
+  'crop=0,0,1',
+  'crop=0,,1,1',
+  'crop=0.5,0,0.5,1',
+  'crop=1,0,0,1',
+  'crop=0,0,2,1',
+])('%s is refused', async (query) =>
+  expect(store(await blankImage(9, 9), query)).rejects.toThrow('bad-request'),
+);
+
+test('a progressive JPEG too large to hold is refused from its header', async () => {
+  const jpeg = await sharp(await blankImage(64, 64))
+    .jpeg({ progressive: true })
+    .toBuffer();
+  const sizeAt = jpeg.indexOf('ffc2', 0, 'hex') + 5;
+  jpeg.writeUInt16BE(9930, sizeAt);
+  jpeg.writeUInt16BE(14_000, sizeAt + 2);
+  await expect(store(jpeg)).rejects.toThrow('image-progressive-too-large');
 });
 
 test('a bad upload is refused by its cause, and leaves no file', async () => {

@@ -1,6 +1,7 @@
+import { WHOLE_PICTURE } from '@repair-record/core';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { degrees, PDFDocument, rgb } from 'pdf-lib';
+import { degrees, PDFDocument, PDFName, rgb } from 'pdf-lib';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { blankImage } from '../../e2e/support/api';
@@ -14,11 +15,11 @@ let server, api;
 beforeAll(async () => ({ api } = server = await testServer()));
 afterAll(() => server.remove());
 
-async function render({ pdfRef }, page) {
-  const stored = await api.call('POST', `/pdfs/${pdfRef}/pages/${page}`);
+async function render({ pdfRef }, page, query = '') {
+  const stored = await api.call('POST', `/pdfs/${pdfRef}/pages/${page}?${query}`);
   const pixels = await readPixels(await fileBytes(api, stored.imageRef));
   expect([stored.widthPx, stored.heightPx]).toEqual([pixels.width, pixels.height]);
-  return pixels;
+  return { ...pixels, paper: stored.paper };
 }
 
 const storedFiles = () => readdirSync(join(server.dataDir, 'files'));
@@ -55,6 +56,91 @@ test('applies the crop box, and then the rotation', async () => {
     [255, 255, 255],
   ]);
 });
+
+const MM = 72 / 25.4;
+
+/** The box around the pixels that are red. */
+function redBox({ width, height, data }) {
+  const channels = data.length / (width * height);
+  const box = [width, height, 0, 0];
+  for (let index = 0; index < width * height; index++) {
+    if (data[index * channels] - data[index * channels + 1] < 128) continue;
+    const [x, y] = [index % width, Math.floor(index / width)];
+    box.splice(
+      0,
+      4,
+      Math.min(box[0], x),
+      Math.min(box[1], y),
+      Math.max(box[2], x + 1),
+      Math.max(box[3], y + 1),
+    );
+  }
+  return box;
+}
+
+// The sheet is A3, shown landscape, with a red 60 × 30 mm box that is 90 from the left and 60 down.
+test.each([
+  ['', [420, 297], [90, 60, 150, 90]],
+  ['turn=90', [297, 420], [207, 90, 237, 150]],
+  ['crop=0.2,0.1,0.5,0.4', [126, 89.1], [6, 30.3, 66, 60.3]],
+  ['turn=180&crop=0.5,0.5,1,1', [210, 148.5], [60, 58.5, 120, 88.5]],
+  ['turn=270&crop=0.1,0.6,0.4,0.9', [89.1, 126], [30.3, 18, 60.3, 78]],
+])(
+  'a page framed as "%s" gets 2400 px, and tells their size on paper',
+  async (query, size, box) => {
+    const document = await PDFDocument.create();
+    const page = document.addPage([400 * MM, 500 * MM]);
+    page.setCropBox(50 * MM, 20 * MM, 297 * MM, 420 * MM);
+    page.setRotation(degrees(90));
+    const color = rgb(1, 0, 0);
+    page.drawRectangle({ x: 110 * MM, y: 110 * MM, width: 30 * MM, height: 60 * MM, color });
+    const image = await render(await api.upload('/pdfs', await document.save()), 1, query);
+
+    const inMm = (pixels) => pixels.map((length) => length * image.paper.mmPerPixel);
+    const near = (lengths) => lengths.map((mm) => expect.closeTo(mm, 0.5));
+    expect(Math.max(image.width, image.height)).toBe(2400);
+    expect(inMm([image.width, image.height])).toEqual(near(size));
+    expect(inMm(redBox(image))).toEqual(near(box));
+    expect([image.paper.widthMm, image.paper.heightMm].sort()).toEqual(near([297, 420]));
+  },
+);
+
+const inkOf = ({ data }) => 1 - data.reduce((sum, level) => sum + level, 0) / data.length / 255;
+
+test('an A1 grid of 0.05 mm lines at 1 mm pitch is about a tenth ink', async () => {
+  const document = await PDFDocument.create();
+  const page = document.addPage([841 * MM, 594 * MM]);
+  const line = (start, end) => page.drawLine({ start, end, thickness: 0.05 * MM });
+  for (let x = 0; x < 841; x++) line({ x: x * MM, y: 0 }, { x: x * MM, y: 594 * MM });
+  for (let y = 0; y < 594; y++) line({ x: 0, y: y * MM }, { x: 841 * MM, y: y * MM });
+  const ink = inkOf(await render(await api.upload('/pdfs', await document.save()), 1));
+  expect(ink).toBeGreaterThan(0.09);
+  expect(ink).toBeLessThan(0.12);
+});
+
+test.each([true, false])(
+  'a filled field is drawn (with its own appearance: %s)',
+  async (stored) => {
+    const inkWith = async (text) => {
+      const document = await PDFDocument.create();
+      const form = document.getForm();
+      const field = form.createTextField('scale');
+      field.setText(text);
+      field.addToPage(document.addPage([200, 60]), {
+        x: 10,
+        y: 10,
+        width: 180,
+        height: 40,
+        borderWidth: 0,
+      });
+      if (!stored) field.acroField.getWidgets()[0].dict.delete(PDFName.of('AP'));
+      const bytes = await document.save({ updateFieldAppearances: false });
+      return inkOf(await render(await api.upload('/pdfs', bytes), 1));
+    };
+    expect(await inkWith('')).toBe(0);
+    expect(await inkWith('S=1/100')).toBeGreaterThan(0.01);
+  },
+);
 
 test('counts every page, and renders only the first 50', async () => {
   const pdf = await api.upload('/pdfs', await numberedPdf(52));
@@ -104,7 +190,13 @@ test('stops a page at the time cap', async () => {
   writeFileSync(path, await slowPdf(12));
   const reader = new PdfReader({ silenceMs: 2000, heapMb: 128 });
   await expect(
-    reader.drawPage(path, { number: 1, longEdgePx: 2400, format: 'png' }),
+    reader.drawPage(path, {
+      ...WHOLE_PICTURE,
+      number: 1,
+      longEdgePx: 2400,
+      oversampling: 1,
+      format: 'png',
+    }),
   ).rejects.toMatchObject({ code: 'pdf-too-complex' });
   await reader.close();
 });

@@ -1,6 +1,6 @@
 import { idField } from '@repair-record/core';
 import { randomUUID } from 'node:crypto';
-import { open, readdir, rm, stat, type FileHandle } from 'node:fs/promises';
+import { open, readdir, rm, stat, writeFile, type FileHandle } from 'node:fs/promises';
 import { join } from 'node:path';
 import * as v from 'valibot';
 import type { Database, FileKind, Tables } from '../db/tables';
@@ -42,6 +42,20 @@ export class FileStore {
         throw error;
       });
     return { ...row, path };
+  }
+
+  /** Keeps content on the disk for as long as `use` runs. */
+  async hold<Result>(
+    content: FileContent,
+    use: (path: string) => Promise<Result>,
+  ): Promise<Result> {
+    const name = randomUUID() + PARTIAL_SUFFIX;
+    try {
+      await writeFile(this.pathOf(name), content);
+      return await use(this.pathOf(name));
+    } finally {
+      await this.erase([name]);
+    }
   }
 
   /** Throws `not-found` unless the company has that file. */

@@ -1,6 +1,5 @@
-import { idField, LIMITS } from '@repair-record/core';
+import { framingQuerySchema, idField, LIMITS } from '@repair-record/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { buffer } from 'node:stream/consumers';
 import * as v from 'valibot';
 import type { AppContext } from '../context';
 import { notFound, parseRequest } from '../http/apiError';
@@ -16,8 +15,8 @@ const pixelsField = v.pipe(
 );
 const sizeSchema = v.object({ widthPx: pixelsField, heightPx: pixelsField });
 
-const uploadedImage = (request: FastifyRequest): Promise<Buffer> =>
-  buffer(uploadedBytes(request, LIMITS.imageBytes, 'image-too-large'));
+const uploadedImage = (request: FastifyRequest) =>
+  uploadedBytes(request, LIMITS.imageBytes, 'image-too-large');
 
 /** RFC 8187 leaves fewer characters bare than a URL does. */
 const headerText = (text: string): string =>
@@ -29,18 +28,20 @@ const headerText = (text: string): string =>
 export function mediaRoutes(api: FastifyInstance, context: AppContext): void {
   const { db, files } = context;
 
-  api.post('/images', async (request) =>
-    storeImage(context, request.member.companyId, await uploadedImage(request)),
-  );
+  api.post('/images', async (request) => {
+    const framing = parseRequest(framingQuerySchema, request.query);
+    return storeImage(context, request.member.companyId, uploadedImage(request), { framing });
+  });
 
   // After a restore, a device puts back an image that the backup lacked.
   api.put<{ Params: { ref: string } }>('/images/:ref', async (request) => {
     const { companyId } = request.member;
     const ref = parseRequest(idField, request.params.ref);
     const size = parseRequest(sizeSchema, request.query);
-    const original = await uploadedImage(request);
     const held = await db.selectFrom('files').select('ref').where('ref', '=', ref).execute();
-    if (held.length === 0) return storeImage(context, companyId, original, { ref, ...size });
+    if (held.length === 0) {
+      return storeImage(context, companyId, uploadedImage(request), { restored: { ref, ...size } });
+    }
     const { widthPx, heightPx } = await files.get(companyId, ref, ['image']);
     return { imageRef: ref, widthPx, heightPx };
   });

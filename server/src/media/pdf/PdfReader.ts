@@ -1,6 +1,7 @@
 import { ApiError } from '../../http/apiError';
 import { OverLimitError, TaskWorker, type WorkerLimits } from '../../workers/TaskWorker';
-import type { PageImage, PageRequest, PdfProblem, PdfReply, PdfRequest } from './worker';
+import type { PageImage } from './drawPage';
+import type { PageRequest, PdfProblem, PdfReply, PdfRequest } from './worker';
 
 const WORKER_LIMITS: WorkerLimits = { silenceMs: 45_000, heapMb: 128 };
 

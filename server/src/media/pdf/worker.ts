@@ -1,25 +1,18 @@
 import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
-import sharp from 'sharp';
+import type { ReportProgress } from '../../workers/protocol';
 import { serveTask } from '../../workers/serveTask';
+import { drawPage, type PageImage, type PageLook } from './drawPage';
 import { allocateStruct, loadPdfium, type Pdfium } from './pdfium';
 
-export interface PageRequest {
+export interface PageRequest extends PageLook {
   /** Counted from 1. */
   number: number;
-  longEdgePx: number;
-  format: 'png' | 'jpeg';
 }
 
 export interface PdfRequest {
   path: string;
   /** Without a page that the file has, its pages are only counted. */
   page?: PageRequest;
-}
-
-export interface PageImage {
-  bytes: Uint8Array;
-  widthPx: number;
-  heightPx: number;
 }
 
 export type PdfProblem = 'not-a-pdf' | 'pdf-protected' | 'pdf-damaged';
@@ -29,9 +22,6 @@ export type PdfReply = { problem: PdfProblem } | { pageCount: number; image?: Pa
 const ERROR_PASSWORD = 4;
 const ERROR_SECURITY = 5;
 const HEADER_WITHIN_BYTES = 1024;
-const DRAW_ANNOTATIONS = 0x01;
-const RGBA_ORDER = 0x10;
-const WHITE = 0xffffffff;
 
 const loading = loadPdfium().then((library) => {
   const { pdfium } = library;
@@ -44,52 +34,30 @@ const loading = loadPdfium().then((library) => {
   return { library, readBlock };
 });
 
-/** The page as a viewer shows it: PDFium applies the crop box and the rotation. */
-async function drawPage(
-  library: Pdfium,
-  page: number,
-  { longEdgePx, format }: PageRequest,
-): Promise<PageImage> {
-  const size = [library.FPDF_GetPageWidthF(page), library.FPDF_GetPageHeightF(page)];
-  const scale = longEdgePx / Math.max(...size);
-  const [width, height] = size.map((points) => Math.max(1, Math.round(points * scale)));
-
-  const bitmap = library.FPDFBitmap_Create(width, height, 0);
-  library.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, WHITE);
-  library.FPDF_RenderPageBitmap(
-    bitmap,
-    page,
-    0,
-    0,
-    width,
-    height,
-    0,
-    DRAW_ANNOTATIONS | RGBA_ORDER,
-  );
-  const start = library.FPDFBitmap_GetBuffer(bitmap);
-  const pixels = library.pdfium.HEAPU8.subarray(start, start + width * height * 4);
-  const bytes = await sharp(pixels, { raw: { width, height, channels: 4 } })
-    .removeAlpha()
-    .toFormat(format)
-    .toBuffer();
-  library.FPDFBitmap_Destroy(bitmap);
-  return { bytes, widthPx: width, heightPx: height };
-}
-
 async function readDocument(
   library: Pdfium,
   document: number,
-  wanted?: PageRequest,
+  wanted: PageRequest | undefined,
+  report: ReportProgress,
 ): Promise<PdfReply> {
   const pageCount = library.FPDF_GetPageCount(document);
   if (pageCount < 1) return { problem: 'pdf-damaged' };
   if (!wanted || wanted.number > pageCount) return { pageCount };
 
+  // Only a form-filling environment draws what was typed into a page's fields.
+  const formInfo = library.PDFiumExt_OpenFormFillInfo();
+  const form = library.PDFiumExt_InitFormFillEnvironment(document, formInfo);
   const page = library.FPDF_LoadPage(document, wanted.number - 1);
-  if (!page) return { problem: 'pdf-damaged' };
-  const image = await drawPage(library, page, wanted);
+  library.FORM_OnAfterLoadPage(page, form);
+  const reply: PdfReply = page
+    ? { pageCount, image: await drawPage(library, { page, form }, wanted, report) }
+    : { problem: 'pdf-damaged' };
+
+  library.FORM_OnBeforeClosePage(page, form);
   library.FPDF_ClosePage(page);
-  return { pageCount, image };
+  library.PDFiumExt_ExitFormFillEnvironment(form);
+  library.PDFiumExt_CloseFormFillInfo(formInfo);
+  return reply;
 }
 
 function whyUnreadable(library: Pdfium, file: number): PdfProblem {
@@ -101,13 +69,13 @@ function whyUnreadable(library: Pdfium, file: number): PdfProblem {
 }
 
 // Whatever throws here ends the thread, and Node closes the files that a thread leaves open.
-async function readPdf({ path, page }: PdfRequest): Promise<PdfReply> {
+async function readPdf({ path, page }: PdfRequest, report: ReportProgress): Promise<PdfReply> {
   const { library, readBlock } = await loading;
   const file = openSync(path, 'r');
   const access = allocateStruct(library, [fstatSync(file).size, readBlock, file]);
   const document = library.FPDF_LoadCustomDocument(access, '');
   const reply = document
-    ? await readDocument(library, document, page)
+    ? await readDocument(library, document, page, report)
     : { problem: whyUnreadable(library, file) };
 
   library.FPDF_CloseDocument(document);
