@@ -1,6 +1,7 @@
 import { button, chooseFile, expect, field, sheet, signIn, test } from './support/app';
-import { driveCanvas, enterScale, openCanvas } from './support/canvas';
+import { driveCanvas, openCanvas } from './support/canvas';
 import { hasSamples, samplePath } from './support/samples';
+import { enterScale, saveScale } from './support/scale';
 import { PORTRAIT } from './support/tablet';
 
 const BAR = [
@@ -91,7 +92,9 @@ test('setting the scale again refuses 0, questions millimetres and shows the tot
   ]);
   const canvas = await openCanvas(page, server, drawing);
   await button(page, 'Set scale').tap();
-  await enterScale(page, drawing, BAR, '0');
+  await canvas.tap(...BAR);
+  await field(page, 'Distance in metres').fill('0');
+  await button(page, 'Check the ends').tap();
   await expect(page.getByText('Enter a distance greater than 0.')).toBeVisible();
 
   await canvas.drag([
@@ -99,14 +102,56 @@ test('setting the scale again refuses 0, questions millimetres and shows the tot
     [300, 600],
   ]);
   await field(page, 'Distance in metres').fill('３．６');
-  await expect(page.getByText('The whole sheet is 18.00 m wide.')).toBeVisible();
+  await expect(page.getByText('The whole drawing is 18.00 m wide.')).toBeVisible();
   await field(page, 'Distance in metres').fill('3600');
-  await button(page, 'Save').tap();
+  await saveScale(page);
   await expect(sheet(page)).toContainText('Is 3600 in millimetres?');
   await page.getByRole('menuitem', { name: 'Yes, use 3.6 m' }).tap();
   await expect(sheet(page)).toContainText('5.00 m → 9.00 m');
   await button(sheet(page), 'Change scale').tap();
   await expect(canvas.total('Fine crack')).toHaveText('9.00 m');
+});
+
+test('a short span is corrected close up, and is shown again on reopening', async ({
+  page,
+  server,
+  api,
+}) => {
+  // A 6 m bay, which is about 100 points long on screen. Each tap misses it by 2.
+  const bay = [
+    [300, 300],
+    [430, 300],
+  ];
+  const drawing = await api.addDrawing(await api.addProperty(), { metresPerPixel: null });
+  const canvas = await openCanvas(page, server, drawing);
+  await button(page, 'Set scale').tap();
+  await field(page, 'Distance in metres').fill('6');
+  const tapBeside = async (place, by) => {
+    const [{ x, y }] = await canvas.locate(place);
+    await canvas.tap({ x: x + by, y });
+  };
+  await tapBeside(bay[0], 2);
+  await tapBeside(bay[1], -2);
+  await expect(button(page, 'Save')).toBeHidden();
+  await button(page, 'Check the ends').tap();
+  await tapBeside(bay[0], 2);
+  await button(page, 'Next end').tap();
+  await tapBeside(bay[1], -2);
+  const { width } = await canvas.sheetBox();
+  await button(page, 'Nudge right').tap();
+  await button(page, 'Save').tap();
+
+  await expect.poll(() => api.rows('drawing')).toMatchObject([{ calibration: { metres: 6 } }]);
+  const [{ metresPerPixel, calibration }] = await api.rows('drawing');
+  expect(Math.abs((metresPerPixel * 130) / 6 - 1)).toBeLessThan(0.01);
+  expect((calibration.points[1].x - 0.43) * width).toBeCloseTo(-1, 0);
+
+  await button(page, 'Set scale').tap();
+  await expect(field(page, 'Distance in metres')).toHaveValue('6');
+  await page.reload();
+  await expect(page.getByTestId('scale-end')).toHaveCount(2);
+  await button(page, 'Back').tap();
+  await expect(button(page, 'Set scale')).toBeVisible();
 });
 
 test('a new user measures Independence Hall, and it outlasts a restart of the server', async ({

@@ -21,7 +21,7 @@ export const properties = defineText(
     export: 'Export',
     deleteTitle: 'Delete {{name}}?',
     deleteMessage:
-      'This deletes {{drawings}}, {{plots}} and the settlement items, for everyone. It cannot be undone.',
+      'This deletes {{drawings}}, {{plots}} and the settlement items, for everyone. It can be restored for 30 days, from Recently deleted in Settings.',
   },
   {
     search: '検索',
@@ -42,6 +42,6 @@ export const properties = defineText(
     export: '書き出し',
     deleteTitle: '{{name}}を削除しますか？',
     deleteMessage:
-      '{{drawings}}、プロット{{plots}}、精算項目が全員の端末から削除されます。元に戻せません。',
+      '{{drawings}}、プロット{{plots}}、精算項目が全員の端末から削除されます。30日間は、設定の「最近削除した項目」から復元できます。',
   },
 );

@@ -1,27 +1,41 @@
-import { toScreen, type SheetPoint } from '@repair-record/core';
+import { toScreen, type ScreenPoint, type SheetPoint } from '@repair-record/core';
 import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
-import { Handles, pathThrough } from '@/components/pages/viewer/Handles';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { pathThrough } from '@/components/pages/viewer/Handles';
 import type { Frame } from '@/components/pages/viewer/Viewer';
 import { colours } from '@/constants/theme';
 
-const CROSSHAIR = 30;
+const [GAP, RING, ARM] = [4, 14, 30];
 
-export function ScaleRuler({
-  points,
-  placement,
-  viewport,
-}: Frame & { points: readonly SheetPoint[] }) {
+/** Open in the middle, so that it never hides the mark that it is put on. */
+const crosshair = ({ x, y }: ScreenPoint) =>
+  [1, -1]
+    .map((way) => `M${x + way * GAP} ${y}H${x + way * ARM}M${x} ${y + way * GAP}V${y + way * ARM}`)
+    .join('');
+
+interface Props extends Frame {
+  points: readonly SheetPoint[];
+  active: number;
+}
+
+export function ScaleRuler({ points, active, placement, viewport }: Props) {
   const ends = points.map((point) => toScreen(point, placement));
-  const crosshairs = ends.map(
-    ({ x, y }) => `M${x - CROSSHAIR} ${y}H${x + CROSSHAIR}M${x} ${y - CROSSHAIR}V${y + CROSSHAIR}`,
-  );
-  const ruler = pathThrough(ends) + crosshairs.join('');
   return (
     <Svg {...viewport} style={StyleSheet.absoluteFill}>
-      <Path d={ruler} fill="none" stroke={colours.card} strokeWidth={3.5} />
-      <Path d={ruler} fill="none" stroke={colours.link} strokeWidth={1.5} />
-      <Handles points={ends} />
+      <Path d={pathThrough(ends)} stroke={colours.selectionGlow} strokeWidth={6} />
+      <Path d={ends.map(crosshair).join('')} stroke={colours.link} strokeWidth={1.5} />
+      {ends.map(({ x, y }, index) => (
+        <Circle
+          key={index}
+          testID="scale-end"
+          cx={x}
+          cy={y}
+          r={RING}
+          fill="none"
+          stroke={colours.link}
+          strokeWidth={index === active ? 3 : 1}
+        />
+      ))}
     </Svg>
   );
 }

@@ -1,71 +1,90 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import {
-  distance,
+  calibrationInForce,
+  paperText,
+  readRatio,
   readScale,
-  toScreen,
   type Drawing,
-  type Placement,
-  type ScreenPoint,
-  type SheetPoint,
 } from '@repair-record/core';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import { Button } from '@/components/common/Button';
-import { Card } from '@/components/common/Card';
-import { Inline } from '@/components/common/Inline';
+import { LiveText } from '@/components/common/LiveText';
+import { Notice } from '@/components/common/Notice';
+import { Segmented } from '@/components/common/Segmented';
 import { Text } from '@/components/common/Text';
 import { TextField } from '@/components/common/TextField';
 import { Page } from '@/components/layout/Page';
-import { dragVertex, spotUnder } from '@/components/pages/viewer/pointing';
-import { Viewer } from '@/components/pages/viewer/Viewer';
-import { sizes } from '@/constants/theme';
+import { FIT } from '@/components/pages/viewer/camera';
+import { Viewer, type ViewerHandle } from '@/components/pages/viewer/Viewer';
 import { describeProblem } from '@/services/describeError';
-import { save } from '@/services/sync/current';
-import { confirmNewTotals, questionMillimetres, sheetWidthText } from './confirmScale';
+import { usePropertyState } from '@/services/sync/hooks';
+import { saveScale, sheetWidthText } from './confirmScale';
+import { EndControls } from './EndControls';
+import { ScaleLayout } from './ScaleLayout';
 import { ScaleRuler } from './ScaleRuler';
+import { TRUSTED_ERROR, useEnds } from './useEnds';
 
+const METHODS = ['points', 'ratio'] as const;
 const PROMPTS = ['drawings.tapFirst', 'drawings.tapSecond', 'drawings.adjust'] as const;
+const LEAST_CLOSE_ZOOM = 4;
 
 /** `isNew` follows Add Drawing: the scale may be skipped, and the canvas comes next. */
 export function ScaleScreen({ drawing, isNew }: { drawing: Drawing; isNew: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [points, setPoints] = useState<SheetPoint[]>([]);
-  const [dragged, setDragged] = useState<SheetPoint[] | null>(null);
-  const [typed, setTyped] = useState('');
+  const viewer = useRef<ViewerHandle>(null);
+  const plotsHeld = usePropertyState(drawing.propertyId) === 'ready';
+  const earlier = { points: [], metres: '', ratio: '', ...calibrationInForce(drawing) };
+  const ends = useEnds(drawing, earlier.points);
+  const [method, setMethod] = useState<(typeof METHODS)[number]>(
+    earlier.ratio ? 'ratio' : 'points',
+  );
+  const [typed, setTyped] = useState({ points: `${earlier.metres}`, ratio: `${earlier.ratio}` });
   const [tried, setTried] = useState(false);
-  const scale = readScale(drawing, dragged ?? points, typed);
 
-  const place = (at: ScreenPoint, placement: Placement) => {
-    const spot = spotUnder(at, placement);
-    if (!spot) return;
-    if (points.length < 2) return setPoints([...points, spot]);
-    const [toFirst, toSecond] = points.map((point) => distance(toScreen(point, placement), at));
-    setPoints(toFirst < toSecond ? [spot, points[1]] : [points[0], spot]);
+  const paper = method === 'ratio' ? drawing.paper : null;
+  const scale = paper
+    ? readRatio(paper, typed.ratio)
+    : readScale(drawing, ends.points, typed.points);
+  const toCheck = paper ? undefined : ends.toCheck;
+
+  const visit = (index: number) => {
+    if (!viewer.current) return;
+    const { jump, current } = viewer.current;
+    Keyboard.dismiss();
+    jump(FIT);
+    const zoom = Math.max(LEAST_CLOSE_ZOOM, ends.closeWidth() / current().width);
+    jump({ zoom, centre: ends.points[index] });
+    ends.markChecked(index, current());
+  };
+
+  const clear = () => {
+    ends.clear();
+    viewer.current?.jump(FIT);
   };
 
   const goOn = () =>
     isNew
-      ? navigation.dispatch(StackActions.replace('Canvas', { drawingId: drawing.id }))
+      ? navigation.dispatch(StackActions.popTo('Canvas', { drawingId: drawing.id }))
       : navigation.goBack();
 
   const submit = async () => {
     setTried(true);
     if (scale.problem) return;
-    const metresPerPixel = await questionMillimetres(drawing, scale);
-    if (!metresPerPixel || !(await confirmNewTotals(drawing, metresPerPixel))) return;
-    save('drawing', { id: drawing.id, metresPerPixel });
-    goOn();
+    if (toCheck !== undefined) visit(toCheck);
+    else if (await saveScale(drawing, scale, plotsHeld)) goOn();
   };
 
-  const current =
-    drawing.metresPerPixel !== null &&
-    t('drawings.currentWidth', { width: sheetWidthText(drawing, drawing.metresPerPixel) });
+  const width = (metresPerPixel: number) => ({ width: sheetWidthText(drawing, metresPerPixel) });
   const outcome = scale.problem
-    ? current
-    : t('drawings.sheetWidth', { width: sheetWidthText(drawing, scale.metresPerPixel) });
-  const problem = tried && scale.problem && describeProblem(scale.problem);
+    ? drawing.metresPerPixel && t('drawings.currentWidth', width(drawing.metresPerPixel))
+    : t('drawings.sheetWidth', width(scale.metresPerPixel));
+  const prompt = ends.visiting
+    ? t('drawings.checkEnd', { number: ends.active + 1 })
+    : t(PROMPTS[ends.points.length]);
+  const nextStep = ends.visiting ? 'drawings.nextEnd' : 'drawings.checkEnds';
 
   return (
     <Page
@@ -74,44 +93,61 @@ export function ScaleScreen({ drawing, isNew }: { drawing: Drawing; isNew: boole
       subtitle={drawing.name}
       actions={isNew && <Button look="outlined" label={t('drawings.skip')} onPress={goOn} />}
     >
-      <Card style={styles.viewer}>
-        <Viewer
-          drawing={drawing}
-          onTap={place}
-          claimDrag={(from, placement) =>
-            dragVertex(points, from, placement, { preview: setDragged, drop: setPoints })
-          }
-        >
-          {(frame) => <ScaleRuler points={dragged ?? points} {...frame} />}
-        </Viewer>
-      </Card>
-      <Card style={styles.form}>
-        <Text weight="medium" numberOfLines={1} adjustsFontSizeToFit>
-          {t(PROMPTS[points.length])}
-        </Text>
-        <Inline style={styles.entry}>
-          <TextField
-            label={t('drawings.distance')}
-            inputMode="decimal"
-            value={typed}
-            onChangeText={setTyped}
-            onSubmitEditing={submit}
-            style={styles.distance}
+      <ScaleLayout
+        action={
+          <Button
+            large
+            label={t(toCheck === undefined ? 'common.save' : nextStep)}
+            onPress={submit}
           />
-          <Button large label={t('common.save')} onPress={submit} />
-        </Inline>
-        {/* Always a line high, so the drawing does not shift under a finger. */}
-        <Text role="status" size="value" tone={problem ? 'danger' : 'text'}>
-          {problem || outcome || '\u00A0'}
-        </Text>
-      </Card>
+        }
+        viewer={
+          <Viewer
+            ref={viewer}
+            drawing={drawing}
+            onTap={(at, placement) => !paper && ends.tap(at, placement)}
+            claimDrag={(from, placement) => (paper ? null : ends.claimDrag(from, placement))}
+          >
+            {(frame) =>
+              !paper && <ScaleRuler points={ends.points} active={ends.active} {...frame} />
+            }
+          </Viewer>
+        }
+      >
+        {drawing.paper && (
+          <Segmented
+            hideLabel
+            label={t('drawings.method')}
+            options={METHODS.map((value) => ({ value, label: t(`drawings.${value}`) }))}
+            value={method}
+            onChange={setMethod}
+          />
+        )}
+        <TextField
+          label={t(paper ? 'drawings.ratioLabel' : 'drawings.distance')}
+          inputMode="decimal"
+          value={typed[method]}
+          error={tried && scale.problem ? describeProblem(scale.problem) : undefined}
+          onChangeText={(text) => setTyped({ ...typed, [method]: text })}
+          onSubmitEditing={submit}
+        />
+        {!paper && (
+          <EndControls
+            ends={ends}
+            onVisit={visit}
+            onNudge={(by) => viewer.current && ends.nudge(by, viewer.current.current())}
+            onClear={clear}
+          />
+        )}
+        <LiveText role="status" weight="medium">
+          {paper ? t('drawings.paper', { size: paperText(paper) }) : prompt}
+        </LiveText>
+        {paper && <Text size="value">{t('drawings.reduced')}</Text>}
+        {!!outcome && <Text size="value">{outcome}</Text>}
+        {!paper && toCheck === undefined && ends.error > TRUSTED_ERROR && (
+          <Notice text={t('drawings.tooShort', { percent: Math.ceil(ends.error * 100) })} />
+        )}
+      </ScaleLayout>
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  viewer: { flex: 1, margin: sizes.gap, padding: 0, overflow: 'hidden' },
-  form: { margin: sizes.gap, marginTop: 0, gap: 8 },
-  entry: { alignItems: 'flex-end' },
-  distance: { flex: 1 },
-});

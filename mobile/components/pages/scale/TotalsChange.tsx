@@ -1,8 +1,8 @@
-import type { RepairType, TypeTotal } from '@repair-record/core';
+import { knownQuantity, type RepairType, type TypeTotal } from '@repair-record/core';
 import { Fill, Inline } from '@/components/common/Inline';
 import { Swatch } from '@/components/common/marks/Swatch';
 import { Text } from '@/components/common/Text';
-import { drawingQuantity, quantityText } from '@/services/quantityText';
+import { quantityText } from '@/services/quantityText';
 
 interface Props {
   types: readonly RepairType[];
@@ -10,23 +10,20 @@ interface Props {
   after: readonly TypeTotal[];
 }
 
-/** One drawing's totals before and after a change. */
+/** One drawing's totals before and after its scale changes. */
 export function TotalsChange({ types, before, after }: Props) {
   return types.map((type) => {
-    const [was, becomes] = [before, after].map((totals) =>
-      totals.find(({ repairTypeId }) => repairTypeId === type.id),
-    );
+    const figures = [...before, ...after]
+      .filter(({ repairTypeId }) => repairTypeId === type.id)
+      .map((total) => quantityText(knownQuantity(total), type.unit));
     return (
-      was && (
+      figures.length > 0 && (
         <Inline key={type.id}>
           <Swatch type={type} />
           <Fill>
             <Text size="value">{type.name}</Text>
           </Fill>
-          <Text weight="medium">
-            {quantityText(drawingQuantity(was), type.unit)} →{' '}
-            {quantityText(drawingQuantity(becomes), type.unit)}
-          </Text>
+          <Text weight="medium">{figures.join(' → ')}</Text>
         </Inline>
       )
     );
