@@ -1,6 +1,7 @@
 import { blankImage } from './support/api';
 import { button, chooseFile, expect, field, sheet, signIn, test } from './support/app';
 import { driveCanvas } from './support/canvas';
+import { cropTo } from './support/scale';
 import { PORTRAIT } from './support/tablet';
 
 const png = async (name = 'North.png') => ({
@@ -41,6 +42,11 @@ test('search ignores case and width, and says when nothing matches', async ({
   await expect(page.getByText('Block A')).toBeVisible();
   await field(page, 'Search').fill('annex');
   await expect(page.getByText('No property matches this search.')).toBeVisible();
+
+  await button(page, 'New property').tap();
+  await field(page, 'Name').fill('Depot');
+  await button(sheet(page), 'Save').tap();
+  await expect(button(page, /Depot/)).toBeVisible();
 });
 
 test('the last-updated time follows a plot, and its deletion', async ({ page, server, api }) => {
@@ -95,6 +101,7 @@ test('a drawing is renamed and deleted, then the property, each saying what goes
   await button(page, 'Actions for East').tap();
   await page.getByRole('menuitem', { name: 'Delete' }).tap();
   await expect(sheet(page)).toContainText('its 2 plots');
+  await expect(sheet(page)).toContainText('restored for 30 days');
   await button(sheet(page), 'Delete').tap();
   await expect(page.getByTestId('quantity')).toHaveText('5');
 
@@ -160,4 +167,58 @@ test('a failed upload stays "uploading", through a reload, until a retry works',
   await button(page, 'Retry').tap();
   await expect(page.getByTestId('drawing')).toContainText('North');
   await expect(page.getByTestId('upload')).toBeHidden();
+});
+
+test('a slow upload shows progress, and is given up by Cancel or by another file', async ({
+  page,
+  server,
+  api,
+}) => {
+  const property = await api.addProperty();
+  await signIn(page, server, { path: `/properties/${property.id}/add-drawing` });
+  await page.route('**/api/images', () => {});
+  await chooseFile(page, await png('First.png'));
+  for (const giveUp of [
+    () => button(page, 'Cancel').tap(),
+    async () => chooseFile(page, await png()),
+  ]) {
+    const started = page.waitForRequest('**/api/images');
+    await button(page, 'Save').tap();
+    await expect(page.getByRole('progressbar', { name: 'Uploading' })).toBeVisible();
+    const request = await started;
+    await giveUp();
+    await expect.poll(() => request.failure()).not.toBeNull();
+  }
+
+  await page.unroute('**/api/images');
+  await button(page, 'Save').tap();
+  await expect.poll(() => api.rows('drawing')).toMatchObject([{ name: 'North' }]);
+  await page.goto(`${server.url}/properties/${property.id}`);
+  await expect(page.getByTestId('drawing')).toHaveCount(1);
+  await expect(page.getByTestId('upload')).toBeHidden();
+});
+
+test('a cropped drawing whose upload failed counts as unsent, and Sync now sends it', async ({
+  page,
+  server,
+  api,
+}) => {
+  const property = await api.addProperty();
+  await signIn(page, server, { path: `/properties/${property.id}/add-drawing` });
+  await page.route('**/api/images?*', (route) => route.fulfill({ status: 500 }), { times: 1 });
+  await chooseFile(page, await png());
+  await button(page, 'Turn and crop').tap();
+  await cropTo(page, [0.25, 0.25, 0.75, 0.5]);
+  await button(page, 'Turn').tap();
+  await button(page, 'Done').tap();
+  await button(page, 'Save').tap();
+  await expect(page.getByTestId('upload')).toContainText('The server had a problem');
+  await expect(page.getByText('1 to send').filter({ visible: true })).toBeVisible();
+
+  await button(page, 'Back').tap();
+  await page.getByRole('tab', { name: 'Settings' }).tap();
+  await button(page, 'Sync now').tap();
+  await expect
+    .poll(() => api.rows('drawing'))
+    .toMatchObject([{ widthPx: expect.closeTo(150, -1), heightPx: expect.closeTo(400, -1) }]);
 });

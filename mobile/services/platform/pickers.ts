@@ -1,8 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
+import { ApiError } from '../api/ApiError';
 import type { PickedFile } from '../api/files';
 
 export const PDF = 'application/pdf';
@@ -18,15 +22,34 @@ export async function pickDocument(): Promise<PickedFile | undefined> {
   return { uri, name, mimeType: /\.pdf$/i.test(name) ? PDF : mimeType, size };
 }
 
+/** Android's photo picker hands over the bytes as they are stored, which may be HEIC or WebP. */
+async function asJpegOrPng(photo: PickedFile): Promise<PickedFile> {
+  if (Platform.OS === 'web' || /^image\/(jpeg|png)$/.test(photo.mimeType)) return photo;
+  // HEIC comes from a camera. The others can be transparent, which a JPEG would turn black.
+  const format = /hei[cf]/.test(photo.mimeType) ? SaveFormat.JPEG : SaveFormat.PNG;
+  const context = ImageManipulator.manipulate(photo.uri);
+  try {
+    const image = await context.renderAsync().catch(() => {
+      throw new ApiError('not-an-image');
+    });
+    const { uri } = await image
+      .saveAsync({ format, compress: 0.92 })
+      .finally(() => image.release());
+    return { ...photo, uri, mimeType: `image/${format}`, size: new File(uri).size };
+  } finally {
+    context.release();
+  }
+}
+
 export async function pickPhoto(): Promise<PickedFile | undefined> {
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: 'images',
-    // An iPad would otherwise hand over HEIC.
+    // An iPad converts HEIC itself when asked. Android ignores this.
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
   });
   if (!assets) return undefined;
   const [{ uri, fileName, mimeType = 'image/jpeg', fileSize = 0 }] = assets;
-  return { uri, name: fileName ?? '', mimeType, size: fileSize };
+  return asJpegOrPng({ uri, name: fileName ?? '', mimeType, size: fileSize });
 }
 
 export const isAccessDenied = (error: unknown): boolean =>

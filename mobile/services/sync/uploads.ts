@@ -25,6 +25,15 @@ export function useUploads(propertyId: string): readonly Upload[] {
   );
 }
 
-export const retryUpload = (id: string): Promise<void> => queue().retry(id);
+/** How many drawings, in any property, are still to send. */
+export const useWaitingUploads = (): number => useObservable(queue().waiting);
+
+/** Resolves when the attempt in hand has ended, with its problem code if it failed. */
+export async function uploadProblem(id: string): Promise<string | undefined> {
+  await queue().attemptEnded(id);
+  return queue().find(id)?.problem;
+}
+
+export const retryUpload = (id: string): Promise<void> => queue().send(id);
 
 export const discardUpload = (id: string): Promise<void> => queue().discard(id);

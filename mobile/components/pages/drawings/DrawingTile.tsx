@@ -15,7 +15,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { useKeptDraft } from '@/components/pages/canvas/useKeptDraft';
 import { colours, sizes } from '@/constants/theme';
 import { useDrawingImage } from '@/services/sync/drawingImages';
-import { useIsWaiting, useReplica } from '@/services/sync/hooks';
+import { useIsWaiting, usePlotCount } from '@/services/sync/hooks';
 import { deleteDrawing, renameDrawing } from './drawingActions';
 
 export const DrawingTile = memo(function DrawingTile({ drawing }: { drawing: Drawing }) {
@@ -23,7 +23,7 @@ export const DrawingTile = memo(function DrawingTile({ drawing }: { drawing: Dra
   const navigation = useNavigation();
   const { uri } = useDrawingImage(drawing.imageRef);
   const drawingId = drawing.id;
-  const plotCount = useReplica((replica) => replica.plotsOf(drawingId).length);
+  const plotCount = usePlotCount(drawingId);
   const unfinished = useKeptDraft(drawingId).value !== null;
   const waiting = useIsWaiting(drawingId);
 
@@ -54,9 +54,7 @@ export const DrawingTile = memo(function DrawingTile({ drawing }: { drawing: Dra
           )}
         </View>
         <View style={styles.caption}>
-          <Text weight="medium" numberOfLines={2}>
-            {drawing.name}
-          </Text>
+          <Text weight="medium">{drawing.name}</Text>
           <Text size="label" tone="secondaryText">
             {t(`drawings.${drawing.kind}`)} · {t('common.plots', { count: plotCount })}
           </Text>

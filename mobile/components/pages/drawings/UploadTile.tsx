@@ -5,34 +5,42 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Inline } from '@/components/common/Inline';
 import { toastError } from '@/components/common/overlays/toasts';
+import { Progress } from '@/components/common/Progress';
 import { Text } from '@/components/common/Text';
 import { describeProblem } from '@/services/describeError';
-import type { Upload } from '@/services/sync/UploadQueue';
+import { isBadFile, type Upload } from '@/services/sync/UploadQueue';
 import { discardUpload, retryUpload } from '@/services/sync/uploads';
 
-export function UploadTile({ upload: { id, name, problem } }: { upload: Upload }) {
+export function UploadTile({ upload: { id, name, problem, progress } }: { upload: Upload }) {
   const { t } = useTranslation();
   return (
     <Card testID="upload" style={styles.tile}>
-      <Badge tone="waiting" label={t('drawings.uploading')} />
       <Text weight="medium">{name}</Text>
-      {problem && (
+      {problem ? (
         <>
+          <Inline>
+            <Badge tone="waiting" label={t('drawings.uploading')} />
+          </Inline>
           <Text size="value" tone="danger">
             {describeProblem(problem)}
           </Text>
-          <Inline wrap>
-            <Button label={t('common.retry')} onPress={() => retryUpload(id)} />
-            <Button
-              look="danger"
-              label={t('common.discard')}
-              onPress={() => discardUpload(id).catch(toastError)}
-            />
-          </Inline>
         </>
+      ) : (
+        <Progress label={t('drawings.uploading')} fraction={progress ?? 0} />
       )}
+      <Inline wrap style={styles.actions}>
+        {!isBadFile(problem) && (
+          <Button label={t('common.retry')} disabled={!problem} onPress={() => retryUpload(id)} />
+        )}
+        <Button
+          look="danger"
+          label={t(problem ? 'common.discard' : 'common.cancel')}
+          onPress={() => discardUpload(id).catch(toastError)}
+        />
+      </Inline>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ tile: { flexGrow: 1, alignItems: 'flex-start' } });
+// The buttons keep their places through a retry, so that a second tap never discards.
+const styles = StyleSheet.create({ tile: { flexGrow: 1 }, actions: { marginTop: 'auto' } });

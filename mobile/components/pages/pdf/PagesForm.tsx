@@ -1,146 +1,125 @@
-import { DRAWING_KINDS, LIMITS, nameField, type StoredPdf } from '@repair-record/core';
-import { useForm } from '@tanstack/react-form';
-import { useState } from 'react';
+import { LIMITS, type StoredPdf } from '@repair-record/core';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
-import { Card } from '@/components/common/Card';
-import { FormText } from '@/components/common/FormText';
-import { Inline } from '@/components/common/Inline';
+import { EmptyState } from '@/components/common/EmptyState';
 import { Notice } from '@/components/common/Notice';
-import { Progress } from '@/components/common/Progress';
-import { Segmented } from '@/components/common/Segmented';
 import { Text } from '@/components/common/Text';
-import { sizes } from '@/constants/theme';
+import { Page, pageContentStyle } from '@/components/layout/Page';
+import { useDiscardGuard } from '@/components/layout/useDiscardGuard';
+import { useLandscape } from '@/components/layout/useLandscape';
+import { FileChooser } from '@/components/pages/drawings/FileChooser';
+import type { SourceProps } from '@/components/pages/drawings/ImageForm';
+import { PartCard } from '@/components/pages/drawings/PartCard';
+import { PartFraming } from '@/components/pages/drawings/PartFraming';
+import { Transfer } from '@/components/pages/drawings/Transfer';
+import { baseName, keyOf, useParts, type Part } from '@/components/pages/drawings/useParts';
+import { colours } from '@/constants/theme';
+import type { PickedFile } from '@/services/api/files';
 import { describeError } from '@/services/describeError';
-import { PageTile } from './PageTile';
-import { useAddPages, type ChosenPage } from './useAddPages';
-import { useThumbnails } from './useThumbnails';
+import { PageGrid } from './PageGrid';
+import { useAddPages } from './useAddPages';
+import { useLargePreview, useThumbnails } from './useThumbnails';
 
-const TILE_WIDTH = 190;
-const ROOM_FOR_PAGE_NUMBER = 10;
-
-interface Props {
-  propertyId: string;
+interface Props extends SourceProps {
+  file: PickedFile;
   pdf: StoredPdf;
-  fileName: string;
-  onAdded: (drawingIds: string[]) => void;
 }
 
-export function PagesForm({ propertyId, pdf, fileName, onAdded }: Props) {
+/** The pages and the drawings chosen from them scroll apart, so both are in view with 50 pages. */
+export function PagesForm({ property, file, pdf: { pdfRef, pageCount }, onPick, onAdded }: Props) {
   const { t } = useTranslation();
-  const shown = Math.min(pdf.pageCount, LIMITS.pdfPages);
-  const adding = useAddPages(propertyId, pdf.pdfRef);
-  const thumbnails = useThumbnails(pdf.pdfRef, shown, adding.isPending);
-  const [columns, setColumns] = useState(3);
-  const [chosen, setChosen] = useState<number[]>(shown === 1 ? [0] : []);
-  const file = fileName.replace(/\.pdf$/i, '').slice(0, LIMITS.nameLength - ROOM_FOR_PAGE_NUMBER);
+  const landscape = useLandscape();
+  const shown = Math.min(pageCount, LIMITS.pdfPages);
+  const parts = useParts(shown === 1 ? [1] : [], (page) =>
+    t('pdf.defaultName', { file: baseName(file.name), page }),
+  );
+  const leave = useDiscardGuard(parts.list.length > 0);
+  const adding = useAddPages(property.id, pdfRef, (ids) => leave(() => onAdded(ids)));
+  const busy = adding.step !== undefined;
+  const thumbnails = useThumbnails(pdfRef, shown, parts.pages, busy);
+  const large = useLargePreview(pdfRef, parts.inFrame?.page);
+  const thumbnailOf = (part?: Part) => part && thumbnails[part.page - 1].uri;
 
-  // Every page has its entry, so that a name outlasts unticking its page.
-  const [defaultValues] = useState(() => ({
-    pages: Array.from({ length: shown }, (_, index): ChosenPage => ({
-      sourcePage: index + 1,
-      name: t('pdf.defaultName', { file, page: index + 1 }),
-      kind: 'elevation',
-    })),
-  }));
-  const form = useForm({
-    defaultValues,
-    onSubmit: ({ value: { pages } }) =>
-      adding.mutate(
-        chosen.map((index) => ({ ...pages[index], name: pages[index].name.trim() })),
-        { onSuccess: onAdded },
-      ),
-  });
-
-  const toggle = (index: number) =>
-    setChosen(
-      chosen.includes(index)
-        ? chosen.filter((other) => other !== index)
-        : [...chosen, index].sort((a, b) => a - b),
-    );
-  const kinds = DRAWING_KINDS.map((value) => ({ value, label: t(`drawings.${value}`) }));
-  const { index: done, page: currentPage } = adding.current;
+  const labelsOf = (part: Part) => {
+    const page =
+      part.number === 1
+        ? part.page
+        : t('drawings.numbered', { name: part.page, number: part.number });
+    return { name: t('pdf.nameOf', { page }), kind: t('pdf.kindOf', { page }) };
+  };
+  const total = parts.list.length;
+  const { step, failure } = adding;
 
   return (
-    <>
-      <Text role="heading" weight="medium">
-        {t('pdf.choose')}
-      </Text>
-      {pdf.pageCount > shown && <Notice text={t('pdf.rest', { shown, total: pdf.pageCount })} />}
-      <View
-        style={[styles.grid, adding.isPending && styles.frozen]}
-        onLayout={({ nativeEvent }) =>
-          setColumns(Math.max(1, Math.floor(nativeEvent.layout.width / TILE_WIDTH)))
-        }
-      >
-        {defaultValues.pages.map(({ sourcePage }, index) => (
-          <View key={sourcePage} style={[styles.cell, { width: `${100 / columns}%` }]}>
-            <PageTile
-              page={sourcePage}
-              thumbnail={thumbnails[index]}
-              chosen={chosen.includes(index)}
-              onToggle={() => toggle(index)}
+    <PartFraming parts={parts} uri={large ?? thumbnailOf(parts.inFrame)}>
+      <Page fixed title={t('drawings.add')} subtitle={property.name}>
+        <View style={[styles.fill, landscape && styles.columns]}>
+          <ScrollView style={styles.fill} contentContainerStyle={pageContentStyle}>
+            <FileChooser file={file} onPick={onPick} />
+            <Text role="heading" weight="medium">
+              {t('pdf.choose')}
+            </Text>
+            {pageCount > shown && <Notice text={t('pdf.rest', { shown, total: pageCount })} />}
+            <PageGrid
+              thumbnails={thumbnails}
+              chosen={parts.pages}
+              onToggle={parts.toggle}
+              frozen={busy}
             />
+          </ScrollView>
+          <View style={landscape ? styles.beside : styles.below}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={pageContentStyle}
+            >
+              {total === 0 && <EmptyState text={t('pdf.noneChosen')} />}
+              {parts.list.map((part) => (
+                <PartCard
+                  key={keyOf(part)}
+                  part={part}
+                  parts={parts}
+                  uri={thumbnailOf(part)}
+                  labels={labelsOf(part)}
+                  frozen={busy}
+                />
+              ))}
+            </ScrollView>
+            <View style={pageContentStyle}>
+              {failure && (
+                <Notice
+                  tone="danger"
+                  text={t('pdf.pageFailed', {
+                    page: failure.page,
+                    problem: describeError(failure.error),
+                  })}
+                />
+              )}
+              {step !== undefined && (
+                <Transfer
+                  label={t('pdf.rendering', { number: step + 1, total })}
+                  fraction={step / total}
+                  onCancel={adding.cancel}
+                />
+              )}
+              <Button
+                large
+                label={t('pdf.add', { count: total })}
+                busy={busy}
+                disabled={total === 0}
+                onPress={() => parts.submit(adding.start)}
+              />
+            </View>
           </View>
-        ))}
-      </View>
-      {chosen.length > 0 && (
-        <Card style={adding.isPending && styles.frozen}>
-          {chosen.map((index) => (
-            <Inline key={index} wrap style={styles.details}>
-              <form.Field name={`pages[${index}].name`} validators={{ onChange: nameField }}>
-                {(field) => (
-                  <FormText
-                    field={field}
-                    label={t('pdf.nameOf', { page: index + 1 })}
-                    style={styles.name}
-                  />
-                )}
-              </form.Field>
-              <form.Field name={`pages[${index}].kind`}>
-                {(field) => (
-                  <Segmented
-                    label={t('pdf.kindOf', { page: index + 1 })}
-                    options={kinds}
-                    value={field.state.value}
-                    onChange={field.handleChange}
-                    style={styles.kind}
-                  />
-                )}
-              </form.Field>
-            </Inline>
-          ))}
-        </Card>
-      )}
-      {adding.error && (
-        <Notice
-          tone="danger"
-          text={t('pdf.pageFailed', { page: currentPage, problem: describeError(adding.error) })}
-        />
-      )}
-      {adding.isPending && (
-        <Progress
-          label={t('pdf.rendering', { number: done + 1, total: chosen.length })}
-          fraction={done / chosen.length}
-        />
-      )}
-      <Button
-        large
-        label={t('pdf.add', { count: chosen.length })}
-        busy={adding.isPending}
-        disabled={chosen.length === 0}
-        onPress={form.handleSubmit}
-      />
-    </>
+        </View>
+      </Page>
+    </PartFraming>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -sizes.gap / 2 },
-  cell: { padding: sizes.gap / 2 },
-  frozen: { pointerEvents: 'none' },
-  details: { alignItems: 'flex-start' },
-  name: { flexGrow: 3, flexBasis: 240 },
-  kind: { flexGrow: 1, flexBasis: 200 },
+  fill: { flex: 1 },
+  columns: { flexDirection: 'row' },
+  beside: { width: '42%', borderLeftWidth: 1, borderColor: colours.outline },
+  below: { height: '45%', borderTopWidth: 1, borderColor: colours.outline },
 });

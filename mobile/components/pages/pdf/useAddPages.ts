@@ -1,41 +1,51 @@
-import { nextSortOrder, type DrawingKind, type StoredImage } from '@repair-record/core';
-import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
-import { useLeaveSignal } from '@/components/common/useLeaveSignal';
+import { nextSortOrder, type StoredPage } from '@repair-record/core';
+import { useEffect, useRef, useState } from 'react';
+import type { NamedPart } from '@/components/pages/drawings/useParts';
 import { renderPdfPage } from '@/services/api/pdfs';
 import { newId } from '@/services/newId';
 import { currentReplica, saveAll } from '@/services/sync/current';
 
-export interface ChosenPage {
-  sourcePage: number;
-  name: string;
-  kind: DrawingKind;
+interface State {
+  /** How many drawings are ready, while they are being made. */
+  step?: number;
+  failure?: { page: number; error: unknown };
 }
 
-/** Adds all of the pages as drawings, or none. A retry renders only the pages still missing. */
-export function useAddPages(propertyId: string, pdfRef: string) {
-  const [rendered] = useState(() => new Map<number, StoredImage>());
-  const [current, setCurrent] = useState({ index: 0, page: 0 });
-  const leaveSignal = useLeaveSignal();
+/** Adds all of the parts as drawings, or none. A retry renders only those still missing. */
+export function useAddPages(propertyId: string, pdfRef: string, onAdded: (ids: string[]) => void) {
+  const [rendered] = useState(() => new Map<string, StoredPage>());
+  const [state, setState] = useState<State>({});
+  const inHand = useRef<AbortController>(undefined);
+  useEffect(() => () => inHand.current?.abort(), []);
 
-  async function add(pages: ChosenPage[]): Promise<string[]> {
-    const signal = leaveSignal();
+  async function start(parts: NamedPart[]) {
+    const { signal } = (inHand.current = new AbortController());
     const drawings = [];
-    for (const [index, chosen] of pages.entries()) {
-      const page = chosen.sourcePage;
-      setCurrent({ index, page });
-      const image = rendered.get(page) ?? (await renderPdfPage(pdfRef, page));
-      if (signal.aborted) return [];
-      rendered.set(page, image);
-      drawings.push({ id: newId(), propertyId, ...chosen, ...image });
+    for (const [step, { page, number, name, kind, framing }] of parts.entries()) {
+      setState({ step });
+      const key = JSON.stringify([page, number, framing]);
+      try {
+        const image = rendered.get(key) ?? (await renderPdfPage(pdfRef, page, framing, signal));
+        rendered.set(key, image);
+        drawings.push({ id: newId(), propertyId, name, kind, sourcePage: page, ...image });
+      } catch (error) {
+        if (!signal.aborted) setState({ failure: { page, error } });
+        return;
+      }
+      if (signal.aborted) return;
     }
     const first = nextSortOrder(currentReplica().drawingsOf(propertyId));
     saveAll(
       'drawing',
       drawings.map((drawing, index) => ({ ...drawing, sortOrder: first + index })),
     );
-    return drawings.map(({ id }) => id);
+    onAdded(drawings.map(({ id }) => id));
   }
 
-  return { ...useMutation({ mutationFn: add }), current };
+  function cancel() {
+    inHand.current?.abort();
+    setState({});
+  }
+
+  return { ...state, start, cancel };
 }

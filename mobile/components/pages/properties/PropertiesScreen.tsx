@@ -23,6 +23,10 @@ export function PropertiesScreen() {
     words.every((word) => normaliseText(name + siteLabel).includes(word)),
   );
   const nothing = t(properties.length > 0 ? 'properties.noMatch' : 'properties.empty');
+  const create = async () => {
+    // A search that is still typed would hide the new property.
+    if (await openPropertyForm()) setSearch('');
+  };
 
   return (
     <Page isTab fixed title={t('common.properties')} loading={!downloaded} actions={<SyncBadge />}>
@@ -35,7 +39,7 @@ export function PropertiesScreen() {
           onChangeText={setSearch}
           style={styles.search}
         />
-        <Button icon="plus" label={t('properties.new')} onPress={openPropertyForm} />
+        <Button icon="plus" label={t('properties.new')} onPress={create} />
       </Inline>
       <FlatList
         data={matches}

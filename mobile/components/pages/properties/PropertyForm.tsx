@@ -12,7 +12,12 @@ import { save } from '@/services/sync/current';
 
 const schema = v.object({ name: nameField, siteLabel: labelField, notes: noteField });
 
-function PropertyForm({ property, close }: { property?: Property; close: () => void }) {
+interface Props {
+  property?: Property;
+  close: (saved?: true) => void;
+}
+
+function PropertyForm({ property, close }: Props) {
   const { t } = useTranslation();
   const form = useForm({
     defaultValues: {
@@ -26,7 +31,7 @@ function PropertyForm({ property, close }: { property?: Property; close: () => v
         id: property?.id ?? newId(),
         ...changedFields(property, v.parse(schema, value)),
       });
-      close();
+      close(true);
     },
   });
   return (
@@ -45,8 +50,8 @@ function PropertyForm({ property, close }: { property?: Property; close: () => v
   );
 }
 
-/** Without a property, it creates one. */
+/** Without a property, it creates one. Resolves true once saved. */
 export const openPropertyForm = (property?: Property) =>
-  presentSheet(i18n.t(property ? 'properties.edit' : 'properties.new'), (close) => (
+  presentSheet<true>(i18n.t(property ? 'properties.edit' : 'properties.new'), (close) => (
     <PropertyForm property={property} close={close} />
   ));

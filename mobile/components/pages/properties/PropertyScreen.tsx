@@ -16,7 +16,8 @@ import { SyncBadge } from '@/components/pages/settings/SyncBadge';
 import { TotalsCard } from '@/components/pages/totals/TotalsCard';
 import { PropertyTotals } from '@/components/pages/totals/TotalsList';
 import { sizes } from '@/constants/theme';
-import { currentReplica, save } from '@/services/sync/current';
+import { currentReplica } from '@/services/sync/current';
+import { planDeletion } from '@/services/sync/deletion';
 import { useReadyOffline } from '@/services/sync/drawingImages';
 import { openPropertyForm } from './PropertyForm';
 
@@ -45,11 +46,7 @@ function Summary({ property }: { property: Property }) {
         </Fill>
         {readyOffline && <Badge tone="success" label={t('properties.readyOffline')} />}
       </Inline>
-      {!!property.notes && (
-        <Text size="value" numberOfLines={5}>
-          {property.notes}
-        </Text>
-      )}
+      {!!property.notes && <Text size="value">{property.notes}</Text>}
     </Card>
   );
 }
@@ -61,9 +58,8 @@ export function PropertyScreen({ property }: { property: Property }) {
   const propertyId = property.id;
 
   const remove = async () => {
-    const replica = currentReplica();
-    const drawings = replica.drawingsOf(propertyId);
-    const plotCount = drawings.reduce((count, { id }) => count + replica.plotsOf(id).length, 0);
+    const drawings = currentReplica().drawingsOf(propertyId);
+    const { plotCount, carryOut } = planDeletion('property', propertyId);
     const agreed = await confirm({
       title: t('properties.deleteTitle', { name: property.name }),
       message: t('properties.deleteMessage', {
@@ -75,7 +71,7 @@ export function PropertyScreen({ property }: { property: Property }) {
     });
     if (!agreed) return;
     navigation.goBack();
-    save('property', { id: propertyId, deleted: true });
+    carryOut();
   };
 
   const actions = (

@@ -21,6 +21,8 @@ const FINEST_PEN_MM = 0.0625;
 const STRIP_PIXELS = 10_000_000;
 const DRAW_ANNOTATIONS = 0x01;
 const RGBA_ORDER = 0x10;
+const LIMITED_IMAGE_CACHE = 0x200;
+const FLAGS = DRAW_ANNOTATIONS | RGBA_ORDER | LIMITED_IMAGE_CACHE;
 const WHITE = 0xffffffff;
 
 function measure(library: Pdfium, page: number, { turn, crop, longEdgePx }: PageLook) {
@@ -63,8 +65,8 @@ export async function drawPage(
       pageHeight,
       look.turn / 90,
     ] as const;
-    library.FPDF_RenderPageBitmap(bitmap, page, ...placing, DRAW_ANNOTATIONS | RGBA_ORDER);
-    library.FPDF_FFLDraw(form, bitmap, page, ...placing, DRAW_ANNOTATIONS | RGBA_ORDER);
+    library.FPDF_RenderPageBitmap(bitmap, page, ...placing, FLAGS);
+    library.FPDF_FFLDraw(form, bitmap, page, ...placing, FLAGS);
     const start = library.FPDFBitmap_GetBuffer(bitmap);
     const pixels = library.pdfium.HEAPU8.subarray(start, start + width * height * 4);
     // The fourth byte is padding. Calling it opaque alpha that is already applied spares sharp work.
