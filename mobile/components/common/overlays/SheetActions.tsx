@@ -19,6 +19,7 @@ export function SheetActions({ action, onAction, onCancel, destructive, busy }: 
         large
         look="outlined"
         label={t('common.cancel')}
+        disabled={busy}
         onPress={onCancel}
         style={styles.half}
       />
