@@ -1,10 +1,11 @@
-import type * as Sentry from '@sentry/react-native';
+import app from '../app.json';
 import { hasCode } from './api/ApiError';
+import type * as Sentry from './sentry';
 
 // Without a DSN the bundler leaves Sentry out of the app.
 const sentry: typeof Sentry | undefined = process.env.EXPO_PUBLIC_SENTRY_DSN
   ? // eslint-disable-next-line @typescript-eslint/no-require-imports
-    require('@sentry/react-native')
+    require('./sentry')
   : undefined;
 
 const CODE = /^[a-z-]{1,40}$/;
@@ -43,6 +44,8 @@ function withoutPersonalData(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
 export function startCrashReports(): void {
   sentry?.init({
     dsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
+    release: `${app.expo.slug}@${app.expo.version}`,
+    transport: sentry.storingTransport,
     // The native SDKs send reports of their own, with device details that `beforeSend` never sees.
     enableNative: false,
     enableAutoSessionTracking: false,

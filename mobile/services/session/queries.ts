@@ -1,8 +1,9 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
-import { keyValue } from '../storage/keyValue';
-import { itemsOf, scoped } from '../storage/scoped';
+import { STORAGE_KEYS } from '../storage/keys';
+import { itemsOf } from '../storage/scoped';
+import type { KeyValueStore } from '../storage/types';
 
 /** For what lives on the server alone. Our own requests decide whether it can be reached. */
 export const queryClient = new QueryClient({
@@ -13,12 +14,16 @@ export const queryClient = new QueryClient({
 });
 
 /** Keeps the small queries marked `meta: {persist: true}` for one member. Returns a way to stop. */
-export function persistQueries(scope: string): () => void {
+export function persistQueries(store: KeyValueStore): () => void {
+  const items = itemsOf(store);
+  let stopped = false;
+  queryClient.clear();
   const [stop, restored] = persistQueryClient({
     queryClient,
     persister: createAsyncStoragePersister({
-      storage: itemsOf(scoped(keyValue, scope)),
-      key: 'queries',
+      // The persister writes a second late, when a disabled member's data may have been dropped.
+      storage: { ...items, setItem: async (key, value) => stopped || items.setItem(key, value) },
+      key: STORAGE_KEYS.member.queries,
     }),
     maxAge: Infinity,
     dehydrateOptions: {
@@ -29,7 +34,7 @@ export function persistQueries(scope: string): () => void {
   // An unreadable cache is fetched again.
   restored.catch(() => null);
   return () => {
+    stopped = true;
     stop();
-    queryClient.clear();
   };
 }

@@ -12,7 +12,6 @@ import { openWorkspace, type Workspace } from '../sync/workspace';
 import {
   forgetSession,
   readSession,
-  scopeOf,
   updateSession,
   writeSession,
   type ServerSession,
@@ -65,7 +64,7 @@ async function show(owner: Active): Promise<void> {
   try {
     owner.workspace ??= closing.then(() =>
       // Checking after each sync brings a changed role.
-      openWorkspace(scopeOf(owner.session), owner.client, checkAccountQuietly),
+      openWorkspace(owner.session.member.id, owner.client, checkAccountQuietly),
     );
     const workspace = await owner.workspace;
     if (active !== owner) return;
@@ -92,17 +91,23 @@ async function end(error?: unknown): Promise<void> {
   active = undefined;
   pointAt(api, session.serverUrl);
   identifyMember(undefined);
-  closing = Promise.allSettled([forgetSession(session), workspace?.then(({ close }) => close())]);
+  const disabled = hasCode(error, 'account-disabled');
+  // The session goes last, so that a device that is turned off meanwhile hears again why it ended.
+  closing = Promise.resolve(workspace?.then(({ close }) => close({ disabled })))
+    .finally(() => forgetSession(session))
+    .catch((failure: unknown) => reportFailure('storage', failure));
   await closing;
   sessionState.set({ status: 'signedOut', member: session.member, error });
 }
 
-/** Takes up the stored session. It needs no connection. */
+/** Takes up the stored session, once however often it is called. It needs no connection. */
 export async function resumeSession(): Promise<void> {
   try {
+    await closing;
     const session = await readSession();
-    if (session) await begin(session);
-    else sessionState.set({ status: 'signedOut' });
+    if (active) await show(active);
+    else if (session) await begin(session);
+    else if (sessionState.get().status === 'loading') sessionState.set({ status: 'signedOut' });
   } catch (error) {
     showUnreadable(error);
   }
@@ -114,6 +119,7 @@ export async function signIn(
 ): Promise<void> {
   const { data } = await pointAt(createClient(), serverUrl).post<Session>('/session', credentials);
   const session = { serverUrl, token: data.token, member: data.member };
+  await end();
   await writePreference('serverUrl', serverUrl).catch((error: unknown) =>
     reportFailure('storage', error),
   );

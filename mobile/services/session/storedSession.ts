@@ -1,8 +1,9 @@
 import type { Session } from '@repair-record/core';
+import { STORAGE_KEYS } from '../storage/keys';
 import { readSecret, removeSecret, writeSecret } from '../storage/secrets';
 import { parsed } from '../sync/replica/storedFormat';
 
-const KEY = 'session.1';
+const KEY = STORAGE_KEYS.session;
 
 export interface ServerSession extends Session {
   serverUrl: string;
@@ -22,7 +23,3 @@ export async function updateSession(session: ServerSession): Promise<void> {
 export async function forgetSession(session: ServerSession): Promise<void> {
   if (await isStored(session)) await removeSecret(KEY);
 }
-
-/** Names a member's own part of the device's storage. */
-export const scopeOf = ({ serverUrl, member }: ServerSession): string =>
-  `${member.id}_${serverUrl.replace(/^https?:\/\//, '').replace(/[^a-z0-9.-]/gi, '_')}`;

@@ -1,30 +1,39 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { putEntries, withDatabase } from './sqlite';
 import type { Entry, KeyValueStore } from './types';
 
-/** Android builds each answer whole on its small Java heap. */
-const KEYS_PER_READ = 100;
+interface Row {
+  key: string;
+  value: string;
+}
+
+const select = <Selected>(query: string, ...parameters: string[]) =>
+  withDatabase((db) => db.getAllAsync<Selected>(query, parameters));
+
+const startingWith = <Column extends keyof Row>(prefix: string, ...columns: Column[]) =>
+  select<Pick<Row, Column>>(
+    `SELECT ${columns.join()} FROM entries WHERE key >= ? AND key < ? ORDER BY key`,
+    prefix,
+    `${prefix}\uffff`,
+  );
 
 export const keyValue: KeyValueStore = {
-  keys: async (prefix) => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)),
+  keys: async (prefix) => (await startingWith(prefix, 'key')).map(({ key }) => key),
 
   async read(keys) {
-    const entries: Entry[] = [];
-    for (let from = 0; from < keys.length; from += KEYS_PER_READ) {
-      entries.push(...(await AsyncStorage.multiGet(keys.slice(from, from + KEYS_PER_READ))));
-    }
-    return entries;
+    const rows = await select<Row>(
+      'SELECT key, value FROM entries WHERE key IN (SELECT value FROM json_each(?))',
+      JSON.stringify(keys),
+    );
+    const values = new Map(rows.map(({ key, value }) => [key, value]));
+    return keys.map((key): Entry => [key, values.get(key) ?? null]);
   },
 
-  readAll: async (prefix) => keyValue.read(await keyValue.keys(prefix)),
+  readAll: async (prefix) =>
+    (await startingWith(prefix, 'key', 'value')).map(({ key, value }) => [key, value]),
 
   // A tablet runs one copy of the app, so there is no other writer to check for.
   async write(steps) {
-    for (const step of steps) {
-      const stored = step.filter((entry): entry is [string, string] => entry[1] !== null);
-      const removed = step.filter(([, value]) => value === null).map(([key]) => key);
-      if (stored.length > 0) await AsyncStorage.multiSet(stored);
-      if (removed.length > 0) await AsyncStorage.multiRemove(removed);
-    }
+    await withDatabase((db) => db.withTransactionAsync(() => putEntries(db, steps.flat())));
     return true;
   },
 };

@@ -1,34 +1,39 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import { queryClient } from '../session/queries';
 import { currentWorkspace } from '../sync/current';
-import { keyValue } from './keyValue';
+import { STORAGE_KEYS, type RememberedName } from './keys';
 import { itemsOf, scoped } from './scoped';
 import { StorageError } from './StorageError';
 
-const items = () => itemsOf(scoped(keyValue, `${currentWorkspace().scope}/remembered`));
+const store = () => scoped(currentWorkspace().store, STORAGE_KEYS.member.remembered);
+
+export async function remember<Value>(name: RememberedName, value: Value | null): Promise<void> {
+  queryClient.setQueryData(['remembered', name], value);
+  try {
+    await store().write([[[name, value === null ? null : JSON.stringify(value)]]]);
+  } catch (error) {
+    throw new StorageError('device-storage-failed', error);
+  }
+}
+
+/** The values whose names start with `prefix`, each with the rest of its name. */
+export async function allRemembered<Value>(prefix: RememberedName): Promise<[string, Value][]> {
+  const entries = await store().readAll(prefix);
+  return entries.map(([name, text]) => [name.slice(prefix.length), JSON.parse(text ?? 'null')]);
+}
 
 /** A small value that this member keeps on this device. It is null when there is none. */
-export function useRemembered<Value>(name: string) {
-  const client = useQueryClient();
-  const { data, isPending } = useQuery({
-    queryKey: ['remembered', name],
-    queryFn: async (): Promise<Value | null> => JSON.parse((await items().getItem(name)) ?? 'null'),
-    networkMode: 'always',
-    staleTime: Infinity,
-    retry: false,
-  });
-  const remember = useCallback(
-    async (value: Value | null) => {
-      client.setQueryData(['remembered', name], value);
-      try {
-        await (value === null
-          ? items().removeItem(name)
-          : items().setItem(name, JSON.stringify(value)));
-      } catch (error) {
-        throw new StorageError('device-storage-failed', error);
-      }
+export function useRemembered<Value>(name: RememberedName) {
+  const { data, isPending } = useQuery(
+    {
+      queryKey: ['remembered', name],
+      queryFn: async (): Promise<Value | null> =>
+        JSON.parse((await itemsOf(store()).getItem(name)) ?? 'null'),
+      staleTime: Infinity,
     },
-    [client, name],
+    queryClient,
   );
-  return { loaded: !isPending, value: data ?? null, remember };
+  const set = useCallback((value: Value | null) => remember(name, value), [name]);
+  return { loaded: !isPending, value: data ?? null, remember: set };
 }

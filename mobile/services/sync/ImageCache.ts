@@ -16,6 +16,7 @@ const MISSING: DrawingImage = { uri: undefined, status: 'missing' };
 export class ImageCache {
   private readonly images = createObservable<ReadonlyMap<string, DrawingImage>>(new Map());
   private readonly retryable = new Set<string>();
+  private readonly downloads = new AbortController();
   readonly subscribe = this.images.subscribe;
 
   constructor(
@@ -46,11 +47,15 @@ export class ImageCache {
     }
   }
 
+  stop(): void {
+    this.downloads.abort();
+  }
+
   private async fetch(imageRef: string): Promise<void> {
-    const { folder, client } = this;
+    const { folder, client, downloads } = this;
     try {
       if (!(await folder.uriOf(imageRef)))
-        await folder.download(imageRef, { client, ref: imageRef });
+        await folder.download(imageRef, { client, ref: imageRef, signal: downloads.signal });
       this.set(imageRef, { uri: await folder.uriOf(imageRef), status: 'ready' });
     } catch (error) {
       // Any other failure would repeat at every sync, so it waits until the image is next shown.

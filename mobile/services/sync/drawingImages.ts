@@ -1,6 +1,6 @@
 import { useEffect, useSyncExternalStore } from 'react';
 import { currentWorkspace } from './current';
-import { useDownloaded, useDrawings } from './hooks';
+import { useDrawings, usePropertyState } from './hooks';
 import type { DrawingImage } from './ImageCache';
 
 export function useDrawingImage(imageRef: string): DrawingImage {
@@ -13,12 +13,14 @@ export function useDrawingImage(imageRef: string): DrawingImage {
 export function useReadyOffline(propertyId: string): boolean {
   const { images } = currentWorkspace();
   const drawings = useDrawings(propertyId);
-  const downloaded = useDownloaded();
+  const downloaded = usePropertyState(propertyId) === 'ready';
   useEffect(() => {
+    // On a slow link the plots come first.
+    if (!downloaded) return;
     void (async () => {
       for (const { imageRef } of drawings) await images.want(imageRef);
     })();
-  }, [images, drawings]);
+  }, [images, drawings, downloaded]);
   const held = useSyncExternalStore(images.subscribe, () =>
     drawings.every(({ imageRef }) => images.imageOf(imageRef).status === 'ready'),
   );

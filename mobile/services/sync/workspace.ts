@@ -5,8 +5,10 @@ import { onConnectionChange } from '../api/connection';
 import { sendFile } from '../api/files';
 import { reportFailure } from '../crashReports';
 import { newId } from '../newId';
-import { fileFolder } from '../storage/fileFolder';
-import { keyValue } from '../storage/keyValue';
+import { persistQueries } from '../session/queries';
+import { STORAGE_KEYS } from '../storage/keys';
+import { dropCompanyRows, emptyFolder, openMemberStorage } from '../storage/memberStorage';
+import { askToPersist } from '../storage/persistence';
 import { scoped } from '../storage/scoped';
 import { ImageCache } from './ImageCache';
 import { Replica } from './replica/Replica';
@@ -18,14 +20,21 @@ import { UploadQueue } from './UploadQueue';
 /** Replicas that storage had no room for when their member was signed out. */
 const unstored = new Map<string, Replica>();
 
+const reportStorage = (error: unknown) => reportFailure('storage', error);
+
 export type Workspace = Awaited<ReturnType<typeof openWorkspace>>;
 
-/** Opens what one member has on this device for one server, and keeps it in sync until closed. */
-export async function openWorkspace(scope: string, client: AxiosInstance, afterSync: () => void) {
-  const store = scoped(keyValue, scope);
+/** Opens what one member has on this device, and keeps it in sync until closed. */
+export async function openWorkspace(
+  memberId: string,
+  client: AxiosInstance,
+  afterSync: () => void,
+) {
+  askToPersist();
+  const storage = await openMemberStorage(memberId);
+  const { scope, store, imageFolder, uploadFolder } = storage;
   const replica = unstored.get(scope) ?? (await Replica.open({ store, now: Date.now, newId }));
   unstored.delete(scope);
-  const imageFolder = fileFolder(`${scope}/images`);
   const engine = new SyncEngine(replica, httpTransport(client, imageFolder));
 
   const images = new ImageCache(imageFolder, client);
@@ -33,12 +42,12 @@ export async function openWorkspace(scope: string, client: AxiosInstance, afterS
     const drawings = replica.properties().flatMap(({ id }) => replica.drawingsOf(id));
     await images
       .removeAllBut(new Set(drawings.map(({ imageRef }) => imageRef)))
-      .catch((error: unknown) => reportFailure('storage', error));
+      .catch(reportStorage);
   }
 
   const uploadQueue = new UploadQueue({
-    store: scoped(store, 'uploads'),
-    folder: fileFolder(`${scope}/uploads`),
+    store: scoped(store, STORAGE_KEYS.member.uploads),
+    folder: uploadFolder,
     replica,
     send: (file) => sendFile<StoredImage>(client, { method: 'POST', url: '/images' }, file),
   });
@@ -61,15 +70,20 @@ export async function openWorkspace(scope: string, client: AxiosInstance, afterS
     replica.subscribe(() => replica.waiting > 0 && schedule.soon()),
     onConnectionChange(schedule.soon),
     () => foreground.remove(),
+    persistQueries(store),
   ];
   schedule.inBackground();
 
-  async function close() {
+  /** Unsent work is always kept. A disabled member keeps nothing else. */
+  async function close({ disabled }: { disabled: boolean }) {
     stopListening.forEach((stop) => stop());
-    [schedule, engine, uploadQueue].forEach((part) => part.stop());
+    [schedule, engine, uploadQueue, images].forEach((part) => part.stop());
+    // First, since it may make room for what is still to be stored.
+    if (disabled) await emptyFolder(imageFolder).catch(reportStorage);
     await replica.flush();
     if (replica.writeFailed) unstored.set(scope, replica);
+    else if (disabled) await dropCompanyRows(storage);
   }
 
-  return { scope, replica, schedule, images, uploadQueue, close };
+  return { scope, store, replica, schedule, images, uploadQueue, close };
 }

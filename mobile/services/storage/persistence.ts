@@ -1,0 +1,2 @@
+/** A tablet never clears an app's documents. */
+export const askToPersist = (): void => {};
