@@ -1,5 +1,4 @@
 import type { AxiosInstance, AxiosRequestConfig } from 'axios';
-import { api } from './client';
 import { filePart } from './filePart';
 
 export interface PickedFile {
@@ -44,6 +43,3 @@ export async function sendFile<Reply>(
   });
   return reply.data;
 }
-
-export const uploadFile = <Reply>(path: string, file: PickedFile): Promise<Reply> =>
-  sendFile(api, { method: 'POST', url: path }, file);

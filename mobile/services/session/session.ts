@@ -1,6 +1,6 @@
 import type { Member, Session } from '@repair-record/core';
 import type { AxiosInstance } from 'axios';
-import { hasCode } from '../api/ApiError';
+import { ApiError, hasCode } from '../api/ApiError';
 import { api } from '../api/client';
 import { createClient, pointAt } from '../api/createClient';
 import { identifyMember, reportFailure } from '../crashReports';
@@ -107,7 +107,15 @@ export async function resumeSession(): Promise<void> {
     const session = await readSession();
     if (active) await show(active);
     else if (session) await begin(session);
-    else if (sessionState.get().status === 'loading') sessionState.set({ status: 'signedOut' });
+    else {
+      // A remount keeps the server's reason on the screen; a retry clears the storage's.
+      const { member, error } = sessionState.get();
+      sessionState.set({
+        status: 'signedOut',
+        member,
+        error: error instanceof ApiError ? error : undefined,
+      });
+    }
   } catch (error) {
     showUnreadable(error);
   }

@@ -49,14 +49,15 @@ export async function openWorkspace(
     store: scoped(store, STORAGE_KEYS.member.uploads),
     folder: uploadFolder,
     replica,
-    send: (file) => sendFile<StoredImage>(client, { method: 'POST', url: '/images' }, file),
+    send: (file, options) =>
+      sendFile<StoredImage>(client, { method: 'POST', url: '/images', ...options }, file),
   });
   await uploadQueue.load();
 
   const schedule = new SyncSchedule(
     async () => {
       const result = await engine.sync();
-      void uploadQueue.retryOffline();
+      void uploadQueue.sendDue();
       void images.retryMissing();
       afterSync();
       return result;
