@@ -19,4 +19,4 @@ export const STORAGE_KEYS = {
   },
 } as const;
 
-export type RememberedName = 'canvas' | `draft/${string}`;
+export type RememberedName = 'canvas' | `${'draft' | 'camera'}/${string}`;
