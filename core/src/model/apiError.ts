@@ -14,6 +14,7 @@ export type ApiErrorCode =
   | 'email-unverified'
   | 'admin-only'
   | 'email-taken'
+  | 'already-verified'
   | 'last-admin'
   | 'mail-failed'
   | 'not-an-image'

@@ -20,7 +20,7 @@ export const useSheetFocus: UseSheetFocus = (sheet) => {
     // On a touch screen, a focused field would raise the keyboard unasked.
     const field =
       matchMedia('(pointer: fine)').matches && dialog.querySelector<HTMLElement>('input, textarea');
-    (field || dialog).focus({ preventScroll: true });
+    if (!dialog.contains(document.activeElement)) (field || dialog).focus({ preventScroll: true });
     dialog.addEventListener('keydown', cycle, { capture: true });
     return () => opener?.focus({ preventScroll: true });
   }, [sheet]);
