@@ -1,4 +1,5 @@
-import { formatQuantity, type RepairType, type TypeTotal, type Unit } from '@repair-record/core';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { formatQuantity, type RepairType, type Unit } from '@repair-record/core';
 import { i18n } from '@/locales';
 
 export const unitName = (unit: Unit): string => i18n.t(`totals.unit_${unit}`);
@@ -15,21 +16,21 @@ export function quantityText(quantity: number | null, unit: Unit): string {
 export const unscaledText = (drawingCount: number): string =>
   i18n.t('totals.unscaledOn', { count: drawingCount });
 
-/** One drawing's quantity of a type, or null where it lacks its scale. */
-export const drawingQuantity = (total: TypeTotal | null | undefined): number | null =>
-  total?.unscaledDrawingIds.length ? null : (total?.quantity ?? 0);
-
 export function spokenQuantity(quantity: number | null, unit: Unit): string {
   if (quantity === null || (unit !== 'm' && unit !== 'm2')) return quantityText(quantity, unit);
   return i18n.t(`totals.spoken_${unit}`, { number: formatQuantity(quantity, unit) });
 }
 
-/** A type in words that need no colour: "Wide crack, line with triangle". */
-export function spokenType({ name, shape, symbol }: RepairType, keyLetter?: string | null): string {
+const describeType = weakMapMemoize((type: RepairType, keyLetter: string, lng: string) => {
   const mark = i18n.t('totals.describedMark', {
-    name,
-    shape: i18n.t(`common.${shape}`).toLowerCase(),
-    symbol: i18n.t(`common.${symbol}`),
+    lng,
+    name: type.name,
+    shape: i18n.t(`common.${type.shape}`).toLowerCase(),
+    symbol: i18n.t(`common.${type.symbol}`),
   });
   return keyLetter ? `${mark}, ${i18n.t('totals.keyLetter', { letter: keyLetter })}` : mark;
-}
+});
+
+/** A type in words that need no colour: "Wide crack, line with triangle". */
+export const spokenType = (type: RepairType, keyLetter?: string | null): string =>
+  describeType(type, keyLetter ?? '', i18n.language);

@@ -39,9 +39,9 @@ export function keyLettersAmong(
   types: readonly RepairType[],
 ): Map<string, string> {
   const letters = new Map<string, string>();
-  for (const mark of new Set(shown.map(markOf))) {
-    const alike = new Set(shown.filter((type) => markOf(type) === mark).map(({ id }) => id));
-    if (alike.size < 2) continue;
+  const marks = shown.map(markOf);
+  for (const mark of new Set(marks.filter((mark, at) => marks.indexOf(mark) < at))) {
+    const alike = new Set(shown.filter((_, at) => marks[at] === mark).map(({ id }) => id));
     for (const [index, id] of holdersOf(mark, types)) {
       if (alike.has(id)) letters.set(id, nthLetter(index));
     }

@@ -1,4 +1,4 @@
-import { fitsIn, type RepairType } from '@repair-record/core';
+import { fitsIn } from '@repair-record/core';
 import { memo } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Swatch } from '@/components/common/marks/Swatch';
@@ -11,29 +11,33 @@ import type { Figures } from './figures';
 /** Past this, a name takes the row's whole width, and its quantity goes beneath. */
 const SHORT_NAME_EMS = 9;
 
-const detailOf = (type: RepairType, plotCount: number): string =>
+export const detailOf = ({ type, plotCount }: Figures): string =>
   [i18n.t('common.plots', { count: plotCount }), type.archived && i18n.t('common.archived')]
     .filter(Boolean)
     .join(' · ');
 
-export const spokenTotal = ({ type, keyLetter, quantity, warning, plotCount }: Figures): string =>
-  [
-    spokenType(type, keyLetter),
-    spokenQuantity(quantity, type.unit),
-    warning,
-    detailOf(type, plotCount),
-  ]
+export const spokenTotal = (
+  { type, keyLetter, quantity, warning }: Figures,
+  detail: string,
+): string =>
+  [spokenType(type, keyLetter), spokenQuantity(quantity, type.unit), warning, detail]
     .filter(Boolean)
     .join(', ');
 
+interface CellsProps {
+  figures: Figures;
+  detail: string;
+  muted?: boolean;
+}
+
 /** A type's mark, name and quantity, for a row to lay side by side. */
-export function TotalCells({ muted, ...figures }: Figures & { muted?: boolean }) {
-  const { type, keyLetter, quantity, plotCount, warning } = figures;
+export function TotalCells({ figures, detail, muted }: CellsProps) {
+  const { type, keyLetter, quantity, warning } = figures;
   const tone = muted ? 'secondaryText' : 'text';
   const beside = fitsIn(type.name, { ems: SHORT_NAME_EMS / PixelRatio.getFontScale(), lines: 1 });
-  const detail = (
+  const count = (
     <Text size="label" tone="secondaryText">
-      {detailOf(type, plotCount)}
+      {detail}
     </Text>
   );
   const figure = (
@@ -55,10 +59,10 @@ export function TotalCells({ muted, ...figures }: Figures & { muted?: boolean })
           {type.name}
         </Text>
         {beside ? (
-          detail
+          count
         ) : (
           <View style={styles.beneath}>
-            {detail}
+            {count}
             {figure}
           </View>
         )}
@@ -74,14 +78,15 @@ export function TotalCells({ muted, ...figures }: Figures & { muted?: boolean })
 }
 
 export const TotalRow = memo(function TotalRow({ half, ...figures }: Figures & { half?: boolean }) {
+  const detail = detailOf(figures);
   return (
     <View
       accessible
       role="listitem"
-      aria-label={spokenTotal(figures)}
+      aria-label={spokenTotal(figures, detail)}
       style={[rowStyles.row, rowStyles.cells, half && rowStyles.half]}
     >
-      <TotalCells {...figures} />
+      <TotalCells figures={figures} detail={detail} />
     </View>
   );
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
 import { Touchable } from '@/components/common/Touchable';
 import type { Figures } from '@/components/pages/totals/figures';
-import { rowStyles, spokenTotal, TotalCells } from '@/components/pages/totals/TotalRow';
+import { detailOf, rowStyles, spokenTotal, TotalCells } from '@/components/pages/totals/TotalRow';
 import { colours } from '@/constants/theme';
 import { i18n } from '@/locales';
 import { canvasActions } from '@/services/store/canvasSlice';
@@ -29,7 +29,8 @@ export const LegendRow = memo(function LegendRow(props: Props) {
   useEffect(() => {
     if (highlighted && row.current) reveal(row.current);
   }, [highlighted, reveal]);
-  const spoken = spokenTotal(figures);
+  const detail = detailOf(figures);
+  const spoken = spokenTotal(figures, detail);
   return (
     <View
       ref={row}
@@ -45,7 +46,7 @@ export const LegendRow = memo(function LegendRow(props: Props) {
         onPress={() => dispatch(canvasActions.focusToggled(id))}
         style={[rowStyles.cells, styles.entry]}
       >
-        <TotalCells {...figures} muted={hidden} />
+        <TotalCells figures={figures} detail={detail} muted={hidden} />
       </Touchable>
       <IconButton
         icon={hidden ? 'eye-off-outline' : 'eye-outline'}

@@ -1,5 +1,5 @@
 import { companyKeyLetters, shortLabels, type RepairType } from '@repair-record/core';
-import { memo, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +16,8 @@ import { useRepairTypes } from '@/services/sync/hooks';
 import { chooseAmongAll } from './AllTypes';
 import { paletteGrid, TILE, type PaletteGrid } from './paletteGrid';
 import { usePaletteOrder, withChosen } from './usePaletteOrder';
+
+const namesOf = (types: readonly RepairType[]) => types.map(({ name }) => name);
 
 interface TileProps {
   type: RepairType;
@@ -48,55 +50,42 @@ const TypeTile = memo(function TypeTile({ type, keyLetter, label, chosen, grid }
   );
 });
 
-/** A tile for each type, as far as there is room. It never scrolls, so a tile stays where it is. */
-export function Palette({ propertyId, maxHeight }: { propertyId: string; maxHeight: number }) {
+interface TilesProps {
+  /** In the palette's order. */
+  listed: readonly RepairType[];
+  types: readonly RepairType[];
+  chosenId: string | null;
+  grid: PaletteGrid;
+}
+
+function Tiles({ listed, types, chosenId, grid }: TilesProps) {
   const { t } = useTranslation();
   const dispatch = useCanvasDispatch();
-  const types = useRepairTypes();
-  const chosenId = useCanvas((state) => state.typeId);
-  const [order, setOrder] = usePaletteOrder(propertyId, types);
-  const { ids, usedCount } = order;
-  const { width: windowWidth, height, fontScale } = useWindowDimensions();
-  const landscape = windowWidth > height;
-  const { left, right } = useSafeAreaInsets();
-  const width = windowWidth - left - right - 2 * sizes.gap;
-
-  const { grid, tiles } = useMemo(() => {
-    const listed = ids.flatMap((id) => types.find((type) => type.id === id) ?? []);
-    const names = listed.map(({ name }) => name);
-    const grid = paletteGrid({ names, usedCount, width, maxHeight, landscape, fontScale });
-    const labels = shortLabels(names, grid.label, grid.slots);
-    const letters = companyKeyLetters(types);
-    const tiles = listed.map((type, at) => ({
-      type,
-      label: labels[at],
-      keyLetter: letters.get(type.id),
-    }));
-    return { grid, tiles };
-  }, [ids, usedCount, types, width, maxHeight, landscape, fontScale]);
-
-  const next = chosenId ? withChosen(order, chosenId, grid.slots) : order;
-  if (next !== order) setOrder(next);
+  const letters = useMemo(() => companyKeyLetters(types), [types]);
+  const labels = useMemo(
+    () => shortLabels(namesOf(listed), grid.label, grid.slots),
+    [listed, grid],
+  );
+  const more = listed.slice(grid.slots).filter(({ archived }) => !archived).length;
 
   async function listAll() {
     const typeId = await chooseAmongAll(types, chosenId);
     if (typeId) dispatch(chooseType(typeId));
   }
 
-  if (tiles.length === 0) return <EmptyState text={t('legend.noTypes')} />;
-  const more = tiles.slice(grid.slots).filter(({ type }) => !type.archived).length;
   return (
-    <View role="radiogroup" aria-label={t('legend.palette')} style={styles.palette}>
-      {tiles
+    <>
+      {listed
         .slice(0, grid.slots)
-        .map(({ type, ...tile }) =>
+        .map((type, at) =>
           type.archived ? (
             <View key={type.id} style={grid.tile} />
           ) : (
             <TypeTile
               key={type.id}
               type={type}
-              {...tile}
+              keyLetter={letters.get(type.id)}
+              label={labels[at]}
               chosen={type.id === chosenId}
               grid={grid}
             />
@@ -115,6 +104,44 @@ export function Palette({ propertyId, maxHeight }: { propertyId: string; maxHeig
           </Text>
         </Touchable>
       )}
+    </>
+  );
+}
+
+/** A tile for each type, as far as there is room. It never scrolls, so a tile stays where it is. */
+export function Palette({ propertyId, maxHeight }: { propertyId: string; maxHeight: number }) {
+  const { t } = useTranslation();
+  const types = useRepairTypes();
+  const chosenId = useCanvas((state) => state.typeId);
+  const [order, setOrder] = usePaletteOrder(propertyId, types);
+  const { ids, usedCount } = order;
+  const { width: windowWidth, height, fontScale } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  const landscape = windowWidth > height;
+  const width = windowWidth - left - right - 2 * sizes.gap;
+  // The drawing is painted first, with the palette's room kept, and the tiles follow.
+  const drawingShown = useDeferredValue(true, false);
+
+  const listed = useMemo(
+    () => ids.flatMap((id) => types.find((type) => type.id === id) ?? []),
+    [ids, types],
+  );
+  const grid = useMemo(
+    () =>
+      paletteGrid({ names: namesOf(listed), usedCount, width, maxHeight, landscape, fontScale }),
+    [listed, usedCount, width, maxHeight, landscape, fontScale],
+  );
+  const next = chosenId ? withChosen(order, chosenId, grid.slots) : order;
+  if (next !== order) setOrder(next);
+
+  if (listed.length === 0) return <EmptyState text={t('legend.noTypes')} />;
+  return (
+    <View
+      role="radiogroup"
+      aria-label={t('legend.palette')}
+      style={[styles.palette, { height: grid.height }]}
+    >
+      {drawingShown && <Tiles listed={listed} types={types} chosenId={chosenId} grid={grid} />}
     </View>
   );
 }

@@ -24,6 +24,7 @@ export interface PaletteGrid {
   /** The label stands under the swatch, and not beside it. */
   stacked: boolean;
   tile: { width: number; height: number };
+  height: number;
   label: TextRoom;
   /** How many types have a tile. */
   slots: number;
@@ -69,6 +70,7 @@ function gridOf({ stacked, ems, lines }: Form, needs: PaletteNeeds, maxRows?: nu
     return {
       stacked,
       tile: { width: tileWidth, height: tileHeight },
+      height: rows * (tileHeight + TILE.gap) - TILE.gap,
       label: { ems: (tileWidth - besideLabel) / em, lines },
       slots: cells - Number(hasAllTypes),
       hasAllTypes,

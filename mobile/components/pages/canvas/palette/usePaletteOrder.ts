@@ -29,13 +29,13 @@ function usedFirst(propertyId: string, types: readonly RepairType[], settled: bo
 export function withChosen(order: PaletteOrder, chosenId: string, slots: number): PaletteOrder {
   const from = order.ids.indexOf(chosenId);
   if (from < 0 || (from < slots && order.settled && order.wanted.has(chosenId))) return order;
+  const marked = { ...order, wanted: new Set(order.wanted).add(chosenId), settled: true };
+  if (from < slots) return marked;
   const ids = [...order.ids];
-  if (from >= slots) {
-    const spare = ids.slice(0, slots).findLastIndex((id) => !order.wanted.has(id));
-    const to = spare < 0 ? slots - 1 : spare;
-    [ids[from], ids[to]] = [ids[to], ids[from]];
-  }
-  return { ...order, ids, wanted: new Set(order.wanted).add(chosenId), settled: true };
+  const spare = ids.slice(0, slots).findLastIndex((id) => !order.wanted.has(id));
+  const to = spare < 0 ? slots - 1 : spare;
+  [ids[from], ids[to]] = [ids[to], ids[from]];
+  return { ...marked, ids };
 }
 
 /**
