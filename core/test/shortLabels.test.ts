@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { fitsIn, shortLabels } from '../src/legend';
+import { brokenAtSpace, fitsIn, shortLabels } from '../src/legend';
 import { starterTypes } from '../src/model';
 import { LONG_NAMES } from './cases/longNames';
 
@@ -44,3 +44,11 @@ test('a name with no spaces, or no words at all, still has a label', () => {
   expect(new Set(labels).size).toBe(4);
   for (const label of labels) expect(label.isWellFormed()).toBe(true);
 });
+
+test.each([
+  [10, 'ひび割れ 0.3mm未満'],
+  [8, 'ひび割れ\n0.3mm未満'],
+  [4.5, 'ひび割れ 0.3mm未満'],
+])('in lines of %d ems, a name breaks at its space only if that helps', (ems, label) =>
+  expect(brokenAtSpace('ひび割れ 0.3mm未満', { ems, lines: 2 })).toBe(label),
+);

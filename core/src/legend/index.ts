@@ -1,4 +1,4 @@
 export * from './entries';
 export { companyKeyLetters, keyIndexesOnSaving } from './keyLetters';
 export { shortLabels } from './shortLabels';
-export { fitsIn, type TextRoom } from './textRoom';
+export { brokenAtSpace, fitsIn, type TextRoom } from './textRoom';

@@ -41,3 +41,10 @@ export function fitsIn(text: string, { ems, lines }: TextRoom): boolean {
   }
   return true;
 }
+
+/** Japanese breaks anywhere, even inside a word, so a text in two parts is broken between them. */
+export function brokenAtSpace(text: string, { ems, lines }: TextRoom): string {
+  const parts = text.split(/\s/);
+  const breaks = parts.length <= lines && emsOf(text) > ems;
+  return breaks && parts.every((part) => emsOf(part) <= ems) ? parts.join('\n') : text;
+}

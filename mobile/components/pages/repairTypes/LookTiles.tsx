@@ -1,12 +1,16 @@
-import type { RepairType } from '@repair-record/core';
-import type { ReactNode } from 'react';
+import { shortLabels, type RepairType } from '@repair-record/core';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Labelled } from '@/components/common/Labelled';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { colours, sizes } from '@/constants/theme';
+import { colours, sizes, textSizes } from '@/constants/theme';
 import { i18n } from '@/locales';
+
+const COLUMNS = 5;
+const TILE_INSET = 12;
+const MORE_EMS = 1.4;
 
 interface Props<Value extends string> {
   label: string;
@@ -29,9 +33,19 @@ export const namesOf = (types: readonly RepairType[]): string =>
 /** A choice of symbols or colours, each with the types that already have it. */
 export function LookTiles<Value extends string>({ label, options, value, onChange }: Props<Value>) {
   const { t } = useTranslation();
+  const [width, setWidth] = useState<number>(sizes.formWidth);
+  const ems = (width / COLUMNS - TILE_INSET) / (textSizes.label * useWindowDimensions().fontScale);
+  const names = options.flatMap(({ users }) => users.map(({ name }) => name));
+  const caption = ([{ name }, ...more]: readonly RepairType[]) =>
+    shortLabels([name, ...names], { ems: ems - (more.length > 0 ? MORE_EMS : 0), lines: 1 }, 1)[0];
   return (
     <Labelled label={label}>
-      <View role="radiogroup" aria-label={label} style={styles.tiles}>
+      <View
+        role="radiogroup"
+        aria-label={label}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        style={styles.tiles}
+      >
         {options.map(({ value: option, name, sample, users }) => {
           const [user, ...more] = users;
           const use = user
@@ -55,7 +69,7 @@ export function LookTiles<Value extends string>({ label, options, value, onChang
                   numberOfLines={1}
                   style={styles.user}
                 >
-                  {user?.name ?? use}
+                  {user ? caption(users) : use}
                 </Text>
                 {more.length > 0 && (
                   <Text size="label" weight="medium" tone="secondaryText">
@@ -74,7 +88,7 @@ export function LookTiles<Value extends string>({ label, options, value, onChang
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap' },
   tile: {
-    width: '20%',
+    width: `${100 / COLUMNS}%`,
     alignItems: 'center',
     gap: 2,
     padding: 4,

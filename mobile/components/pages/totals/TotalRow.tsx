@@ -1,15 +1,11 @@
-import { fitsIn } from '@repair-record/core';
 import { memo } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Swatch } from '@/components/common/marks/Swatch';
 import { Text } from '@/components/common/Text';
 import { colours } from '@/constants/theme';
 import { i18n } from '@/locales';
 import { quantityText, spokenQuantity, spokenType } from '@/services/quantityText';
 import type { Figures } from './figures';
-
-/** Past this, a name takes the row's whole width, and its quantity goes beneath. */
-const SHORT_NAME_EMS = 9;
 
 export const detailOf = ({ type, plotCount }: Figures): string =>
   [i18n.t('common.plots', { count: plotCount }), type.archived && i18n.t('common.archived')]
@@ -32,9 +28,8 @@ interface CellsProps {
 
 /** A type's mark, name and quantity, for a row to lay side by side. */
 export function TotalCells({ figures, detail, muted }: CellsProps) {
-  const { type, keyLetter, quantity, warning } = figures;
+  const { type, keyLetter, quantity, warning, beside } = figures;
   const tone = muted ? 'secondaryText' : 'text';
-  const beside = fitsIn(type.name, { ems: SHORT_NAME_EMS / PixelRatio.getFontScale(), lines: 1 });
   const count = (
     <Text size="label" tone="secondaryText">
       {detail}

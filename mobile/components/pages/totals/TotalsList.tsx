@@ -36,7 +36,7 @@ function TotalsList({
   if (entries.length === 0) return <EmptyState text={t('totals.none')} />;
   return (
     <View role="list" testID={`${scope}-totals`} style={rowStyles.list}>
-      {entries.map((entry) => renderRow(figuresOf(entry, scope)))}
+      {figuresOf(entries, scope).map(renderRow)}
     </View>
   );
 }

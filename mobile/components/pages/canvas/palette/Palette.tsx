@@ -1,4 +1,9 @@
-import { companyKeyLetters, shortLabels, type RepairType } from '@repair-record/core';
+import {
+  brokenAtSpace,
+  companyKeyLetters,
+  shortLabels,
+  type RepairType,
+} from '@repair-record/core';
 import { memo, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -44,7 +49,7 @@ const TypeTile = memo(function TypeTile({ type, keyLetter, label, chosen, grid }
         numberOfLines={grid.label.lines}
         style={grid.stacked ? styles.under : styles.after}
       >
-        {label}
+        {brokenAtSpace(label, grid.label)}
       </Text>
     </Touchable>
   );
