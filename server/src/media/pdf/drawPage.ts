@@ -1,5 +1,6 @@
 import { turnSize, type Framing, type ImageSize, type Paper } from '@repair-record/core';
 import sharp from 'sharp';
+import type { ReportProgress } from '../../workers/protocol';
 import type { Pdfium } from './pdfium';
 
 export interface PageLook extends Framing {
@@ -23,6 +24,7 @@ const DRAW_ANNOTATIONS = 0x01;
 const RGBA_ORDER = 0x10;
 const LIMITED_IMAGE_CACHE = 0x200;
 const FLAGS = DRAW_ANNOTATIONS | RGBA_ORDER | LIMITED_IMAGE_CACHE;
+const [TEXT_OBJECT, IMAGE_OBJECT] = [1, 3];
 const WHITE = 0xffffffff;
 
 function measure(library: Pdfium, page: number, { turn, crop, longEdgePx }: PageLook) {
@@ -40,54 +42,69 @@ function measure(library: Pdfium, page: number, { turn, crop, longEdgePx }: Page
   return { widthPx, heightPx, paper: { widthMm, heightMm, mmPerPixel } };
 }
 
+/** A scan or a page of text has no lines to keep thin. */
+function hasLines(library: Pdfium, page: number): boolean {
+  for (let index = library.FPDFPage_CountObjects(page) - 1; index >= 0; index--) {
+    const type = library.FPDFPageObj_GetType(library.FPDFPage_GetObject(page, index));
+    if (type !== TEXT_OBJECT && type !== IMAGE_OBJECT) return true;
+  }
+  return false;
+}
+
+/**
+ * Fills `rgb` with the mean of each square of `times` × `times` pixels. sharp has no plain mean:
+ * its kernels take several times as long here, and reach across the edges of a strip.
+ */
+function reduce(pixels: Uint32Array, times: number, width: number, rgb: Uint8Array): void {
+  const count = times * times;
+  for (let out = 0; out < rgb.length / 3; out++) {
+    const corner = (Math.floor(out / width) * width * times + (out % width)) * times;
+    // Red and blue are summed side by side, which has room for 256 pixels.
+    let redBlue = 0;
+    let green = 0;
+    for (let row = 0, at = corner; row < times; row++, at += (width - 1) * times) {
+      for (const end = at + times; at < end; at++) {
+        redBlue += pixels[at] & 0xff00ff;
+        green += pixels[at] & 0xff00;
+      }
+    }
+    rgb[3 * out] = (redBlue & 0xffff) / count + 0.5;
+    rgb[3 * out + 1] = (green >>> 8) / count + 0.5;
+    rgb[3 * out + 2] = (redBlue >>> 16) / count + 0.5;
+  }
+}
+
 /** The page as a viewer shows it, with its crop box, rotation and form fields, and then framed. */
 export async function drawPage(
   library: Pdfium,
   { page, form }: { page: number; form: number },
   look: PageLook,
-  report: (progress: number) => void,
+  report: ReportProgress,
 ): Promise<PageImage> {
   const { widthPx, heightPx, paper } = measure(library, page, look);
-  const times = Math.min(look.oversampling, Math.ceil(paper.mmPerPixel / FINEST_PEN_MM));
+  const needed = hasLines(library, page) ? Math.ceil(paper.mmPerPixel / FINEST_PEN_MM) : 1;
+  const times = Math.min(look.oversampling, needed);
   const [pageWidth, pageHeight] = [paper.widthMm, paper.heightMm].map((mm) =>
     Math.max(1, Math.round((mm / paper.mmPerPixel) * times)),
   );
   const [left, top] = [look.crop[0] * pageWidth, look.crop[1] * pageHeight].map(Math.round);
 
-  async function drawStrip(firstRow: number, rows: number): Promise<Buffer> {
-    const [width, height] = [widthPx * times, rows * times];
-    const bitmap = library.FPDFBitmap_Create(width, height, 0);
-    library.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, WHITE);
-    const placing = [
-      -left,
-      -top - firstRow * times,
-      pageWidth,
-      pageHeight,
-      look.turn / 90,
-    ] as const;
-    library.FPDF_RenderPageBitmap(bitmap, page, ...placing, FLAGS);
-    library.FPDF_FFLDraw(form, bitmap, page, ...placing, FLAGS);
-    const start = library.FPDFBitmap_GetBuffer(bitmap);
-    const pixels = library.pdfium.HEAPU8.subarray(start, start + width * height * 4);
-    // The fourth byte is padding. Calling it opaque alpha that is already applied spares sharp work.
-    const reduced = await sharp(pixels, {
-      raw: { width, height, channels: 4, premultiplied: true },
-    })
-      .resize(widthPx, rows, { fit: 'fill', kernel: 'linear' })
-      .removeAlpha()
-      .raw()
-      .toBuffer();
-    library.FPDFBitmap_Destroy(bitmap);
-    return reduced;
-  }
-
-  const rowsPerStrip = Math.ceil(STRIP_PIXELS / (widthPx * times ** 2));
-  const strips = [];
-  for (let row = 0; row < heightPx; row += rowsPerStrip) {
+  const rows = Math.min(heightPx, Math.ceil(STRIP_PIXELS / (widthPx * times ** 2)));
+  const [width, height] = [widthPx * times, rows * times];
+  const strip = library.FPDFBitmap_Create(width, height, 0);
+  const rgb = new Uint8Array(widthPx * heightPx * 3);
+  for (let row = 0; row < heightPx; row += rows) {
     report(row / heightPx);
-    strips.push(await drawStrip(row, Math.min(rowsPerStrip, heightPx - row)));
+    const placing = [-left, -top - row * times, pageWidth, pageHeight, look.turn / 90] as const;
+    library.FPDFBitmap_FillRect(strip, 0, 0, width, height, WHITE);
+    library.FPDF_RenderPageBitmap(strip, page, ...placing, FLAGS);
+    library.FPDF_FFLDraw(form, strip, page, ...placing, FLAGS);
+    const pixels = library.pdfium.HEAPU32.subarray(library.FPDFBitmap_GetBuffer(strip) / 4);
+    reduce(pixels, times, widthPx, rgb.subarray(row * widthPx * 3, (row + rows) * widthPx * 3));
   }
+  library.FPDFBitmap_Destroy(strip);
+
   const raw = { width: widthPx, height: heightPx, channels: 3 } as const;
-  const bytes = await sharp(Buffer.concat(strips), { raw }).toFormat(look.format).toBuffer();
+  const bytes = await sharp(rgb, { raw }).toFormat(look.format).toBuffer();
   return { bytes, widthPx, heightPx, paper };
 }

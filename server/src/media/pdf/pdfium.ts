@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
-import { PRINT_FONT_PATH } from '../../print/typeset';
 import { exitOutOfMemory } from '../../workers/serveTask';
 
 const MEMORY_CAP_BYTES = 384 * 1024 * 1024;
 const WASM_PAGE_BYTES = 65_536;
+const JAPANESE_FONT = '@expo-google-fonts/noto-sans-jp/400Regular/NotoSansJP_400Regular.ttf';
 const SHIFT_JIS_CHARSET = 128;
 
 /** The parts of Emscripten's runtime that we use, which the package leaves untyped. */
@@ -43,7 +43,7 @@ function capMemory({ memory }: Runtime['wasmExports']): void {
 /** Without this, Japanese text whose font is not embedded is left out. */
 function supplyJapaneseFont(library: Pdfium): void {
   const { pdfium } = library;
-  const font = readFileSync(PRINT_FONT_PATH);
+  const font = readFileSync(resolve(JAPANESE_FONT));
   const [NONE, FONT_HANDLE, VERSION] = [0, 1, 1];
 
   const mapFont = pdfium.addFunction(

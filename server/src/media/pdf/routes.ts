@@ -14,7 +14,7 @@ import type { PageLook } from './drawPage';
 import { PdfReader } from './PdfReader';
 
 const DRAWING = { longEdgePx: LIMITS.pdfEdgePx, oversampling: 8, format: 'png' } as const;
-const PREVIEW = { ...WHOLE_PICTURE, oversampling: 2, format: 'jpeg' } as const;
+const PREVIEW = { ...WHOLE_PICTURE, oversampling: 1, format: 'jpeg' } as const;
 const PREVIEW_EDGES_PX = { small: 480, large: 1600 };
 
 const previewSchema = v.object({ size: v.optional(v.picklist(['small', 'large']), 'small') });
