@@ -121,8 +121,6 @@ export class UploadQueue {
     );
   }
 
-  retryOffline = this.sendDue;
-
   async discard(id: string): Promise<void> {
     const { folder, store } = this.surroundings;
     this.attempts.get(id)?.abort.abort();

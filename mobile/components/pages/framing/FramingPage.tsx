@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Inline } from '@/components/common/Inline';
+import { shieldLastTap } from '@/components/common/overlays/tapShield';
 import { Text } from '@/components/common/Text';
 import { Page } from '@/components/layout/Page';
 import { useViewport } from '@/components/pages/viewer/useViewport';
 import { onBackKey } from '@/services/platform/backKey';
 import { CropStage } from './CropStage';
+import { useClaimedTouches } from './useClaimedTouches';
 
 interface Props {
   name: string;
@@ -24,6 +26,12 @@ export function FramingPage({ name, uri, initial, onClose }: Props) {
   const { stage, viewport, onLayout } = useViewport();
   const back = useEffectEvent(() => onClose());
   useEffect(() => onBackKey(() => back()), []);
+  useClaimedTouches(stage);
+  // Done stands where the form's own button does.
+  const close = (result?: Framing) => {
+    shieldLastTap();
+    onClose(result);
+  };
 
   const footer = (
     <>
@@ -46,7 +54,7 @@ export function FramingPage({ name, uri, initial, onClose }: Props) {
         />
         <Button
           label={t('drawings.useFraming')}
-          onPress={() => onClose(framing)}
+          onPress={() => close(framing)}
           style={styles.done}
         />
       </Inline>
@@ -58,7 +66,7 @@ export function FramingPage({ name, uri, initial, onClose }: Props) {
       title={t('drawings.frame')}
       subtitle={name}
       loading={!uri}
-      onBack={() => onClose()}
+      onBack={close}
       footer={footer}
     >
       <View ref={stage} onLayout={onLayout} style={styles.stage}>
