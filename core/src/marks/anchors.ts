@@ -1,90 +1,59 @@
 import polylabel from 'polylabel';
 import { areaPx, lengthPx } from '../geometry/measure';
-import type { Shape } from '../model/entities';
 import { toScreen, type Placement, type ScreenPoint, type SheetPoint } from '../model/points';
-import { MARK_SIZES, type MarkMetrics, type MarkSize } from './metrics';
+import type { Framing } from './figures';
 
-export interface Bounds {
-  left: number;
-  top: number;
-  right: number;
-  bottom: number;
-}
+const lengthOn = (points: readonly SheetPoint[], { width, height }: Placement): number =>
+  lengthPx(points, { widthPx: width, heightPx: height });
 
-export function screenBounds(points: readonly SheetPoint[], placement: Placement): Bounds {
-  let minX = Infinity;
-  let minY = Infinity;
-  let maxX = -Infinity;
-  let maxY = -Infinity;
-  for (let i = 0; i < points.length; i++) {
-    const { x, y } = points[i];
-    if (x < minX) minX = x;
-    if (x > maxX) maxX = x;
-    if (y < minY) minY = y;
-    if (y > maxY) maxY = y;
-  }
-  return {
-    left: placement.left + minX * placement.width,
-    top: placement.top + minY * placement.height,
-    right: placement.left + maxX * placement.width,
-    bottom: placement.top + maxY * placement.height,
-  };
-}
-
-export const extentOf = ({ left, top, right, bottom }: Bounds): number =>
-  Math.max(right - left, bottom - top);
-
-/** A line that spans fewer symbols than this would vanish under its own, so it stands beside. */
-const SHORT_LINE = 2.2;
-
-function besideLine(
+/** The places at these distances, in rising order, from a line's start. */
+function placesAt(
+  distances: readonly number[],
   points: readonly SheetPoint[],
-  placement: Placement,
-  { symbolSize, strokeWidth, haloWidth }: MarkMetrics,
-): ScreenPoint {
-  const first = toScreen(points[0], placement);
-  const last = toScreen(points[points.length - 1], placement);
-  const dx = last.x - first.x;
-  const dy = last.y - first.y;
-  const chord = Math.sqrt(dx * dx + dy * dy) * ((dx || dy) < 0 ? -1 : 1);
-  // Above the line, whichever way it was drawn.
-  const normalX = chord ? dy / chord : 0;
-  const normalY = chord ? -dx / chord : -1;
-  let bulge = 0;
-  for (let i = 1; i < points.length - 1; i++) {
-    const { x, y } = toScreen(points[i], placement);
-    bulge = Math.max(bulge, (x - first.x) * normalX + (y - first.y) * normalY);
-  }
-  const away = bulge + symbolSize * 0.55 + haloWidth + strokeWidth / 2;
-  return { x: first.x + dx / 2 + normalX * away, y: first.y + dy / 2 + normalY * away };
-}
-
-/** One symbol at the middle, and more at even steps toward both ends. */
-function alongLine(
-  points: readonly SheetPoint[],
-  placement: Placement,
-  { repeatEvery }: MarkMetrics,
+  { left, top, width, height }: Placement,
 ): ScreenPoint[] {
-  const { left, top, width, height } = placement;
-  const half = lengthPx(points, { widthPx: width, heightPx: height }) / 2;
-  const eachSide = Math.max(0, Math.floor(half / repeatEvery - 0.25));
-  const anchors: ScreenPoint[] = [];
-  let ahead = half - eachSide * repeatEvery;
+  const places: ScreenPoint[] = [];
+  let passed = 0;
   for (let i = 1; i < points.length; i++) {
     const from = points[i - 1];
     const dx = (points[i].x - from.x) * width;
     const dy = (points[i].y - from.y) * height;
     const length = Math.sqrt(dx * dx + dy * dy);
-    for (; ahead < length && anchors.length <= 2 * eachSide; ahead += repeatEvery) {
-      const share = ahead / length;
-      anchors.push({
-        x: left + from.x * width + dx * share,
-        y: top + from.y * height + dy * share,
-      });
+    while (distances[places.length] <= passed + length) {
+      const share = (distances[places.length] - passed) / length || 0;
+      places.push({ x: left + from.x * width + dx * share, y: top + from.y * height + dy * share });
     }
-    ahead -= length;
+    passed += length;
   }
-  return anchors;
+  return places;
+}
+
+/** The places at these shares, in rising order, of a line's length. */
+export function placesAlong(
+  shares: readonly number[],
+  points: readonly SheetPoint[],
+  placement: Placement,
+): ScreenPoint[] {
+  const length = lengthOn(points, placement);
+  return placesAt(
+    shares.map((share) => share * length),
+    points,
+    placement,
+  );
+}
+
+/** Where a long line carries its symbol: at the middle, and at even steps toward both ends. */
+export function symbolPlaces(
+  points: readonly SheetPoint[],
+  { placement, metrics: { repeatEvery } }: Framing,
+): ScreenPoint[] {
+  const half = lengthOn(points, placement) / 2;
+  const eachSide = Math.max(0, Math.floor(half / repeatEvery - 0.25));
+  const distances = Array.from(
+    { length: 2 * eachSide + 1 },
+    (_, index) => half + (index - eachSide) * repeatEvery,
+  );
+  return placesAt(distances, points, placement);
 }
 
 /** The centroid of a convex ring, which is always well inside it. Null for any other ring. */
@@ -112,7 +81,7 @@ function convexCentre(ring: readonly SheetPoint[]): SheetPoint | null {
 // A plot's drawing never changes its proportions, so a centre holds at every zoom.
 const visualCentres = new WeakMap<readonly SheetPoint[], SheetPoint>();
 
-function visualCentre(ring: readonly SheetPoint[], placement: Placement): SheetPoint {
+export function visualCentre(ring: readonly SheetPoint[], placement: Placement): SheetPoint {
   let centre = convexCentre(ring) ?? visualCentres.get(ring);
   if (centre) return centre;
   const { width, height } = placement;
@@ -126,29 +95,11 @@ function visualCentre(ring: readonly SheetPoint[], placement: Placement): SheetP
   return centre;
 }
 
-export function anchorsOf(
-  shape: Shape,
-  points: readonly SheetPoint[],
-  placement: Placement,
-  metrics: MarkMetrics,
-): ScreenPoint[] {
-  if (points.length === 0) return [];
-  switch (shape) {
-    case 'point':
-      return [toScreen(points[0], placement)];
-    case 'line':
-      return extentOf(screenBounds(points, placement)) < SHORT_LINE * metrics.symbolSize
-        ? [besideLine(points, placement, metrics)]
-        : alongLine(points, placement, metrics);
-    case 'area':
-      return [toScreen(visualCentre(points, placement), placement)];
-  }
-}
-
-/** Where a plot's symbols are drawn. */
+// Only until hit testing reads the tags.
+export { screenBounds } from './bounds';
 export const symbolAnchors = (
-  shape: Shape,
+  shape: string,
   points: readonly SheetPoint[],
   placement: Placement,
-  markSize: MarkSize,
-): ScreenPoint[] => anchorsOf(shape, points, placement, MARK_SIZES[markSize]);
+  size: string,
+) => (shape === 'point' ? [toScreen(points[0], placement)] : placesAlong([0.5], points, placement));

@@ -1,9 +1,10 @@
-export { screenBounds, symbolAnchors } from './anchors';
-export * from './canvasScenes';
+export { screenBounds, type Box, type Viewport } from './bounds';
+export * from './canvasMarks';
 export * from './colour';
-export { haloColour, STROKE_STYLE, type Hatch, type MarkLook, type ScenePath } from './inks';
-export * from './legend';
+export type { KeyLetters, MarksInput, ScenePlot, SceneType } from './figures';
+export { haloColour, STROKE_STYLE, type MarkLook, type ScenePath } from './inks';
 export * from './metrics';
-export { buildScene, FADED_OPACITY, type KeyLetters, type Scene, type SceneType } from './scene';
+export { buildScene, FADED_OPACITY, type Scene } from './scene';
 export * from './swatch';
-export type { ScenePlot, Viewport } from './tiles';
+export { placeTags } from './tags/paperTags';
+export { leaderEnd, moveTags, type Tag } from './tags/tag';

@@ -1,17 +1,23 @@
 import { moveTo, numbers } from './pathText';
 
-// Labels are drawn as pen strokes, like a draughtsman's lettering. Thousands then merge into a
+// Tags are lettered in pen strokes, as a draughtsman would. Thousands then merge into a
 // few paths, and screen and paper need no font to agree.
 
-const GLYPH_WIDTH = 5;
-const GLYPH_HEIGHT = 8;
-const ADVANCE = 7.4;
+/** A stroke adds its own width to the grid's 8. */
+const GLYPH_HEIGHT = 9;
+const SPACING = 1.9;
+const USUAL_WIDTH = 5;
+const WIDTHS: Record<string, number> = { '.': 0.7, '²': 3, 1: 3.6, m: 6.4, M: 5.8, W: 6 };
 
 /** Moves, lines and quadratic curves on a grid 5 wide and 8 high, with y downward. */
 const GLYPHS: Record<string, string> = {
   '×': 'M0.6 3 L4.6 7 M4.6 3 L0.6 7',
+  '.': 'M0.2 7.6 L0.5 7.6 L0.5 7.9 L0.2 7.9 L0.2 7.6',
+  '#': 'M2 0.6 L1 7.6 M4.4 0.6 L3.4 7.6 M0.4 2.8 L5.1 2.8 M0.1 5.4 L4.8 5.4',
+  '²': 'M0.1 0.3 Q0.4 -0.5 1.5 -0.5 Q2.9 -0.5 2.8 0.8 Q2.7 1.5 0.2 3.6 L3 3.6',
+  m: 'M0 8 L0 2.8 L4.6 2.8 Q6.4 2.8 6.4 4.6 L6.4 8 M3.2 2.8 L3.2 8',
   0: 'M2.5 0 Q5 0 5 4 Q5 8 2.5 8 Q0 8 0 4 Q0 0 2.5 0',
-  1: 'M0.8 1.6 L3.2 0 L3.2 8',
+  1: 'M0.2 1.6 L2.6 0 L2.6 8',
   2: 'M0.2 1.8 Q0.5 0 2.5 0 Q4.8 0 4.8 2.1 Q4.8 3.4 3.2 4.9 L0.1 8 L5 8',
   3: 'M0.3 1.3 Q0.8 0 2.5 0 Q4.7 0 4.7 1.9 Q4.7 3.8 2.1 3.8 Q5 3.8 5 5.9 Q5 8 2.5 8 Q0.6 8 0.1 6.6',
   4: 'M3.9 8 L3.9 0 L0 5.8 L5.2 5.8',
@@ -42,9 +48,6 @@ const GLYPHS: Record<string, string> = {
   Y: 'M-0.2 0 L2.5 4.4 L5.2 0 M2.5 4.4 L2.5 8',
 };
 
-/** Without the letters that a photocopy turns into a digit or the count's ×. */
-export const KEY_ALPHABET = Object.keys(GLYPHS).filter((glyph) => /[A-Z]/.test(glyph));
-
 function relativeGlyph(glyph: string, scale: number): string {
   let pen = [0, 0];
   return GLYPHS[glyph].replace(/([MLQ])([^MLQ]+)/g, (_, command: string, text: string) => {
@@ -55,42 +58,23 @@ function relativeGlyph(glyph: string, scale: number): string {
   });
 }
 
-export const labelWidth = (text: string, height: number): number =>
-  ((text.length * ADVANCE - (ADVANCE - GLYPH_WIDTH)) * height) / GLYPH_HEIGHT;
-
-interface Font {
-  readonly glyphs: Record<string, string>;
-  /** By the number of characters. */
-  readonly plates: string[];
+export function textWidth(text: string, height: number): number {
+  let width = 0;
+  for (let i = 0; i < text.length; i++) width += (WIDTHS[text[i]] ?? USUAL_WIDTH) + SPACING;
+  return (width * height) / GLYPH_HEIGHT;
 }
 
-const fonts = new Map<number, Font>();
-
-function fontOf(height: number): Font {
-  let font = fonts.get(height);
-  if (!font) fonts.set(height, (font = { glyphs: {}, plates: [] }));
-  return font;
-}
-
-/** The strokes of a count or key letter, from its top left corner. */
-export function labelPath(text: string, left: number, top: number, height: number): string {
-  const { glyphs } = fontOf(height);
+/** Gives the strokes of a text of this height, from the middle of its left end. */
+export function lettererFor(height: number): (text: string, left: number, y: number) => string {
   const scale = height / GLYPH_HEIGHT;
-  let d = '';
-  for (let i = 0; i < text.length; i++) {
-    d += moveTo(left + i * ADVANCE * scale, top);
-    d += glyphs[text[i]] ??= relativeGlyph(text[i], scale);
-  }
-  return d;
+  const glyphs: Record<string, string> = {};
+  return (text, left, y) => {
+    let d = '';
+    let x = left + (SPACING / 2) * scale;
+    for (let i = 0; i < text.length; i++) {
+      d += moveTo(x, y - 4 * scale) + (glyphs[text[i]] ??= relativeGlyph(text[i], scale));
+      x += ((WIDTHS[text[i]] ?? USUAL_WIDTH) + SPACING) * scale;
+    }
+    return d;
+  };
 }
-
-function relativePlate(width: number, height: number): string {
-  const margin = height * 0.22;
-  const edges = [width, 0, margin, margin, 0, height, -margin, margin];
-  return `m${numbers(0, -margin, ...edges, ...edges.slice(0, -2).map((step) => -step))}z`;
-}
-
-/** The label's halo: a plate with clipped corners, which keeps the drawing out of the letters. */
-export const labelPlate = (text: string, left: number, top: number, height: number): string =>
-  moveTo(left, top) +
-  (fontOf(height).plates[text.length] ??= relativePlate(labelWidth(text, height), height));

@@ -1,5 +1,5 @@
 import type { Placement, SheetPoint } from '../model/points';
-import type { Bounds } from './anchors';
+import type { Bounds } from './bounds';
 import { position } from './pathText';
 
 const FINEST_DETAIL = 0.75;

@@ -1,68 +1,111 @@
-import type { MarkSymbol } from '../model/entities';
-import type { ScreenPoint } from '../model/points';
-import { haloColour, hatchOf, isPale, labelColour, type Hatch, type MarkLook } from './inks';
+import {
+  DARK_INK,
+  haloColour,
+  inkOf,
+  isPale,
+  LIGHT_INK,
+  mix,
+  type Ink,
+  type MarkLook,
+  type Stamp,
+} from './inks';
 import type { MarkMetrics } from './metrics';
+import { numbers } from './pathText';
 import { symbolPath } from './symbols';
 
-/** How one type is drawn at one size. */
+/** How one look is drawn at one size. */
 export interface Pen extends MarkLook {
-  readonly keyLetter: string;
-  readonly metrics: MarkMetrics;
-  readonly haloColour: string;
-  readonly labelColour: string;
-  readonly strokeWidth: number;
-  readonly hatch: Hatch | null;
-  readonly symbolHalo: string;
-  readonly symbolInk: string;
-  /** From the symbol's centre to its label's top left corner. */
-  readonly labelOffset: ScreenPoint;
+  /** A plot's true geometry is drawn twice: the halo, with an area's tint, and then the ink. */
+  readonly halo: Ink;
+  readonly ink: Ink;
+  readonly hatch: Ink;
+  /** The symbol alone, as a long line repeats it. */
+  readonly symbolStamps: readonly Stamp[];
+  /** The legend's swatch in miniature, as a tag carries it. */
+  readonly swatchStamps: readonly Stamp[];
+  readonly swatchWidth: number;
 }
 
-/** How far to the right each symbol's shoulder reaches, in symbols. */
-const SHOULDERS: Record<MarkSymbol, number> = {
-  circle: 0.66,
-  triangle: 0.56,
-  square: 0.76,
-  cross: 0.8,
-  diamond: 0.6,
-};
+/** In symbol sizes. */
+const SYMBOL_SIZES = { point: 0.88, line: 0.82, area: 0.68 };
+const SWATCH_WIDTHS = { point: 1.3, line: 1.9, area: 1.7 };
 
 /**
  * Solid for a point and outlined otherwise. In black and white a pale colour on its dark halo would
  * read the other way round, so a pale point gets a dot, and a pale outline a pale core.
  */
-function symbolInk({ shape, colour, symbol }: MarkLook, metrics: MarkMetrics): string {
-  const { symbolSize: size, outlineWidth } = metrics;
+function symbolInk({ shape, colour, symbol }: MarkLook, size: number): string {
   const solid = { symbol, size };
-  const hole = { ...solid, margin: -outlineWidth, isHole: true };
+  const hole = { ...solid, margin: -size * 0.15, isHole: true };
   if (!isPale(colour)) return shape === 'point' ? symbolPath(solid) : symbolPath(solid, hole);
   return shape === 'point'
     ? symbolPath(solid, { symbol: 'circle', size: size * 0.3, isHole: true })
     : symbolPath(solid, hole, { symbol, size: size * 0.48 });
 }
 
-export function penFor(look: MarkLook, keyLetter: string, metrics: MarkMetrics): Pen {
+/** A rectangle about the pen's place. */
+const rectangle = (width: number, height: number): string =>
+  `m${numbers(-width / 2, -height / 2, width, 0, 0, height, -width, 0)}z`;
+
+function newPen(look: MarkLook, metrics: MarkMetrics, owner: string): Pen {
   const { shape, colour, symbol } = look;
-  const { symbolSize, haloWidth, outlineWidth, labelHeight } = metrics;
+  const { symbolSize, haloWidth, outlineWidth, tagHeight, dotRadius } = metrics;
+  const pale = isPale(colour);
+  const halo = haloColour(colour);
+  // A milky wash, so that a patch and its hatch also show on a dark photo.
+  const tint = mix(LIGHT_INK, colour, pale ? 0.6 : 0.3);
+  const strokeWidth = { point: 2 * dotRadius, line: metrics.strokeWidth, area: outlineWidth }[
+    shape
+  ];
+  const size = symbolSize * SYMBOL_SIZES[shape];
+  const symbolStamps = (layer: 'symbol' | 'swatch'): Stamp[] => [
+    {
+      ink: inkOf(`${layer}Halo`, owner, { fill: halo }),
+      d: symbolPath({ symbol, size, margin: haloWidth * (shape === 'point' ? 1.3 : 0.8) }),
+    },
+    { ink: inkOf(layer, owner, { fill: colour }), d: symbolInk(look, size) },
+  ];
+
+  const swatchWidth = symbolSize * SWATCH_WIDTHS[shape];
+  const groundWidth = swatchWidth - symbolSize * 0.26;
+  const edge = { stroke: pale ? halo : colour, strokeWidth: outlineWidth * 0.6 };
+  const ground =
+    shape === 'line'
+      ? {
+          ink: inkOf('swatchGround', owner, { fill: colour, ...(pale && edge) }),
+          d: rectangle(groundWidth, strokeWidth),
+        }
+      : {
+          ink: inkOf('swatchGround', owner, { fill: tint, ...edge }),
+          d: rectangle(groundWidth, tagHeight - symbolSize * 0.18),
+        };
+
   return {
     shape,
     colour,
     symbol,
-    keyLetter,
-    metrics,
-    haloColour: haloColour(colour),
-    labelColour: labelColour(colour),
-    strokeWidth: shape === 'line' ? metrics.strokeWidth : outlineWidth,
-    hatch: shape === 'area' ? hatchOf(look, metrics) : null,
-    symbolHalo: symbolPath({ symbol, size: symbolSize, margin: haloWidth }),
-    symbolInk: symbolInk(look, metrics),
-    // Level with an area's symbol, where it is likeliest to stay inside the area.
-    labelOffset:
-      shape === 'area'
-        ? { x: symbolSize * 0.78, y: -labelHeight / 2 }
-        : { x: symbolSize * SHOULDERS[symbol], y: -symbolSize * 0.95 },
+    halo: inkOf(shape === 'area' ? 'areaGround' : `${shape}Halo`, owner, {
+      ...(shape === 'area' && { fill: `${tint}8C` }),
+      stroke: halo,
+      strokeWidth: strokeWidth + 2 * haloWidth,
+    }),
+    ink: inkOf(shape, owner, { stroke: colour, strokeWidth }),
+    hatch: inkOf('hatch', owner, {
+      stroke: `${pale ? mix(colour, DARK_INK, 0.65) : colour}B3`,
+      strokeWidth: symbolSize * (symbol === 'circle' ? 0.17 : 0.055),
+    }),
+    symbolStamps: symbolStamps('symbol'),
+    swatchStamps: [...(shape === 'point' ? [] : [ground]), ...symbolStamps('swatch')],
+    swatchWidth,
   };
 }
 
-export const labelOf = ({ shape, keyLetter }: Pen, { count }: { count: number }): string =>
-  shape === 'point' && count > 1 ? `${keyLetter}×${count}` : keyLetter;
+const pens = new WeakMap<MarkMetrics, Map<string, Pen>>();
+
+export function penFor(look: MarkLook, metrics: MarkMetrics): Pen {
+  const known = pens.get(metrics) ?? new Map<string, Pen>();
+  const key = `${look.shape}-${look.symbol}-${look.colour}`;
+  const pen = known.get(key) ?? newPen(look, metrics, key);
+  pens.set(metrics, known.set(key, pen));
+  return pen;
+}

@@ -1,4 +1,3 @@
-import { encloses } from '../geometry/measure';
 import type { MarkSymbol } from '../model/entities';
 import { numbers } from './pathText';
 
@@ -77,11 +76,4 @@ export function symbolPath(...contours: Contour[]): string {
     return `m${numbers(...steps)}z`;
   });
   return closed.join('');
-}
-
-/** A test of whether a point, measured from the symbol's centre, lies on the solid symbol. */
-export function symbolRegion(symbol: MarkSymbol, size: number, margin = 0) {
-  if (symbol === 'circle') return (x: number, y: number) => Math.hypot(x, y) <= size / 2 + margin;
-  const ring = grown(CORNERS[symbol], size, margin).map(([x, y]) => ({ x, y }));
-  return (x: number, y: number) => encloses(ring, { x, y });
 }

@@ -1,21 +1,33 @@
 import {
   MARK_SIZES,
-  createCanvasSceneBuilder,
-  type CanvasSceneInput,
+  createCanvasMarks,
+  type CanvasMarksInput,
   type MarkSize,
+  type Tag,
 } from '@repair-record/core';
-import { memo, useState } from 'react';
+import { memo, useLayoutEffect, useState, type RefObject } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SceneView } from './SceneView';
 
-interface Props extends Omit<CanvasSceneInput, 'metrics'> {
+interface Props extends Omit<CanvasMarksInput, 'metrics' | 'drawing'> {
+  drawing?: CanvasMarksInput['drawing'];
   markSize: MarkSize;
+  /** Holds the tags that were last drawn. */
+  shownTags?: RefObject<readonly Tag[]>;
 }
 
 /** The marks of a drawing. It stays the size of the viewport, which Android backs with a bitmap. */
-export const MarksLayer = memo(function MarksLayer({ markSize, ...input }: Props) {
-  const [buildScenes] = useState(createCanvasSceneBuilder);
-  const { settled, fresh } = buildScenes({ ...input, metrics: MARK_SIZES[markSize] });
+export const MarksLayer = memo(function MarksLayer({
+  markSize,
+  shownTags,
+  drawing = { widthPx: 1, heightPx: 1, metresPerPixel: null },
+  ...input
+}: Props) {
+  const [marksOf] = useState(createCanvasMarks);
+  const { tags, settled, fresh } = marksOf({ ...input, drawing, metrics: MARK_SIZES[markSize] });
+  useLayoutEffect(() => {
+    if (shownTags) shownTags.current = tags;
+  }, [shownTags, tags]);
   const { width, height } = input.viewport;
   return (
     <View aria-hidden testID="marks" style={[styles.layer, { width, height }]}>

@@ -1,11 +1,12 @@
-import type { MarkSize } from '@repair-record/core';
-import { useSyncExternalStore } from 'react';
+import type { MarkSize, Tag } from '@repair-record/core';
+import { useSyncExternalStore, type RefObject } from 'react';
 import { MarksLayer } from '@/components/common/marks/MarksLayer';
 import type { Frame } from '@/components/pages/viewer/Viewer';
 import type { Observable } from '@/services/observable';
 import { useCanvas } from '@/services/store/canvasStore';
-import { usePlots, useRepairTypes } from '@/services/sync/hooks';
+import { useDrawing, usePlots, useRepairTypes } from '@/services/sync/hooks';
 import { useKeyLetters } from './canvasHooks';
+import { useCanvasPreferences } from './canvasPreferences';
 import type { Preview } from './useCanvasDrags';
 
 export interface LayerProps extends Frame {
@@ -14,10 +15,17 @@ export interface LayerProps extends Frame {
   preview: Observable<Preview | null>;
 }
 
-export function PlotsLayer({ drawingId, preview, ...frame }: LayerProps) {
+interface Props extends LayerProps {
+  shownTags?: RefObject<readonly Tag[]>;
+}
+
+export function PlotsLayer({ drawingId, preview, ...frame }: Props) {
   const dragging = useSyncExternalStore(preview.subscribe, () => preview.get()?.kind === 'plot');
   return (
     <MarksLayer
+      drawing={useDrawing(drawingId)}
+      quantitiesShown={useCanvasPreferences().quantitiesShown}
+      activePlotId={useCanvas((state) => state.selectedId)}
       types={useRepairTypes()}
       plots={usePlots(drawingId)}
       keyLetters={useKeyLetters(drawingId)}

@@ -97,6 +97,7 @@ export function TypePreview({ draft, types }: Props) {
               placement={{ left: 0, top: 0, ...wall }}
               viewport={wall}
               markSize="medium"
+              drawing={{ widthPx: wall.width, heightPx: wall.height, metresPerPixel: null }}
               keyLetters={keyLettersAmong(shown, [
                 draft,
                 ...types.filter((type) => type.id !== id),

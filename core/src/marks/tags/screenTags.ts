@@ -1,0 +1,76 @@
+import { boundsOf, holdsBox, holdsPoint, meet } from '../bounds';
+import type { Figure, MarksInput } from '../figures';
+import { crowdedFirst, crowdingAmong } from './crowding';
+import { PLOT, TAG, type Field } from './field';
+import { EFFORTS, findPlaces } from './search';
+import { looseTag, rootOf, type Tag } from './tag';
+
+export interface ScreenTagsInput extends MarksInput {
+  readonly focusTypeId?: string | null;
+  /** The plot that is selected or was just made. It always has its tag. */
+  readonly activePlotId?: string | null;
+}
+
+/** Sides of the squares that plots are counted in, in symbol sizes. */
+const CLOSE = 1.5;
+const WIDE = 7;
+/** With more plots than this in the wide squares around, their tags would bury the wall. */
+const MOST_TAGGED = 40;
+
+/** Whether a tag hides no plot, other than the one that it sits on. */
+export const canStay = (tag: Tag, figure: Figure | undefined, field: Field): boolean =>
+  field.isClear(tag.box, 0, PLOT, tag.leaderFrom ? undefined : figure);
+
+/** Of earlier tags, those that can stay where they are. They are entered in the field. */
+export function keepTags(
+  earlier: readonly Tag[],
+  figures: readonly Figure[],
+  field: Field,
+  { activePlotId }: ScreenTagsInput,
+): Tag[] {
+  const figureOf = new Map(figures.map((figure) => [figure.plot.id, figure]));
+  return earlier.filter((tag) => {
+    const { box, plotId } = tag;
+    const inView = meet(boundsOf(box), field.bounds) || holdsPoint(field.bounds, rootOf(tag));
+    // One that the edge cuts is not shown, but keeps its place for when the view moves on.
+    const stays = holdsBox(field.bounds, box)
+      ? field.isClear(box, 0, TAG) &&
+        (plotId === activePlotId || canStay(tag, figureOf.get(plotId), field))
+      : inView && plotId !== activePlotId;
+    if (stays) field.addTag(tag);
+    return stays;
+  });
+}
+
+/** Those of `wanted` that stand alone, or among so few of `all` that each can have a tag. */
+function withRoom(wanted: readonly Figure[], all: readonly Figure[], field: Field): Figure[] {
+  if (wanted.length === 0) return [];
+  const { symbolSize } = field.framing.metrics;
+  const close = crowdingAmong(all, field.bounds, CLOSE * symbolSize);
+  const wide = crowdingAmong(all, field.bounds, WIDE * symbolSize);
+  return crowdedFirst(
+    wanted.filter((figure) => figure.isLarge || wide(figure) <= MOST_TAGGED || close(figure) === 1),
+    close,
+  );
+}
+
+/** Tags for as many of `wanted` as have room: the active plot, the type in front, then the rest. */
+export function addTags(
+  wanted: readonly Figure[],
+  all: readonly Figure[],
+  field: Field,
+  input: ScreenTagsInput,
+): Tag[] {
+  const { activePlotId, focusTypeId } = input;
+  const loosen = (figures: readonly Figure[]) => figures.map((figure) => looseTag(figure, input));
+  const inFront = ({ type }: Figure) => type.id === focusTypeId;
+  const active = wanted.filter(({ plot }) => plot.id === activePlotId);
+  const others = active.length > 0 ? wanted.filter((figure) => figure !== active[0]) : wanted;
+  const front = focusTypeId ? withRoom(others.filter(inFront), all.filter(inFront), field) : [];
+  const rest = withRoom(focusTypeId ? others.filter((f) => !inFront(f)) : others, all, field);
+  return [
+    ...findPlaces(loosen(active), field, [EFFORTS.far, EFFORTS.overPlots, EFFORTS.anywhere]),
+    ...findPlaces(loosen(front), field, [EFFORTS.near]),
+    ...findPlaces(loosen(rest), field, [EFFORTS.near]),
+  ];
+}
