@@ -14,6 +14,14 @@ async function signInUnverified(page, server, api) {
   await expect(heading(page, 'Verify Email')).toBeVisible();
 }
 
+const storedText = (page) =>
+  page.evaluate(async () => {
+    const result = (request) =>
+      new Promise((done) => (request.onsuccess = () => done(request.result)));
+    const database = await result(indexedDB.open('repair-record'));
+    return (await result(database.transaction('values').objectStore('values').getAll())).join();
+  });
+
 async function manage(page, email, action) {
   await button(page, new RegExp(email)).tap();
   await page.getByRole('menuitem', { name: action }).tap();
@@ -61,6 +69,70 @@ test('a resent link, opened twice in another tab, lets both tabs in', async ({
     await expect(heading(opened, 'Properties')).toBeVisible();
   }
   await expect(heading(page, 'Properties')).toBeVisible();
+});
+
+test('a link opened on another device says that it worked', async ({
+  page,
+  otherDevice,
+  server,
+  api,
+}) => {
+  await signInUnverified(page, server, api);
+  await otherDevice.goto(verificationLink(server, EMAIL));
+  await expect(otherDevice.getByText('Your e-mail address is verified.')).toBeVisible();
+  await expect(button(otherDevice, 'Sign in')).toBeVisible();
+  await expect(heading(page, 'Properties')).toBeVisible();
+});
+
+test("an invitation's password is shown even if its sheet is closed, and it can be removed", async ({
+  page,
+  server,
+}) => {
+  await signIn(page, server, { path: '/members' });
+  await button(page, 'Invite').tap();
+  await sheet(page).getByLabel('E-mail').fill(EMAIL);
+  let answer;
+  const held = new Promise((resolve) => (answer = resolve));
+  await page.route('**/api/members', (route) => held.then(() => route.continue()));
+  await button(page, 'Send invitation').tap();
+  await expect(button(page, 'Cancel')).toBeDisabled();
+  await page.keyboard.press('Escape');
+  await button(page, 'Discard').tap();
+  await expect(sheet(page)).toHaveCount(0);
+  answer();
+  await expect(page.getByTestId('issued-password')).toBeVisible();
+  await button(sheet(page), 'Close').tap();
+
+  await manage(page, EMAIL, 'Remove invitation');
+  await button(sheet(page), 'Remove invitation').tap();
+  await expect(page.getByText(EMAIL)).toHaveCount(0);
+});
+
+test('the Members screen says what did happen', async ({ page, server, api }) => {
+  await invite(api, { email: EMAIL });
+  await signIn(page, server, { path: '/members' });
+  await button(page, new RegExp(EMAIL)).tap();
+  await fetch(verificationLink(server, EMAIL));
+  await page.getByRole('menuitem', { name: 'Resend verification link' }).tap();
+  await expect(page.getByText('This address is verified already')).toBeVisible();
+  await expect(button(page, new RegExp(EMAIL))).toContainText('Active');
+
+  await manage(page, ADMIN.email, 'Reset password');
+  await expect(sheet(page)).toContainText('You stay signed in here');
+});
+
+test('a browser is asked to keep the data, and signing out offline asks first', async ({
+  page,
+  server,
+}) => {
+  await page.addInitScript(() => (navigator.storage.persist = async () => (window.asked = true)));
+  await signIn(page, server, { path: '/settings' });
+  await expect.poll(() => page.evaluate(() => window.asked)).toBe(true);
+  await page.route('**/api/**', (route) => route.abort());
+  await button(page, 'Sign out').tap();
+  await expect(sheet(page)).toContainText('You cannot sign in again');
+  await button(sheet(page), 'Cancel').tap();
+  await expect(heading(page, 'Settings')).toBeVisible();
 });
 
 test('sign-in names what is wrong, and forgives case and spaces', async ({ page, server }) => {
@@ -118,10 +190,12 @@ test("a changed role and a disabled account reach the member's device", async ({
   await manage(page, EMAIL, 'Make administrator');
   await expect(tab(otherDevice, 'Members')).toBeVisible();
 
+  await expect.poll(() => storedText(otherDevice)).toContain('Fine crack');
   await manage(page, EMAIL, 'Disable');
   await button(sheet(page), 'Disable').tap();
   const refusal = otherDevice.getByText('Account disabled, contact your administrator');
   await expect(refusal).toBeVisible();
+  expect(await storedText(otherDevice)).not.toMatch(/Fine crack|admin@/);
   await otherDevice.reload();
   await submitSignIn(otherDevice, account);
   await expect(refusal).toBeVisible();
@@ -140,6 +214,8 @@ test('Settings changes the password, remembers the language, and signs out', asy
   await signIn(page, server, { path: '/settings' });
   await button(page, 'Change password').tap();
   await page.getByLabel('New password').fill(password);
+  await button(page, 'Show characters').last().tap();
+  await expect(page.getByLabel('New password')).toHaveJSProperty('type', 'text');
   await page.getByLabel('Current password').fill('not the password');
   await button(page, 'Save').tap();
   await expect(page.getByText('The current password is wrong.')).toBeVisible();

@@ -12,6 +12,11 @@ export const accounts = defineText(
     verified: "I've verified",
     resend: 'Resend',
     linkSent: 'A new link has been sent.',
+    verifiedSignIn: 'Your e-mail address is verified. Sign in to start.',
+    verifiedMeanwhile: 'This address is verified already, so no link was sent.',
+    signOutOffline: 'Sign out with no connection?',
+    signOutOfflineWarning:
+      'You cannot sign in again, or plot, until this device reaches the server.',
     account: 'Account',
     company: 'Company',
     language: 'Language',
@@ -33,7 +38,7 @@ export const accounts = defineText(
     mailNotSent:
       'The account exists, but its e-mail could not be sent. Tap the member to resend the link.',
     passwordFor: 'Password for {{email}}',
-    passwordOnce: 'Give this password to the member. It is shown only once.',
+    passwordOnce: 'This password is shown only once. Pass it on, or note it down.',
     resendLink: 'Resend verification link',
     makeAdmin: 'Make administrator',
     makeMember: 'Make member',
@@ -41,9 +46,13 @@ export const accounts = defineText(
     resetPassword: 'Reset password',
     resetWarning:
       'The present password stops working, and the member must sign in again. Unsent work stays on their device.',
+    resetOwnWarning:
+      'Your present password stops working. You stay signed in here, and are signed out on your other devices.',
+    removeInvitation: 'Remove invitation',
+    removeWarning: 'The account is deleted, and its link and password stop working.',
     disable: 'Disable',
     disableWarning:
-      'The member is signed out at their next sync, and cannot send the work still on their device until enabled again.',
+      'At its next sync, the member’s device signs out and drops the company’s data. Unsent work stays there, and cannot be sent until the member is enabled again.',
     enable: 'Enable',
   },
   {
@@ -57,6 +66,11 @@ export const accounts = defineText(
     verified: '確認しました',
     resend: '再送する',
     linkSent: '新しいリンクを送信しました。',
+    verifiedSignIn: 'メールアドレスを確認しました。サインインしてください。',
+    verifiedMeanwhile: 'このアドレスは確認済みのため、リンクは送信していません。',
+    signOutOffline: '接続がないままサインアウトしますか？',
+    signOutOfflineWarning:
+      'この端末がサーバーに接続できるまで、サインインも記録もできなくなります。',
     account: 'アカウント',
     company: '会社',
     language: '言語',
@@ -78,7 +92,7 @@ export const accounts = defineText(
     mailNotSent:
       'アカウントは作成しましたが、メールを送信できませんでした。メンバーをタップしてリンクを再送してください。',
     passwordFor: '{{email}} のパスワード',
-    passwordOnce: 'このパスワードを本人に伝えてください。表示は今回限りです。',
+    passwordOnce: '表示は今回限りです。本人に伝えるか、控えておいてください。',
     resendLink: '確認リンクを再送',
     makeAdmin: '管理者にする',
     makeMember: '一般メンバーにする',
@@ -86,9 +100,13 @@ export const accounts = defineText(
     resetPassword: 'パスワードを再発行',
     resetWarning:
       '現在のパスワードは使えなくなり、再度サインインが必要になります。未送信の作業は本人の端末に残ります。',
+    resetOwnWarning:
+      '現在のパスワードは使えなくなります。この端末はサインインしたままで、ほかの端末はサインアウトされます。',
+    removeInvitation: '招待を取り消す',
+    removeWarning: 'アカウントは削除され、リンクとパスワードは使えなくなります。',
     disable: '無効にする',
     disableWarning:
-      '次回の同期でサインアウトされます。端末に残っている作業は、再び有効にするまで送信できません。',
+      '次回の同期でサインアウトされ、会社のデータは端末から削除されます。未送信の作業は端末に残りますが、再び有効にするまで送信できません。',
     enable: '有効にする',
   },
 );

@@ -107,6 +107,7 @@ const ROUTES = [
   ['PATCH /members/:id', OUR_ADMINS, () => ({ path: ourMember(), body: { role: 'admin' } })],
   ['POST /members/:id/password', OUR_ADMINS, () => ({ path: `${ourMember()}/password` })],
   ['POST /members/:id/verification', OUR_ADMINS, () => ({ path: `${ourMember()}/verification` })],
+  ['DELETE /members/:id', OUR_ADMINS, () => ({ path: ourMember() })],
   ['POST /sync/push', MEMBERS, () => ({ body: { changes: [] } })],
   ['GET /sync/pull', MEMBERS],
   ['POST /images', MEMBERS, () => ({ body: fileForm(image) })],

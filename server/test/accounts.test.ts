@@ -94,6 +94,19 @@ describe('verifying', () => {
     expect((await signIn(account)).body.member.emailVerified).toBe(false);
   });
 
+  test('resending says whether a link went out', async () => {
+    const { body: session } = await signIn(await invite(api, { email: 'quick@example.com' }));
+    const resendBothWays = async () => [
+      (await send(server, session, 'POST', '/account/verification')).body,
+      await api.call('POST', `/members/${session.member.id}/verification`),
+    ];
+    expect(await resendBothWays()).toEqual([{ mailSent: true }, { mailSent: true }]);
+    const link = verificationLink(server, 'quick@example.com');
+    await fetch(link);
+    expect(await resendBothWays()).toEqual([{ mailSent: false }, { mailSent: false }]);
+    expect(verificationLink(server, 'quick@example.com')).toBe(link);
+  });
+
   test('resending cannot flood a mailbox', async () => {
     vi.setSystemTime(Date.now());
     const { body: session } = await signIn(await invite(api, { email: 'eager@example.com' }));
@@ -107,6 +120,24 @@ describe('verifying', () => {
 describe('members', () => {
   const update = (caller, { id }, fields) =>
     send(server, caller, 'PATCH', `/members/${id}`, fields);
+
+  test('a removed invitation leaves no password, session or link, and frees its address', async () => {
+    const account = await invite(api, { email: 'typo@example.com' });
+    const { body: session } = await signIn(account);
+    await api.call('DELETE', `/members/${session.member.id}`);
+    expect(await signIn(account)).toMatchObject(refusal(401, 'wrong-password'));
+    expect(await check(session)).toMatchObject(refusal(401, 'signed-out'));
+    expect((await fetch(verificationLink(server, account.email))).status).toBe(410);
+    expect((await signIn(await invite(api, account))).status).toBe(200);
+  });
+
+  test('a verified member cannot be removed, and stays signed in', async () => {
+    const session = await signedInMember('stays@example.com');
+    expect(await send(server, api, 'DELETE', `/members/${session.member.id}`)).toMatchObject(
+      refusal(409, 'already-verified'),
+    );
+    expect((await check(session)).status).toBe(200);
+  });
 
   test('an address has one account', async () => {
     const again = await send(server, api, 'POST', '/members', {

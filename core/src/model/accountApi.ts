@@ -43,9 +43,15 @@ export interface MemberList {
   mailDelivery: 'smtp' | 'folder';
 }
 
-export interface Invitation {
+/** Ends the web address that an opened verification link leads to. */
+export const VERIFIED_QUERY = '?verified';
+
+export interface MailOutcome {
+  mailSent: boolean;
+}
+
+export interface Invitation extends MailOutcome {
   member: Member;
   /** Shown to the administrator once, and never stored. */
   password: string;
-  mailSent: boolean;
 }

@@ -1,4 +1,4 @@
-import type { Invitation, MemberList, Role } from '@repair-record/core';
+import type { Invitation, MailOutcome, MemberList, Role } from '@repair-record/core';
 import { useQuery } from '@tanstack/react-query';
 import { api } from '../api/client';
 import { queryClient } from './queries';
@@ -25,4 +25,7 @@ export const updateMember = (id: string, change: { role?: Role; disabled?: boole
 export const resetPassword = async (id: string) =>
   (await api.post<{ password: string }>(`/members/${id}/password`, {})).data.password;
 
-export const resendInvitation = (id: string) => api.post(`/members/${id}/verification`, {});
+export const resendInvitation = (id: string) =>
+  thenRefresh(api.post<MailOutcome>(`/members/${id}/verification`, {}));
+
+export const removeInvitation = (id: string) => thenRefresh(api.delete(`/members/${id}`));

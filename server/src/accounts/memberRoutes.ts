@@ -3,6 +3,7 @@ import {
   invitationSchema,
   memberUpdateSchema,
   type Invitation,
+  type MailOutcome,
   type Member,
   type MemberList,
 } from '@repair-record/core';
@@ -16,6 +17,7 @@ import { publicUrl } from '../http/publicUrl';
 import {
   addMember,
   getMember,
+  removeInvitation,
   selectMembers,
   setPassword,
   toMember,
@@ -50,16 +52,18 @@ export function memberRoutes(api: FastifyInstance, context: AppContext): void {
       verified: false,
     });
     // The account exists either way, so its password must reach the administrator.
-    const mailSent = await mailLink(member).then(
-      () => true,
-      () => false,
-    );
+    const mailSent = await mailLink(member).catch(() => false);
     return { member, password, mailSent };
   });
 
   api.patch('/members/:id', allow('admin'), async (request) => {
     const change = parseRequest(memberUpdateSchema, request.body);
     return { member: await updateMember(db, await namedMember(request), change) };
+  });
+
+  api.delete('/members/:id', allow('admin'), async (request) => {
+    await removeInvitation(db, await namedMember(request));
+    return {};
   });
 
   api.post('/members/:id/password', allow('admin'), async (request) => {
@@ -69,8 +73,7 @@ export function memberRoutes(api: FastifyInstance, context: AppContext): void {
     return { password };
   });
 
-  api.post('/members/:id/verification', allow('admin'), async (request) => {
-    await mailLink(await namedMember(request));
-    return {};
-  });
+  api.post('/members/:id/verification', allow('admin'), async (request): Promise<MailOutcome> => ({
+    mailSent: await mailLink(await namedMember(request)),
+  }));
 }

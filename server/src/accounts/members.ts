@@ -73,6 +73,21 @@ export function updateMember(
   });
 }
 
+/** Only an account that was never verified can go: no row can name it as its author. */
+export function removeInvitation(db: Database, { companyId, id }: Member): Promise<void> {
+  return writeAsCompany(db, companyId, async (tx) => {
+    await tx.deleteFrom('sessions').where('memberId', '=', id).execute();
+    await tx.deleteFrom('verificationLinks').where('memberId', '=', id).execute();
+    await tx
+      .deleteFrom('members')
+      .where((eb) => eb.and({ id, emailVerified: 0 }))
+      .returning('id')
+      .executeTakeFirstOrThrow(
+        () => new ApiError(409, 'already-verified', 'A verified member can only be disabled.'),
+      );
+  });
+}
+
 /** Signs the member out everywhere, but for the session that is kept. */
 export async function setPassword(
   db: Database,

@@ -11,13 +11,16 @@ import { newToken } from './secrets';
 import { spend } from './throttle';
 import { LINK_DAYS, VERIFICATION_TEXT } from './verificationText';
 
-/** Earlier links stay good, since people open whichever mail arrives first. */
+/**
+ * Resolves false, sending nothing, for a member who is verified already. Earlier links stay good,
+ * since people open whichever mail arrives first.
+ */
 export async function mailVerificationLink(
   { db, config }: AppContext,
   member: Member,
   serverUrl: string,
-): Promise<void> {
-  if (member.emailVerified) return;
+): Promise<boolean> {
+  if (member.emailVerified) return false;
   await spend(db, [{ subject: `mail ${member.id}`, perMinute: 5 }]);
   const token = newToken();
   const expiresAt = timestamp(LINK_DAYS * DAY);
@@ -33,6 +36,7 @@ export async function mailVerificationLink(
       subject,
       text: body(member.companyName, `${serverUrl}/api/verify?token=${token}`),
     });
+    return true;
   } catch (error) {
     logError('Sending mail', error);
     throw new ApiError(502, 'mail-failed', 'The e-mail could not be sent.');

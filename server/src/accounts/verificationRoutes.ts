@@ -1,4 +1,4 @@
-import type { Language } from '@repair-record/core';
+import { VERIFIED_QUERY, type Language, type MailOutcome } from '@repair-record/core';
 import type { FastifyInstance } from 'fastify';
 import type { AppContext } from '../context';
 import { allow } from '../http/access';
@@ -39,10 +39,13 @@ ${offersWeb ? `<a href="${WEB_LINK}">${text.openWeb}</a>` : ''}
 export function verificationRoutes(api: FastifyInstance, context: AppContext): void {
   const { db, config } = context;
 
-  api.post('/account/verification', allow('signed-in'), async ({ member }) => {
-    await mailVerificationLink(context, member, publicUrl(api, config));
-    return {};
-  });
+  api.post(
+    '/account/verification',
+    allow('signed-in'),
+    async ({ member }): Promise<MailOutcome> => ({
+      mailSent: await mailVerificationLink(context, member, publicUrl(api, config)),
+    }),
+  );
 
   const latestSession = (memberId: string) =>
     db
@@ -61,7 +64,7 @@ export function verificationRoutes(api: FastifyInstance, context: AppContext): v
       const member = await verifyByLink(db, String(request.query.token));
       const session = member && (await latestSession(member.id));
       const offersWeb = hasWebApp(config);
-      if (session?.client === 'web' && offersWeb) return reply.redirect(WEB_LINK);
+      if (session?.client === 'web' && offersWeb) return reply.redirect(WEB_LINK + VERIFIED_QUERY);
       const browserLanguage = request.headers['accept-language']?.startsWith('ja') ? 'ja' : 'en';
       const page = renderPage({
         language: member?.companyLanguage ?? browserLanguage,

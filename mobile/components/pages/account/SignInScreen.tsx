@@ -1,12 +1,12 @@
-import { signInSchema } from '@repair-record/core';
+import { signInSchema, VERIFIED_QUERY } from '@repair-record/core';
 import { revalidateLogic, useForm } from '@tanstack/react-form';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 import * as v from 'valibot';
 import { Button } from '@/components/common/Button';
 import { FormText } from '@/components/common/FormText';
 import { Notice } from '@/components/common/Notice';
-import { openSheets } from '@/components/common/overlays/sheets';
 import { asksForServer, defaultServerUrl } from '@/services/api/serverAddress';
 import { describeError } from '@/services/describeError';
 import { useSession } from '@/services/session/hooks';
@@ -27,6 +27,7 @@ export function SignInScreen() {
   const { t } = useTranslation();
   const session = useSession();
   const [failure, setFailure] = useState<unknown>();
+  const [openedByLink, setOpenedByLink] = useState(false);
   const form = useForm({
     defaultValues: EMPTY,
     validationLogic: revalidateLogic(),
@@ -39,8 +40,9 @@ export function SignInScreen() {
   });
 
   useEffect(() => {
-    // A sheet that was open when the session ended shows the last member's data.
-    for (const { dismiss } of openSheets.get()) dismiss();
+    void Linking.getInitialURL().then(
+      (url) => url?.endsWith(VERIFIED_QUERY) && setOpenedByLink(true),
+    );
     if (!asksForServer) return;
     void readPreference('serverUrl').then((url) => url && form.setFieldValue('serverUrl', url));
   }, [form]);
@@ -48,6 +50,9 @@ export function SignInScreen() {
   const error = failure ?? session.error;
   return (
     <AccountPage title={t('common.appName')}>
+      {openedByLink && !session.member && (
+        <Notice tone="success" text={t('accounts.verifiedSignIn')} />
+      )}
       {asksForServer && (
         <form.Field name="serverUrl">
           {(field) => (

@@ -17,7 +17,9 @@ import { AccountPage } from './AccountPage';
 const RECHECK_MS = 5000;
 
 const ACTIONS = {
-  resend: resendVerification,
+  async resend() {
+    if (!(await resendVerification()).mailSent) await ACTIONS.check();
+  },
   async check() {
     if (!(await checkAccount())?.emailVerified) throw new ApiError('email-unverified');
   },

@@ -1,4 +1,4 @@
-import { invitationSchema, ROLES, type Invitation, type Role } from '@repair-record/core';
+import { invitationSchema, ROLES, type Role } from '@repair-record/core';
 import { revalidateLogic, useForm } from '@tanstack/react-form';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -10,12 +10,20 @@ import { Segmented } from '@/components/common/Segmented';
 import { describeError } from '@/services/describeError';
 import { inviteMember } from '@/services/session/members';
 import { AS_TYPED } from '../account/inputs';
+import { showPassword } from './showPassword';
 
 const EMPTY: { email: string; role: Role } = { email: '', role: 'member' };
 
-export function InviteForm({ onClose }: { onClose: (invitation?: Invitation) => void }) {
+export function InviteForm({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const invite = useMutation({ mutationFn: inviteMember, onSuccess: (made) => onClose(made) });
+  const invite = useMutation({
+    mutationFn: inviteMember,
+    // This runs also if the sheet was closed meanwhile: the account exists, and needs its password.
+    onSuccess({ member, password, mailSent }) {
+      onClose();
+      showPassword(member.email, password, mailSent ? undefined : t('accounts.mailNotSent'));
+    },
+  });
   const form = useForm({
     defaultValues: EMPTY,
     validationLogic: revalidateLogic(),
@@ -44,7 +52,7 @@ export function InviteForm({ onClose }: { onClose: (invitation?: Invitation) => 
         action={t('accounts.sendInvitation')}
         busy={invite.isPending}
         onAction={form.handleSubmit}
-        onCancel={() => onClose()}
+        onCancel={onClose}
       />
     </>
   );

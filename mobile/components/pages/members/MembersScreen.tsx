@@ -1,5 +1,4 @@
 import { useFocusEffect } from '@react-navigation/native';
-import type { Invitation } from '@repair-record/core';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/common/Badge';
@@ -12,7 +11,6 @@ import { describeError } from '@/services/describeError';
 import { useMembers } from '@/services/session/members';
 import { InviteForm } from './InviteForm';
 import { manageMember } from './manageMember';
-import { showPassword } from './showPassword';
 
 const STATUS_TONES = { invited: 'waiting', active: 'success', disabled: 'secondaryText' } as const;
 
@@ -21,14 +19,8 @@ export function MembersScreen() {
   const { data, error, isPending, refetch } = useMembers();
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
-  async function invite() {
-    const invitation = await presentSheet<Invitation>(t('accounts.invite'), (close) => (
-      <InviteForm onClose={close} />
-    ));
-    if (!invitation) return;
-    const { member, password, mailSent } = invitation;
-    await showPassword(member.email, password, mailSent ? undefined : t('accounts.mailNotSent'));
-  }
+  const invite = () =>
+    presentSheet(t('accounts.invite'), (close) => <InviteForm onClose={close} />);
 
   return (
     <Page

@@ -3,13 +3,18 @@ import { choose, type Choice } from '@/components/common/overlays/choose';
 import { confirm } from '@/components/common/overlays/confirm';
 import { toastError, toastSuccess } from '@/components/common/overlays/toasts';
 import { i18n } from '@/locales';
-import { resendInvitation, resetPassword, updateMember } from '@/services/session/members';
-import { checkAccountQuietly } from '@/services/session/session';
+import {
+  removeInvitation,
+  resendInvitation,
+  resetPassword,
+  updateMember,
+} from '@/services/session/members';
+import { checkAccountQuietly, sessionState } from '@/services/session/session';
 import { showPassword } from './showPassword';
 
 type Action = Choice<() => Promise<unknown>>;
 
-function actionsFor({ id, email, role, status }: Member): Action[] {
+function actionsFor({ id, email, role, status, emailVerified }: Member): Action[] {
   const { t } = i18n;
   const asking = (label: string, message: string, act: Action['value']): Action => ({
     label,
@@ -25,21 +30,33 @@ function actionsFor({ id, email, role, status }: Member): Action[] {
       : { label: t('accounts.makeAdmin'), value: () => updateMember(id, { role: 'admin' }) };
   const resend: Action = {
     label: t('accounts.resendLink'),
-    value: () => resendInvitation(id).then(() => toastSuccess(t('accounts.linkSent'))),
+    async value() {
+      const { mailSent } = await resendInvitation(id);
+      toastSuccess(t(mailSent ? 'accounts.linkSent' : 'accounts.verifiedMeanwhile'));
+    },
   };
-  const reset = asking(t('accounts.resetPassword'), t('accounts.resetWarning'), async () =>
+  const isOwn = id === sessionState.get().member?.id;
+  const resetWarning = t(isOwn ? 'accounts.resetOwnWarning' : 'accounts.resetWarning');
+  const reset = asking(t('accounts.resetPassword'), resetWarning, async () =>
     showPassword(email, await resetPassword(id)),
   );
   const disable = asking(t('accounts.disable'), t('accounts.disableWarning'), () =>
     updateMember(id, { disabled: true }),
   );
+  const enable = {
+    label: t('accounts.enable'),
+    value: () => updateMember(id, { disabled: false }),
+  };
+  const remove = asking(t('accounts.removeInvitation'), t('accounts.removeWarning'), () =>
+    removeInvitation(id),
+  );
   switch (status) {
     case 'invited':
-      return [resend, changeRole, reset, disable];
+      return [resend, changeRole, reset, disable, remove];
     case 'active':
       return [changeRole, reset, disable];
     case 'disabled':
-      return [{ label: t('accounts.enable'), value: () => updateMember(id, { disabled: false }) }];
+      return emailVerified ? [enable] : [enable, remove];
   }
 }
 

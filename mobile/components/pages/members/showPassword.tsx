@@ -5,10 +5,12 @@ import { presentSheet } from '@/components/common/overlays/sheets';
 import { Text } from '@/components/common/Text';
 import { colours, sizes } from '@/constants/theme';
 import { i18n } from '@/locales';
+import { sessionState } from '@/services/session/session';
 
 /** It cannot be shown again, so only its own button closes the sheet. */
-export const showPassword = (email: string, password: string, warning?: string) =>
-  presentSheet(
+export function showPassword(email: string, password: string, warning?: string): void {
+  if (sessionState.get().status !== 'ready') return;
+  void presentSheet(
     i18n.t('accounts.passwordFor', { email }),
     (close) => (
       <>
@@ -22,6 +24,7 @@ export const showPassword = (email: string, password: string, warning?: string) 
     ),
     { pinned: true },
   );
+}
 
 const styles = StyleSheet.create({
   password: {

@@ -4,7 +4,7 @@ import { Text } from '@/components/common/Text';
 
 export function Detail({ label, value }: { label: string; value: string }) {
   return (
-    <Inline>
+    <Inline wrap>
       <Text size="value" tone="secondaryText">
         {label}
       </Text>
@@ -16,5 +16,5 @@ export function Detail({ label, value }: { label: string; value: string }) {
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1, textAlign: 'right' },
+  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 });

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { confirm } from '@/components/common/overlays/confirm';
 import { presentSheet } from '@/components/common/overlays/sheets';
 import { toastError } from '@/components/common/overlays/toasts';
 import { Segmented } from '@/components/common/Segmented';
@@ -10,11 +9,10 @@ import { Page } from '@/components/layout/Page';
 import { currentLanguage } from '@/locales';
 import { useMember } from '@/services/session/hooks';
 import { chooseLanguage } from '@/services/session/language';
-import { signOut } from '@/services/session/session';
-import { currentWorkspace } from '@/services/sync/current';
 import { Detail } from './Detail';
 import { PasswordForm } from './PasswordForm';
 import { RefusedChanges } from './RefusedChanges';
+import { SignOutButton } from '../account/SignOutButton';
 import { SyncCard } from './SyncCard';
 
 // Each in its own words, so that it can be found from the other.
@@ -29,18 +27,6 @@ export function SettingsScreen() {
 
   const changePassword = () =>
     presentSheet(t('accounts.changePassword'), (close) => <PasswordForm onClose={close} />);
-
-  async function askAndSignOut() {
-    const { replica, uploadQueue } = currentWorkspace();
-    const count = replica.waiting + uploadQueue.uploads.get().length;
-    const question = {
-      title: t('sync.unsentTitle', { count }),
-      message: t(replica.writeFailed ? 'sync.unsentAtRisk' : 'sync.unsentKept'),
-      action: t('accounts.signOut'),
-      destructive: true,
-    };
-    if (count === 0 || (await confirm(question))) await signOut();
-  }
 
   return (
     <Page isTab narrow title={t('common.settings')}>
@@ -63,7 +49,7 @@ export function SettingsScreen() {
           onChange={(language) => chooseLanguage(language).catch(toastError)}
         />
       </Card>
-      <Button look="danger" icon="logout" label={t('accounts.signOut')} onPress={askAndSignOut} />
+      <SignOutButton />
     </Page>
   );
 }
