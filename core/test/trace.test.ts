@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { geometryProblem, lengthPx, signedArea, traceVertices } from '../src';
+import { between, distance, geometryProblem, lengthPx, signedArea, traceVertices } from '../src';
 
 const PIXELS = { widthPx: 1, heightPx: 1 };
 const range = (count, make) => Array.from({ length: count }, (_, i) => make(i));
@@ -56,4 +56,57 @@ test('a figure of eight is not passed off as one of its loops', () => {
     y: 60 * Math.sin((i * Math.PI) / 25),
   }));
   expect(geometryProblem('area', traceVertices('area', stroke))).toBe('edges-cross');
+});
+
+/** A finger's samples along a path of corners, turned by some angle. */
+function walk(corners, pace, degrees) {
+  const [cos, sin] = [Math.cos, Math.sin].map((of) => of((degrees * Math.PI) / 180));
+  const stroke = [];
+  let ahead = 0;
+  corners.slice(1).forEach((to, i) => {
+    const length = distance(corners[i], to);
+    for (; ahead < length; ahead += pace) stroke.push(between(corners[i], to, ahead / length));
+    ahead -= length;
+  });
+  return [...stroke, corners.at(-1)].map(({ x, y }) => ({
+    x: x * cos - y * sin,
+    y: x * sin + y * cos,
+  }));
+}
+
+const traced = (check) =>
+  fc.assert(
+    fc.property(fc.integer({ min: 10, max: 30 }), fc.integer({ min: 0, max: 359 }), (pace, turn) =>
+      check((shape, corners) => traceVertices(shape, walk(corners, pace / 10, turn))),
+    ),
+    { seed: 3, numRuns: 40 },
+  );
+
+function expectWithin3Percent(got, meant) {
+  expect(Math.abs(got / meant - 1)).toBeLessThan(0.03);
+}
+
+test.each([12, 15, 30])('stairs with steps of %i keep their length', (step) => {
+  const stairs = range(17, (i) => ({ x: Math.ceil(i / 2) * step, y: Math.floor(i / 2) * step }));
+  traced((trace) => expectWithin3Percent(lengthPx(trace('line', stairs), PIXELS), 16 * step));
+});
+
+test.each([30, 45, 100, 300])('a ring %i across keeps its length and its area', (across) => {
+  const ring = range(201, (i) => ({
+    x: (across / 2) * Math.cos((i * Math.PI) / 100),
+    y: (across / 2) * Math.sin((i * Math.PI) / 100),
+  }));
+  traced((trace) => {
+    expectWithin3Percent(lengthPx(trace('line', ring), PIXELS), Math.PI * across);
+    expectWithin3Percent(Math.abs(signedArea(trace('area', ring))), (Math.PI * across ** 2) / 4);
+  });
+});
+
+test('a stroke that turns back on itself keeps both legs', () => {
+  const hairpin = [
+    { x: 0, y: 0 },
+    { x: 100, y: 0 },
+    { x: 50, y: 2 },
+  ];
+  traced((trace) => expectWithin3Percent(lengthPx(trace('line', hairpin), PIXELS), 150));
 });

@@ -1,4 +1,4 @@
-import type { ImageSize, Point, SheetPoint } from '../model/points';
+import type { ImageSize, Point, ScreenPoint, SheetPoint } from '../model/points';
 
 export function lengthPx(points: readonly SheetPoint[], { widthPx, heightPx }: ImageSize): number {
   let length = 0;
@@ -32,4 +32,16 @@ export function encloses<P extends Point>(ring: readonly P[], { x, y }: P): bool
     return a.y > y !== b.y > y && x < a.x + ((y - a.y) / (b.y - a.y)) * (b.x - a.x);
   });
   return crossings.length % 2 === 1;
+}
+
+export const between = (from: ScreenPoint, to: ScreenPoint, share: number): ScreenPoint => ({
+  x: from.x + (to.x - from.x) * share,
+  y: from.y + (to.y - from.y) * share,
+});
+
+export function gapToSegment(at: ScreenPoint, from: ScreenPoint, to: ScreenPoint): number {
+  const dx = to.x - from.x;
+  const dy = to.y - from.y;
+  const along = ((at.x - from.x) * dx + (at.y - from.y) * dy) / (dx * dx + dy * dy || 1);
+  return distance(at, between(from, to, Math.min(1, Math.max(0, along))));
 }
