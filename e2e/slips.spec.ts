@@ -24,6 +24,7 @@ test('a double tap neither confirms a deletion nor plots through a sheet', async
   const canvas = await openCanvas(page, server, drawing);
   await canvas.chooseType('Cracked tile');
   await canvas.tap([300, 300]);
+  await button(page, 'Edit this plot').tap();
   await button(page, 'Change type').tap();
   await doubleTap(page, page.getByRole('menuitem', { name: 'Rebar spall' }));
   await expect(page.getByTestId('quantity')).toHaveText(['1']);
@@ -31,7 +32,7 @@ test('a double tap neither confirms a deletion nor plots through a sheet', async
   await page.goto(`${server.url}/properties/${drawing.propertyId}`);
   await button(page, `Actions for ${drawing.name}`).tap();
   await doubleTap(page, page.getByRole('menuitem', { name: 'Delete' }));
-  await expect(sheet(page)).toContainText('It cannot be undone');
+  await expect(sheet(page)).toContainText('This deletes the drawing');
   await button(sheet(page), 'Cancel').tap();
   await expect(page.getByTestId('drawing')).toContainText('1 plot');
 });

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { button, field, signIn } from './app';
+import { button, signIn } from './app';
 
 const between = (from, to, share) => ({
   x: from.x + (to.x - from.x) * share,
@@ -106,13 +106,6 @@ export async function driveCanvas(page, { widthPx, heightPx }) {
     },
     done: () => button(page, 'Done').tap(),
   };
-}
-
-export async function enterScale(page, drawing, ends, distance) {
-  await expect(field(page, 'Distance in metres')).toBeVisible();
-  await (await driveCanvas(page, drawing)).tap(...ends);
-  await field(page, 'Distance in metres').fill(distance);
-  await button(page, 'Save').tap();
 }
 
 /** Signs in and opens a drawing. */

@@ -47,7 +47,11 @@ test('a touch on the native canvas plots a point and changes the total', async (
     nativeEvent: { layout: { width: 800, height: 600 } },
   });
 
-  const { onTouchesDown, onTouchesUp } = getByGestureTestId('viewer').handlers;
+  const gesture = getByGestureTestId('viewer');
+  // Every handler is a worklet, so the gesture runs on the UI thread.
+  expect(gesture.handlers.isWorklet.filter(() => true)).toEqual([true, true, true, true]);
+  expect(gesture.config.runOnJS).toBeUndefined();
+  const { onTouchesDown, onTouchesUp } = gesture.handlers;
   const touch = { changedTouches: [{ id: 0, x: 400, y: 300 }] };
   await act(async () => {
     onTouchesDown(touch);

@@ -1,69 +1,82 @@
-import { screenBounds, symbolAnchors } from '../marks/anchors';
-import { MARK_SIZES, type MarkSize } from '../marks/metrics';
-import type { Plot, RepairType } from '../model/entities';
+import { screenBounds } from '../marks/anchors';
+import type { Plot, RepairType, Shape } from '../model/entities';
 import { toScreen, type Placement, type ScreenPoint } from '../model/points';
-import { distance, encloses, signedArea } from './measure';
+import { distance, encloses, gapToSegment, signedArea } from './measure';
 
 /** Half a finger's width, in screen points. */
 export const FINGER_REACH = 22;
-const STROKE_SLACK = 3;
+/** The ink of a point that has no symbol on it. */
+const DOT_REACH = 4;
 
-export interface Probe {
-  at: ScreenPoint;
+/** What a finger needs to know of a tag. One with no leader sits on its plot. */
+export interface TouchableTag {
+  plotId: string;
+  box: Placement;
+  swatchAt: ScreenPoint;
+  leaderFrom: ScreenPoint | null;
+}
+
+type Drawn = Pick<Plot, 'id' | 'repairTypeId' | 'points'>;
+
+/** What is on the screen. Plots of other types are hidden. */
+export interface Shown<P extends Drawn> {
+  plots: readonly P[];
+  types: readonly Pick<RepairType, 'id' | 'shape'>[];
+  tags: readonly TouchableTag[];
   placement: Placement;
-  markSize: MarkSize;
-  /** Only what is drawn counts, so that a neighbouring repair can be placed. */
-  exact: boolean;
 }
 
-function gapToSegment(at: ScreenPoint, from: ScreenPoint, to: ScreenPoint): number {
-  const dx = to.x - from.x;
-  const dy = to.y - from.y;
-  const along = ((at.x - from.x) * dx + (at.y - from.y) * dy) / (dx * dx + dy * dy || 1);
-  const share = Math.min(1, Math.max(0, along));
-  return distance(at, { x: from.x + dx * share, y: from.y + dy * share });
+export function gapToOutline(at: ScreenPoint, shape: Shape, path: readonly ScreenPoint[]): number {
+  const before = (i: number) => path[i - 1] ?? path[shape === 'area' ? path.length - 1 : 0];
+  return Math.min(...path.map((to, i) => gapToSegment(at, before(i), to)));
 }
 
-const gapToPath = (at: ScreenPoint, path: readonly ScreenPoint[]): number =>
-  Math.min(...path.slice(1).map((to, i) => gapToSegment(at, path[i], to)));
+const gapToBox = ({ x, y }: ScreenPoint, { left, top, width, height }: Placement): number =>
+  Math.hypot(Math.max(left - x, 0, x - left - width), Math.max(top - y, 0, y - top - height));
 
-/** The nearest plot of these types within reach, or else the smallest area around the spot. */
-export function plotAt<P extends Pick<Plot, 'repairTypeId' | 'points'>>(
-  plots: readonly P[],
-  types: readonly Pick<RepairType, 'id' | 'shape'>[],
-  { at, placement, markSize, exact }: Probe,
-): P | undefined {
-  const shapes = new Map(types.map(({ id, shape }) => [id, shape]));
-  const { symbolSize, haloWidth, strokeWidth } = MARK_SIZES[markSize];
-  const symbolReach = exact ? symbolSize / 2 + haloWidth : FINGER_REACH;
-  const strokeReach = exact ? strokeWidth / 2 + STROKE_SLACK : FINGER_REACH;
-  // A short line's symbol stands beside it.
-  const margin = symbolReach + symbolSize;
-  let nearest: { plot?: P; gap: number } = { gap: Infinity };
-  let around: { plot?: P; area: number } = { area: Infinity };
+function leastOf<Item>(scored: { item: Item; score: number }[], most: number): Item | undefined {
+  return scored.filter(({ score }) => score <= most).sort((a, b) => a.score - b.score)[0]?.item;
+}
 
-  for (const plot of plots) {
-    const { left, top, right, bottom } = screenBounds(plot.points, placement);
-    if (at.x < left - margin || at.x > right + margin) continue;
-    if (at.y < top - margin || at.y > bottom + margin) continue;
+/** The nearest plot or tag within a finger's reach, or else the smallest area around the spot. */
+export function plotNear<P extends Drawn>(at: ScreenPoint, shown: Shown<P>): P | undefined {
+  const shapes = new Map(shown.types.map(({ id, shape }) => [id, shape]));
+  const near = shown.plots.flatMap((plot) => {
+    const { left, top, right, bottom } = screenBounds(plot.points, shown.placement);
+    const gap = gapToBox(at, { left, top, width: right - left, height: bottom - top });
     const shape = shapes.get(plot.repairTypeId);
-    if (!shape) continue;
+    if (!shape || gap > FINGER_REACH) return [];
+    return { plot, shape, path: plot.points.map((point) => toScreen(point, shown.placement)) };
+  });
+  // Tags come first, and so win a tie: they are drawn on top.
+  const gaps = [
+    ...shown.tags.map(({ plotId, box }) => ({ item: plotId, score: gapToBox(at, box) })),
+    ...near.map(({ plot, shape, path }) => ({
+      item: plot.id,
+      score: gapToOutline(at, shape, path),
+    })),
+  ];
+  const areas = near
+    .filter(({ shape, path }) => shape === 'area' && encloses(path, at))
+    .map(({ plot, path }) => ({ item: plot.id, score: Math.abs(signedArea(path)) }));
+  const id = leastOf(gaps, FINGER_REACH) ?? leastOf(areas, Infinity);
+  return shown.plots.find((plot) => plot.id === id);
+}
 
-    const path = plot.points.map((point) => toScreen(point, placement));
-    const anchors = symbolAnchors(shape, plot.points, placement, markSize);
-    const symbolGap = Math.min(...anchors.map((anchor) => distance(anchor, at)));
-    const strokeGap = gapToPath(at, shape === 'area' ? [...path, path[0]] : path);
-    // Symbols are drawn over strokes, so they count from their edge.
-    const gap = Math.min(
-      symbolGap <= symbolReach ? symbolGap - symbolSize / 2 : Infinity,
-      strokeGap <= strokeReach ? strokeGap : Infinity,
-    );
-    if (gap < nearest.gap) nearest = { plot, gap };
-
-    if (!exact && shape === 'area' && encloses(path, at)) {
-      const area = Math.abs(signedArea(path));
-      if (area < around.area) around = { plot, area };
-    }
-  }
-  return nearest.plot ?? around.plot;
+/** The plot whose own symbol or dot is right under the spot. Strokes and moved tags do not count. */
+export function plotUnderInk<P extends Drawn>(
+  at: ScreenPoint,
+  { plots, types, tags, placement }: Shown<P>,
+  symbolSize: number,
+): P | undefined {
+  const symbol = tags.find(
+    ({ leaderFrom, swatchAt }) => !leaderFrom && distance(swatchAt, at) <= symbolSize / 2,
+  );
+  if (symbol) return plots.find(({ id }) => id === symbol.plotId);
+  return plots.find(
+    ({ points, repairTypeId }) =>
+      points.length === 1 &&
+      distance(toScreen(points[0], placement), at) <= DOT_REACH &&
+      types.some(({ id }) => id === repairTypeId),
+  );
 }

@@ -2,3 +2,5 @@ export * from './measure';
 export * from './validity';
 export * from './trace';
 export * from './hitTest';
+export * from './camera';
+export * from './doubtfulSize';

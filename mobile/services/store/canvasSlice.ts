@@ -1,5 +1,5 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Plot, SheetPoint } from '@repair-record/core';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import type { Camera, Plot, SheetPoint } from '@repair-record/core';
 
 /** A line or area that is still being drawn. */
 export interface Draft {
@@ -8,16 +8,10 @@ export interface Draft {
   points: SheetPoint[];
 }
 
-/** All that one step can change. A plot that does not exist yet stands as deleted. */
-export interface Moment {
-  draft: Draft | null;
-  plot?: Plot;
-}
-
-export interface Step {
-  before: Moment;
-  after: Moment;
-}
+/** A plot that does not exist yet stands as deleted. */
+export type Step =
+  | { of: 'draft'; before: Draft | null; after: Draft | null }
+  | { of: 'plot'; before: Plot; after: Plot };
 
 /** Asks the viewer to show these points: `closely`, or by the least move that will do. */
 export interface Sight {
@@ -29,7 +23,17 @@ export interface CanvasState {
   typeId: string | null;
   tracing: boolean;
   draft: Draft | null;
+  /** Selected on purpose. Only this plot has handles. */
   selectedId: string | null;
+  /** Where the tap that selected it would otherwise have plotted. */
+  offeredSpot: SheetPoint | null;
+  /** Just made or changed. The bar offers its count or size. */
+  madeId: string | null;
+  /** Just deleted. The bar says so, and offers to undo it. */
+  removed: Plot | null;
+  /** The tap that last closed an area, which a double tap repeats. */
+  closingTap: { spot: SheetPoint; time: number } | null;
+  camera: Camera | null;
   hiddenTypeIds: string[];
   focusTypeId: string | null;
   sight: Sight | null;
@@ -37,17 +41,28 @@ export interface CanvasState {
   future: Step[];
 }
 
+const EMPTY_HANDED = { selectedId: null, offeredSpot: null, madeId: null, removed: null };
+
 export const IDLE_CANVAS: CanvasState = {
+  ...EMPTY_HANDED,
   typeId: null,
   tracing: false,
   draft: null,
-  selectedId: null,
+  closingTap: null,
+  camera: null,
   hiddenTypeIds: [],
   focusTypeId: null,
   sight: null,
   past: [],
   future: [],
 };
+
+/** The plot that the bar speaks of. */
+export const activePlotId = ({ selectedId, madeId }: CanvasState) => selectedId ?? madeId;
+
+function letGo(state: CanvasState) {
+  Object.assign(state, EMPTY_HANDED);
+}
 
 function show(state: CanvasState, typeId: string) {
   const hiddenAt = state.hiddenTypeIds.indexOf(typeId);
@@ -56,7 +71,7 @@ function show(state: CanvasState, typeId: string) {
 
 function hide(state: CanvasState, typeIds: string[]) {
   state.hiddenTypeIds = typeIds;
-  state.selectedId = null;
+  letGo(state);
   if (state.focusTypeId && typeIds.includes(state.focusTypeId)) state.focusTypeId = null;
   if (state.typeId && typeIds.includes(state.typeId) && !state.draft) state.typeId = null;
 }
@@ -67,12 +82,35 @@ function reveal(state: CanvasState, typeId: string) {
   if (state.focusTypeId !== typeId) state.focusTypeId = null;
 }
 
-function arriveAt(state: CanvasState, { draft, plot }: Moment) {
-  state.draft = draft;
-  if (draft) state.typeId = draft.repairTypeId;
-  if (draft || plot?.deleted) state.selectedId = null;
-  const touched = draft ?? plot;
+/** The vertices that differ, or all of them if something else does. */
+function changedVertices(from: SheetPoint[], to: SheetPoint[]): SheetPoint[] {
+  const [shorter, longer] = from.length > to.length ? [to, from] : [from, to];
+  const changed = longer.filter(({ x, y }, i) => x !== shorter[i]?.x || y !== shorter[i].y);
+  return changed.length > 0 ? changed : to;
+}
+
+function arrive(state: CanvasState, step: Step, side: 'before' | 'after') {
+  const [from, to] = [step[side === 'after' ? 'before' : 'after'], step[side]];
+  state.sight = { points: changedVertices(from?.points ?? [], to?.points ?? []), closely: false };
+  const touched = to ?? from;
   if (touched) reveal(state, touched.repairTypeId);
+  if (step.of === 'draft') {
+    letGo(state);
+    state.draft = step[side];
+    state.typeId = to?.repairTypeId ?? state.typeId;
+    return;
+  }
+  const plot = step[side];
+  if (plot.id === state.selectedId && !plot.deleted) return;
+  letGo(state);
+  if (!plot.deleted) state.madeId = plot.id;
+  else if (side === 'after') state.removed = plot;
+}
+
+function take(state: CanvasState, step: Step) {
+  state.past.push(step);
+  state.future = [];
+  arrive(state, step, 'after');
 }
 
 export const { actions: canvasActions, reducer: canvasReducer } = createSlice({
@@ -81,35 +119,57 @@ export const { actions: canvasActions, reducer: canvasReducer } = createSlice({
   reducers: {
     typeChosen(state, { payload: typeId }: PayloadAction<string | null>) {
       state.typeId = typeId;
-      state.selectedId = null;
+      letGo(state);
       if (typeId) reveal(state, typeId);
     },
     traceToggled(state) {
       state.tracing = !state.tracing;
     },
     plotSelected(state, { payload: plotId }: PayloadAction<string | null>) {
+      letGo(state);
       state.selectedId = plotId;
     },
+    spotOffered(state, { payload: spot }: PayloadAction<SheetPoint | null>) {
+      state.offeredSpot = spot;
+    },
     plotVisited(state, { payload: plot }: PayloadAction<Plot>) {
+      letGo(state);
       state.selectedId = plot.id;
       state.sight = { points: plot.points, closely: true };
     },
+    areaClosed(state, { payload: tap }: PayloadAction<CanvasState['closingTap']>) {
+      state.closingTap = tap;
+    },
+    cameraRested(state, { payload: camera }: PayloadAction<Camera>) {
+      state.camera = camera;
+    },
     stepTaken(state, { payload: step }: PayloadAction<Step>) {
-      state.past.push(step);
-      state.future = [];
-      arriveAt(state, step.after);
+      take(state, step);
+    },
+    /** The plot stands for the steps that drew it, so that one Undo leaves nothing in hand. */
+    draftFinished(state, { payload: step }: PayloadAction<Step>) {
+      state.draft = null;
+      state.past = (original(state.past) ?? []).filter(({ of }) => of === 'plot');
+      take(state, step);
     },
     stepUndone(state) {
-      const step = state.past.pop();
+      const step = original(state.past)?.at(-1);
       if (!step) return;
+      state.past.pop();
       state.future.push(step);
-      arriveAt(state, step.before);
+      arrive(state, step, 'before');
     },
     stepRedone(state) {
-      const step = state.future.pop();
+      const step = original(state.future)?.at(-1);
       if (!step) return;
+      state.future.pop();
       state.past.push(step);
-      arriveAt(state, step.after);
+      arrive(state, step, 'after');
+    },
+    /** A colleague's change has overtaken the next step that way. */
+    stepDropped(state, { payload: side }: PayloadAction<'past' | 'future'>) {
+      state[side].pop();
+      letGo(state);
     },
     focusToggled(state, { payload: typeId }: PayloadAction<string>) {
       const focusing = state.focusTypeId !== typeId;

@@ -7,94 +7,67 @@ import {
   type Shape,
   type SheetPoint,
 } from '@repair-record/core';
-import { changedFields } from '../changedFields';
-import { canvasActions, type Draft, type Moment } from './canvasSlice';
+import { canvasActions, type Draft, type Step } from './canvasSlice';
 import type { CanvasThunk, CanvasWorld } from './canvasStore';
 
-const { stepTaken, stepUndone, stepRedone, plotSelected, typeChosen } = canvasActions;
+const { stepTaken, draftFinished, stepUndone, stepRedone, stepDropped, typeChosen } = canvasActions;
 
-const newPlot = (
-  world: CanvasWorld,
-  drawn: { repairTypeId: string; shape: Shape; points: SheetPoint[] },
-): Plot => ({
-  ...drawn,
-  id: world.newId(),
-  drawingId: world.drawingId,
-  count: 1,
-  measured: null,
-  note: '',
-  deleted: false,
-  updatedAt: new Date().toISOString(),
-});
-
-/** Every change goes through here, which is what makes every change undoable. */
-const takeStep =
-  (after: Moment, plotBefore?: Plot): CanvasThunk =>
-  (dispatch, getState, world) => {
-    const before = {
-      draft: getState().draft,
-      plot: plotBefore ?? (after.plot && { ...after.plot, deleted: true }),
-    };
-    if (after.plot) world.savePlot(after.plot);
-    dispatch(stepTaken({ before, after }));
-  };
-
-/** Changes only what the step changed, so that a colleague's later edit or deletion stands. */
-function replay(world: CanvasWorld, { plot: from }: Moment, { plot: to }: Moment): void {
-  if (!from || !to) return;
-  const current = world.plot(to.id) ?? from;
-  if (current.deleted && !from.deleted) return world.refuse('not-found');
-  world.savePlot({ ...current, ...changedFields(from, to) });
+interface Drawn {
+  repairTypeId: string;
+  shape: Shape;
+  points: SheetPoint[];
 }
 
-export const undo = (): CanvasThunk => (dispatch, getState, world) => {
-  const step = getState().past.at(-1);
-  if (step) replay(world, step.after, step.before);
-  dispatch(stepUndone());
-};
+export const problemWith = ({ shape, points }: Omit<Drawn, 'repairTypeId'>) =>
+  points.length > LIMITS.verticesPerPlot ? 'too-many-points' : geometryProblem(shape, points);
 
-export const redo = (): CanvasThunk => (dispatch, getState, world) => {
-  const step = getState().future.at(-1);
-  if (step) replay(world, step.before, step.after);
-  dispatch(stepRedone());
-};
-
-export const placePoint =
-  (repairTypeId: string, spot: SheetPoint): CanvasThunk =>
-  (dispatch, _, world) => {
-    const plot = newPlot(world, { repairTypeId, shape: 'point', points: [spot] });
-    dispatch(takeStep({ draft: null, plot }));
-    dispatch(plotSelected(plot.id));
+function createPlot(world: CanvasWorld, { repairTypeId, shape, points }: Drawn): Step {
+  const plot: Plot = {
+    id: world.newId(),
+    drawingId: world.drawingId,
+    repairTypeId,
+    shape,
+    points: distinctVertices(shape, points),
+    count: 1,
+    measured: null,
+    note: '',
+    deleted: false,
+    updatedAt: new Date().toISOString(),
   };
+  world.savePlot(plot);
+  return { of: 'plot', before: { ...plot, deleted: true }, after: plot };
+}
+
+export const addPlot =
+  (drawn: Drawn): CanvasThunk =>
+  (dispatch, _, world) =>
+    void dispatch(stepTaken(createPlot(world, drawn)));
 
 export const setDraft =
-  (draft: Draft): CanvasThunk =>
-  (dispatch, _, world) => {
-    if (draft.points.length > LIMITS.verticesPerPlot) return world.refuse('too-many-points');
-    dispatch(takeStep({ draft }));
-  };
-
-export const cancelDraft = (): CanvasThunk => takeStep({ draft: null });
-
-/** Turns a draft into a plot. One that cannot be a plot yet is kept, and false is returned. */
-export const finishDraft =
-  (traced?: Draft): CanvasThunk<boolean> =>
+  (draft: Draft | null): CanvasThunk =>
   (dispatch, getState, world) => {
-    const draft = traced ?? getState().draft;
-    if (!draft) return true;
-    const problem =
-      draft.points.length > LIMITS.verticesPerPlot
-        ? 'too-many-points'
-        : geometryProblem(draft.shape, draft.points);
-    if (problem) {
-      if (traced) dispatch(takeStep({ draft }));
-      world.refuse(problem);
-      return false;
-    }
-    const plot = newPlot(world, { ...draft, points: distinctVertices(draft.shape, draft.points) });
-    dispatch(takeStep({ draft: null, plot }));
-    return true;
+    if (draft && draft.points.length > LIMITS.verticesPerPlot) world.refuse('too-many-points');
+    else dispatch(stepTaken({ of: 'draft', before: getState().draft, after: draft }));
   };
+
+export const cancelDraft = () => setDraft(null);
+
+/** Turns the draft into a plot. One that cannot be a plot yet is kept, and false is returned. */
+export const finishDraft =
+  (reshape = (points: SheetPoint[]) => points): CanvasThunk<boolean> =>
+  (dispatch, getState, world) => {
+    const { draft } = getState();
+    if (!draft) return true;
+    const drawn = { ...draft, points: reshape(draft.points) };
+    const problem = problemWith(drawn);
+    if (problem) world.refuse(problem);
+    else dispatch(draftFinished(createPlot(world, drawn)));
+    return !problem;
+  };
+
+/** Takes the draft's two vertices as opposite corners. */
+export const finishRectangle = () =>
+  finishDraft(([a, b]) => [a, { x: b.x, y: a.y }, b, { x: a.x, y: b.y }]);
 
 /** Choosing another type first finishes what is being drawn, so nothing is lost or retyped. */
 export const chooseType =
@@ -106,17 +79,61 @@ export const chooseType =
   };
 
 export type PlotEdit = Partial<
-  Pick<Plot, 'repairTypeId' | 'count' | 'note' | 'points' | 'deleted'>
+  Pick<Plot, 'repairTypeId' | 'count' | 'measured' | 'note' | 'points' | 'deleted'>
 >;
 
 export const editPlot =
   (plotId: string, edit: PlotEdit): CanvasThunk =>
-  (dispatch, getState, world) => {
-    const plot = world.plot(plotId);
-    const type = world.types().find(({ id }) => id === plot?.repairTypeId);
-    if (!plot || plot.deleted || !type) return world.refuse('not-found');
-    const points = edit.points ? distinctVertices(type.shape, edit.points) : plot.points;
-    const problem = edit.points && geometryProblem(type.shape, points);
+  (dispatch, _, world) => {
+    const before = world.plot(plotId);
+    const shape = world.types().find(({ id }) => id === before?.repairTypeId)?.shape;
+    if (!before || before.deleted || !shape) return world.refuse('not-found');
+    const problem = edit.points && problemWith({ shape, points: edit.points });
     if (problem) return world.refuse(problem);
-    dispatch(takeStep({ draft: getState().draft, plot: { ...plot, ...edit, points } }, plot));
+    const after = { ...before, ...edit };
+    if (edit.points) after.points = distinctVertices(shape, edit.points);
+    const changed = changesBetween('plot', before, after);
+    if (Object.keys(changed).length === 0) return;
+    world.savePlot({ id: plotId, ...changed });
+    dispatch(stepTaken({ of: 'plot', before, after }));
   };
+
+/** Changes only what the step changed, and nothing that a colleague has changed since. */
+function replay(world: CanvasWorld, from: Plot, to: Plot): boolean {
+  const ours = changesBetween('plot', from, to);
+  const theirs = changesBetween('plot', from, world.plot(from.id) ?? from);
+  const overtaken = Object.keys(theirs).some(
+    (field) => field in ours || field === 'deleted' || to.deleted,
+  );
+  if (overtaken) world.refuse('plot-changed');
+  else world.savePlot({ id: to.id, ...ours });
+  return !overtaken;
+}
+
+export const undo = (): CanvasThunk => (dispatch, getState, world) => {
+  const step = getState().past.at(-1);
+  const holds = step?.of !== 'plot' || replay(world, step.after, step.before);
+  dispatch(holds ? stepUndone() : stepDropped('past'));
+};
+
+export const redo = (): CanvasThunk => (dispatch, getState, world) => {
+  const step = getState().future.at(-1);
+  const holds = step?.of !== 'plot' || replay(world, step.before, step.after);
+  dispatch(holds ? stepRedone() : stepDropped('future'));
+};
+
+/** With its last plot gone, the type in front would leave nothing but faded marks. */
+export const dropEmptyFocus = (): CanvasThunk => (dispatch, getState, world) => {
+  const { focusTypeId } = getState();
+  if (focusTypeId && !world.plots().some(({ repairTypeId }) => repairTypeId === focusTypeId)) {
+    dispatch(canvasActions.focusCleared());
+  }
+};
+
+const EDITED = ['repairTypeId', 'count', 'measured', 'note', 'points', 'deleted'] as const;
+const changesBetween = (_: 'plot', from: Plot, to: Plot): Partial<Plot> =>
+  Object.fromEntries(
+    EDITED.filter(
+      (name) => JSON.stringify(from[name] ?? null) !== JSON.stringify(to[name] ?? null),
+    ).map((name) => [name, to[name]]),
+  );

@@ -1,43 +1,70 @@
 import {
   distance,
+  FINGER_REACH,
   MIN_VERTICES,
-  plotAt,
+  plotNear,
+  plotUnderInk,
   toScreen,
-  type MarkSize,
   type Placement,
   type RepairType,
   type ScreenPoint,
   type SheetPoint,
+  type TouchableTag,
 } from '@repair-record/core';
 import { canvasActions, type CanvasState, type Draft } from './canvasSlice';
-import { finishDraft, placePoint, setDraft } from './canvasSteps';
+import { addPlot, cancelDraft, finishDraft, problemWith, setDraft } from './canvasSteps';
 import type { CanvasThunk } from './canvasStore';
 
 // In screen points, the same at every zoom.
-const CLOSING_REACH = 18;
-const DOUBLE_TAP_REACH = 3;
+/** Two taps this close were aimed at one spot. */
+const SAME_SPOT = 7;
+const CLOSING_REACH = { most: 18, shareOfEdge: 0.4 };
+const DOUBLE_TAP_MS = 400;
 
 export interface Tap {
   at: ScreenPoint;
   /** Null when the tap missed the drawing. */
   spot: SheetPoint | null;
-  long: boolean;
+  time: number;
   placement: Placement;
-  markSize: MarkSize;
+  tags: readonly TouchableTag[];
+  symbolSize: number;
 }
 
 export const chosenType = ({ typeId }: Pick<CanvasState, 'typeId'>, types: readonly RepairType[]) =>
   types.find((type) => type.id === typeId && !type.archived);
 
+/** It shrinks with the shortest edge, so that a narrow strip keeps its last corner. */
+function closingReach(corners: ScreenPoint[]): number {
+  const shortest = Math.min(...corners.slice(1).map((to, i) => distance(corners[i], to)));
+  return Math.max(SAME_SPOT, Math.min(CLOSING_REACH.most, shortest * CLOSING_REACH.shareOfEdge));
+}
+
 const extendDraft =
-  (draft: Draft, { at, spot, long, placement }: Tap): CanvasThunk =>
+  (draft: Draft, { at, spot, time, placement }: Tap): CanvasThunk =>
   (dispatch) => {
-    const gapTo = (index: number) => distance(toScreen(draft.points[index], placement), at);
-    const closable = draft.shape === 'area' && draft.points.length >= MIN_VERTICES.area;
-    if (closable && !long && gapTo(0) <= CLOSING_REACH) dispatch(finishDraft());
-    else if (spot && gapTo(draft.points.length - 1) > DOUBLE_TAP_REACH) {
+    if (!spot) return;
+    const corners = draft.points.map((point) => toScreen(point, placement));
+    const landed = toScreen(spot, placement);
+    const toLast = distance(corners[corners.length - 1], landed);
+    const toFirst = Math.min(distance(corners[0], at), distance(corners[0], landed));
+    if (draft.shape === 'area' && toFirst < toLast && toFirst <= closingReach(corners)) {
+      const closed = corners.length >= MIN_VERTICES.area && dispatch(finishDraft());
+      if (closed) dispatch(canvasActions.areaClosed({ spot, time }));
+    } else if (toLast > SAME_SPOT) {
       dispatch(setDraft({ ...draft, points: [...draft.points, spot] }));
     }
+  };
+
+/** Places a point of the chosen type, or the first vertex of a line or area. */
+export const plotAtSpot =
+  (spot: SheetPoint): CanvasThunk =>
+  (dispatch, getState, world) => {
+    const type = chosenType(getState(), world.types());
+    if (!type) return;
+    const { id: repairTypeId, shape } = type;
+    if (shape === 'point') dispatch(addPlot({ repairTypeId, shape, points: [spot] }));
+    else dispatch(setDraft({ repairTypeId, shape, points: [spot] }));
   };
 
 export const tapCanvas =
@@ -46,26 +73,44 @@ export const tapCanvas =
     const state = getState();
     if (state.draft) return dispatch(extendDraft(state.draft, tap));
 
-    const type = chosenType(state, world.types());
-    const visibleTypes = world.types().filter(({ id }) => !state.hiddenTypeIds.includes(id));
-    const alwaysPlaces = type && tap.long;
-    const hit = alwaysPlaces
-      ? undefined
-      : plotAt(world.plots(), visibleTypes, { ...tap, exact: type !== undefined });
-    if (hit || !type || !tap.spot) {
-      dispatch(canvasActions.plotSelected(hit?.id ?? null));
-    } else if (type.shape === 'point') {
-      dispatch(placePoint(type.id, tap.spot));
-    } else {
-      dispatch(setDraft({ repairTypeId: type.id, shape: type.shape, points: [tap.spot] }));
+    const { at, spot, placement } = tap;
+    const gapTo = (point: SheetPoint) => distance(toScreen(point, placement), at);
+    const { closingTap } = state;
+    if (closingTap && tap.time - closingTap.time < DOUBLE_TAP_MS) {
+      if (gapTo(closingTap.spot) <= FINGER_REACH) return;
     }
+
+    const types = world.types().filter(({ id }) => !state.hiddenTypeIds.includes(id));
+    const shown = { ...tap, types, plots: world.plots() };
+    const type = chosenType(state, types);
+    if (!type) return void dispatch(canvasActions.plotSelected(plotNear(at, shown)?.id ?? null));
+
+    // The point just made may have no room for its symbol, but a double tap must not repeat it.
+    const made = state.madeId ? world.plot(state.madeId) : undefined;
+    const repeats = made?.points.length === 1 && gapTo(made.points[0]) <= SAME_SPOT;
+    const hit = repeats ? made : plotUnderInk(at, shown, tap.symbolSize);
+    const tracing = state.tracing && type.shape !== 'point';
+    if (spot && !hit && !tracing) return dispatch(plotAtSpot(spot));
+
+    dispatch(canvasActions.plotSelected(hit?.id ?? null));
+    if (hit && !tracing) dispatch(canvasActions.spotOffered(spot));
+    if (spot && !hit && !state.selectedId) world.hint('tapWhileTracing');
   };
 
-/** A stroke is a whole plot, unless it carries on from vertices that were tapped. */
+/**
+ * A stroke is a plot of its own. It leaves an unfinished plot alone, unless that could never be
+ * finished as it stands: a stray vertex, or the crossed outline that this stroke replaces.
+ */
 export const addTrace =
   (stroke: Draft): CanvasThunk =>
-  (dispatch, getState) => {
+  (dispatch, getState, world) => {
     const { draft } = getState();
-    if (draft) dispatch(setDraft({ ...draft, points: [...draft.points, ...stroke.points] }));
-    else dispatch(finishDraft(stroke));
+    if (draft && problemWith(draft)) {
+      dispatch(cancelDraft());
+      world.hint('draftDropped');
+    }
+    const problem = problemWith(stroke);
+    if (!problem) return dispatch(addPlot(stroke));
+    world.refuse(problem);
+    if (problem === 'edges-cross' && !getState().draft) dispatch(setDraft(stroke));
   };

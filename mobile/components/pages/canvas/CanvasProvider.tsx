@@ -1,9 +1,13 @@
+import type { Camera } from '@repair-record/core';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
-import { toastError, toastProblem } from '@/components/common/overlays/toasts';
+import { toastError, toastHint, toastProblem } from '@/components/common/overlays/toasts';
+import { i18n } from '@/locales';
 import { describeProblem } from '@/services/describeError';
 import { newId } from '@/services/newId';
-import { createCanvasStore } from '@/services/store/canvasStore';
+import { remember, useRemembered } from '@/services/storage/useRemembered';
+import { dropEmptyFocus } from '@/services/store/canvasSteps';
+import { createCanvasStore, type KeptState } from '@/services/store/canvasStore';
 import { currentReplica, save } from '@/services/sync/current';
 import { useCanvasPreferences } from './canvasPreferences';
 import { useKeptDraft } from './useKeptDraft';
@@ -13,11 +17,10 @@ interface Props {
   children: ReactNode;
 }
 
-function StoreProvider({
-  drawingId,
-  children,
-  kept,
-}: Props & { kept: ReturnType<typeof useKeptDraft> }) {
+/** The system may end the app behind a locked screen, so these are kept on the device. */
+const KEPT = ['draft', 'camera'] as const;
+
+function StoreProvider({ drawingId, children, ...kept }: Props & KeptState) {
   const [store] = useState(() =>
     createCanvasStore(
       {
@@ -25,30 +28,33 @@ function StoreProvider({
         types: () => currentReplica().types(),
         plots: () => currentReplica().plotsOf(drawingId),
         plot: (id) => currentReplica().latest('plot', id),
-        savePlot: (plot) => save('plot', plot),
+        savePlot: (plot) => save('plot', { ...currentReplica().latest('plot', plot.id)!, ...plot }),
         newId,
         refuse: (problem) => toastProblem(describeProblem(problem)),
+        hint: (hint) => toastHint(i18n.t(`canvas.${hint}`)),
       },
-      kept.value,
+      kept,
     ),
   );
 
-  // The system may end the app behind a locked screen, so each vertex is kept on the device.
-  const { remember } = kept;
   useEffect(() => {
-    let stored = store.getState().draft;
+    let last = store.getState();
     return store.subscribe(() => {
-      const { draft } = store.getState();
-      if (draft !== stored) remember((stored = draft)).catch(toastError);
+      const state = store.getState();
+      for (const part of KEPT.filter((name) => state[name] !== last[name])) {
+        remember(`${part}/${drawingId}`, state[part]).catch(toastError);
+      }
+      last = state;
     });
-  }, [store, remember]);
-
+  }, [store, drawingId]);
+  useEffect(() => currentReplica().subscribe(() => store.dispatch(dropEmptyFocus())), [store]);
   return <Provider store={store}>{children}</Provider>;
 }
 
-/** The tool state of one drawing, beginning with any plot that was left unfinished. */
+/** The tool state of one drawing, beginning where it was left and with any unfinished plot. */
 export function CanvasProvider(props: Props) {
-  const kept = useKeptDraft(props.drawingId);
-  const { loaded } = useCanvasPreferences();
-  return loaded && kept.loaded && <StoreProvider {...props} kept={kept} />;
+  const draft = useKeptDraft(props.drawingId);
+  const camera = useRemembered<Camera>(`camera/${props.drawingId}`);
+  const loaded = useCanvasPreferences().loaded && draft.loaded && camera.loaded;
+  return loaded && <StoreProvider {...props} draft={draft.value} camera={camera.value} />;
 }

@@ -1,44 +1,55 @@
 import type { Drawing } from '@repair-record/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Inline } from '@/components/common/Inline';
-import { useNarrow } from '@/components/layout/useNarrow';
-import { colours, sizes } from '@/constants/theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { colours } from '@/constants/theme';
 import { useCanvas } from '@/services/store/canvasStore';
+import { barHeight, BarRoom, BarRows, roomIn, type Room } from './bar/BarRows';
+import { DrawingTools } from './bar/DrawingTools';
+import { ModeLabel } from './bar/ModeLabel';
+import { PlotEditor } from './bar/PlotEditor';
+import { RemovedPlot } from './bar/RemovedPlot';
 import { useRepairType, useSelectedPlot } from './canvasHooks';
-import { DrawingTools } from './DrawingTools';
-import { ModeLabel } from './ModeLabel';
-import { PlotEditor } from './PlotEditor';
 
 function Mode({ drawing }: { drawing: Drawing }) {
   const { t } = useTranslation();
   const selected = useSelectedPlot(drawing.id);
-  const hasDraft = useCanvas((state) => state.draft !== null);
+  const removed = useCanvas((state) => state.removed);
   const typeId = useCanvas((state) => state.typeId);
-  const type = useRepairType(selected?.repairTypeId ?? typeId);
+  const type = useRepairType((selected ?? removed)?.repairTypeId ?? typeId);
+  const usable = useCanvas((state) => !type?.archived || state.draft !== null);
   if (type && selected) return <PlotEditor drawing={drawing} plot={selected} type={type} />;
-  if (type && (hasDraft || !type.archived)) return <DrawingTools drawing={drawing} type={type} />;
-  return <ModeLabel drawingId={drawing.id} detail={t('canvas.selectHint')} />;
+  if (type && removed) return <RemovedPlot drawing={drawing} plot={removed} type={type} />;
+  if (type && usable) return <DrawingTools drawing={drawing} type={type} />;
+  const detail = type ? t('canvas.typeArchived', { name: type.name }) : t('canvas.selectHint');
+  const title = t('canvas.selectMode');
+  return (
+    <BarRows
+      label={<ModeLabel drawingId={drawing.id} {...{ title, detail }} isProblem={!!type} />}
+    />
+  );
 }
 
 /** Says what a tap will do. Its height never changes, so the drawing never shifts under a finger. */
 export function ModeBar({ drawing }: { drawing: Drawing }) {
-  const rows = useNarrow() ? 2 : 1;
-  const height =
-    sizes.largeButton * rows * Math.max(1, useWindowDimensions().fontScale) + sizes.gap;
+  const { width, fontScale } = useWindowDimensions();
+  const [measured, setMeasured] = useState<Room>();
+  const room = measured ?? roomIn(width, fontScale);
   return (
-    <Inline wrap={rows > 1} style={[styles.bar, { height }]}>
-      <Mode drawing={drawing} />
-    </Inline>
+    <View
+      testID="bar"
+      style={[styles.bar, { height: barHeight(room, fontScale) }]}
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A screen that another covers measures nothing.
+        const found = layout.width > 0 ? roomIn(layout.width, fontScale) : room;
+        if (found !== room) setMeasured(found);
+      }}
+    >
+      <BarRoom value={room}>
+        <Mode drawing={drawing} />
+      </BarRoom>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  bar: {
-    alignContent: 'center',
-    gap: 8,
-    paddingHorizontal: 8,
-    borderTopWidth: 1,
-    borderColor: colours.track,
-  },
-});
+const styles = StyleSheet.create({ bar: { borderTopWidth: 1, borderColor: colours.track } });

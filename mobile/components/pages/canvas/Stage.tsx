@@ -1,52 +1,63 @@
-import {
-  distance,
-  FINGER_REACH,
-  type Drawing,
-  type Placement,
-  type ScreenPoint,
-} from '@repair-record/core';
-import { useEffect, useRef } from 'react';
-import { DOUBLE_TAP_MS } from '@/components/common/overlays/tapShield';
-import { cameraOn } from '@/components/pages/viewer/camera';
+import { MARK_SIZES, type Drawing, type TouchableTag } from '@repair-record/core';
+import { useEffect, useRef, useState } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
 import { spotUnder } from '@/components/pages/viewer/pointing';
 import { Viewer, type ViewerHandle } from '@/components/pages/viewer/Viewer';
-import { useCanvas, useCanvasStore } from '@/services/store/canvasStore';
+import { createObservable } from '@/services/observable';
+import { canvasActions } from '@/services/store/canvasSlice';
+import { useCanvasStore } from '@/services/store/canvasStore';
 import { tapCanvas } from '@/services/store/canvasTouches';
+import { claimDrag, mayTakeDrags, type Preview } from './canvasDrags';
 import { useCanvasPreferences } from './canvasPreferences';
-import { EditingLayer } from './EditingLayer';
+import { DraftLayer } from './DraftLayer';
 import { PlotsLayer } from './PlotsLayer';
-import { useCanvasDrags } from './useCanvasDrags';
+import { SelectionLayer } from './SelectionLayer';
 
-/** The drawing with its marks. */
+/** The drawing with its marks. It follows the store without rendering, so a tap costs it nothing. */
 export function Stage({ drawing }: { drawing: Drawing }) {
-  const { dispatch, getState } = useCanvasStore();
+  const { dispatch, getState, subscribe } = useCanvasStore();
   const { markSize } = useCanvasPreferences();
   const viewer = useRef<ViewerHandle>(null);
+  const shownTags = useRef<readonly TouchableTag[]>([]);
+  const [preview] = useState(() => createObservable<Preview | null>(null));
+  const takesDrags = useSharedValue(mayTakeDrags(getState()));
 
-  const closing = useRef({ at: { x: 0, y: 0 }, time: -Infinity });
-
-  function tap(at: ScreenPoint, placement: Placement, long = false) {
-    // A double tap that closes an area must not begin the next one.
-    const { current: last } = closing;
-    if (performance.now() - last.time < DOUBLE_TAP_MS && distance(at, last.at) < FINGER_REACH)
-      return;
-    const wasDrawing = getState().draft !== null;
-    dispatch(tapCanvas({ at, spot: spotUnder(at, placement), long, placement, markSize }));
-    if (wasDrawing && !getState().draft) closing.current = { at, time: performance.now() };
-  }
-  const { preview, claimDrag } = useCanvasDrags(drawing.id, tap);
-  const sight = useCanvas((state) => state.sight);
   useEffect(() => {
-    if (sight) viewer.current?.jump(cameraOn(sight.points));
-  }, [sight]);
+    let { sight: shown } = getState();
+    return subscribe(() => {
+      const { sight } = getState();
+      takesDrags.set(mayTakeDrags(getState()));
+      if (sight && sight !== shown) viewer.current?.show((shown = sight));
+    });
+  }, [getState, subscribe, takesDrags]);
 
   const layer = { drawingId: drawing.id, markSize, preview };
   return (
-    <Viewer ref={viewer} drawing={drawing} onTap={tap} claimDrag={claimDrag}>
+    <Viewer
+      ref={viewer}
+      drawing={drawing}
+      startAt={getState().camera ?? undefined}
+      onRest={(camera) => dispatch(canvasActions.cameraRested(camera))}
+      takesDrags={takesDrags}
+      claimDrag={(from, placement) => dispatch(claimDrag(from, placement, preview.set))}
+      onTap={(at, placement) =>
+        dispatch(
+          tapCanvas({
+            at,
+            placement,
+            spot: spotUnder(at, placement),
+            time: performance.now(),
+            tags: shownTags.current,
+            symbolSize: MARK_SIZES[markSize].symbolSize,
+          }),
+        )
+      }
+    >
       {(frame) => (
         <>
+          <SelectionLayer {...layer} {...frame} />
           <PlotsLayer {...layer} {...frame} />
-          <EditingLayer {...layer} {...frame} />
+          <DraftLayer {...layer} {...frame} />
         </>
       )}
     </Viewer>

@@ -4,9 +4,12 @@ import { useCanvas } from '@/services/store/canvasStore';
 import { useRepairTypes, useReplica } from '@/services/sync/hooks';
 import { drawingTotals } from '@/services/totals';
 
+export const usePlot = (drawingId: string, plotId: string | null): Plot | undefined =>
+  useReplica((replica) => (plotId ? replica.plotOn(drawingId, plotId) : undefined));
+
 export function useSelectedPlot(drawingId: string): Plot | undefined {
   const selectedId = useCanvas((state) => state.selectedId);
-  return useReplica((replica) => replica.plotOn(drawingId, selectedId ?? ''));
+  return usePlot(drawingId, selectedId);
 }
 
 export const useRepairType = (typeId: string | null | undefined) =>

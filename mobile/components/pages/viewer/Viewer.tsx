@@ -1,18 +1,15 @@
-import type { Drawing, Placement, ScreenPoint, Viewport } from '@repair-record/core';
-import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import type { Drawing, Placement, Viewport } from '@repair-record/core';
+import { useImperativeHandle, useMemo, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Notice } from '@/components/common/Notice';
 import { useDrawingImage } from '@/services/sync/drawingImages';
-import { FIT, middleOf, SHEET, transformBetween, type Camera } from './camera';
+import { placeDrawing, SHEET, transformBetween } from './camera';
 import { DrawingImage } from './DrawingImage';
 import { ownLayer } from './ownLayer';
-import type { Drag } from './touchTracker';
-import { useCamera } from './useCamera';
-import { useViewerTouches } from './useViewerTouches';
-import { useBrowserInput } from './useBrowserInput';
+import { TouchSurface } from './TouchSurface';
+import { useCamera, type CameraControls, type CameraOptions } from './useCamera';
 import { useViewport } from './useViewport';
 import { ZoomButtons } from './ZoomButtons';
 
@@ -22,78 +19,52 @@ export interface Frame {
   viewport: Viewport;
 }
 
-export interface ViewerHandle {
-  jump: (camera: Camera, shiftX?: number) => void;
-  current: () => Placement;
-}
+export type ViewerHandle = Pick<CameraControls, 'jump' | 'show' | 'current'>;
 
-interface Props {
+interface Props extends CameraOptions {
   drawing: Drawing;
-  onTap: (at: ScreenPoint, placement: Placement, long: boolean) => void;
-  claimDrag: (from: ScreenPoint, placement: Placement) => Drag | null;
   children: (frame: Frame) => ReactNode;
   ref?: Ref<ViewerHandle>;
 }
 
 function MeasuredViewer({
-  drawing,
-  onTap,
-  claimDrag,
+  drawing: { name, imageRef, widthPx, heightPx },
   children,
   ref,
   viewport,
+  ...options
 }: Props & { viewport: Viewport }) {
   const { t } = useTranslation();
-  const image = useDrawingImage(drawing.imageRef);
-  const { resting, placement, live, controls } = useCamera(drawing, viewport);
-  const surface = useRef<View>(null);
+  const image = useDrawingImage(imageRef);
+  const size = useMemo(() => ({ ...viewport, widthPx, heightPx }), [viewport, widthPx, heightPx]);
+  const { placement, controls } = useCamera(size, options);
   useImperativeHandle(ref, () => controls, [controls]);
-  useBrowserInput(surface, controls);
-  const gesture = useViewerTouches({
-    tap: (at, long) => onTap(at, controls.current(), long),
-    claimDrag: (from) => claimDrag(from, controls.current()),
-    moveCamera: controls.move,
-    settleCamera: controls.settle,
-    restoreCamera: () => controls.follow(resting),
-  });
+  const { camera, room } = controls;
   const followsFingers = useAnimatedStyle(() => ({
-    transform: transformBetween(SHEET, live.get()),
+    transform: transformBetween(SHEET, placeDrawing(camera.get(), room.get())),
   }));
-
-  const zoom = (scale: number) => {
-    controls.move({ from: middleOf(viewport), to: middleOf(viewport), scale });
-    controls.settle();
-  };
 
   // The layers undo the sheet's transform as it stood when they were drawn. At rest the two cancel
   // out; in a gesture the layers ride along; and a redraw swaps both in one frame, with no flicker.
   return (
     <>
-      <GestureDetector gesture={gesture}>
-        <View
-          ref={surface}
-          testID="viewer"
-          aria-label={drawing.name}
-          collapsable={false}
-          style={styles.surface}
-        >
-          <Animated.View testID="sheet" style={[styles.sheet, followsFingers]}>
-            <View
-              testID="layers"
-              style={[styles.layers, viewport, { transform: transformBetween(placement, SHEET) }]}
-            >
-              <DrawingImage uri={image.uri} placement={placement} />
-              {children({ placement, viewport })}
-            </View>
-          </Animated.View>
-        </View>
-      </GestureDetector>
+      <TouchSurface controls={controls} testID="viewer" aria-label={name} style={styles.surface}>
+        <Animated.View testID="sheet" style={[styles.sheet, followsFingers]}>
+          <View
+            testID="layers"
+            style={[styles.layers, viewport, { transform: transformBetween(placement, SHEET) }]}
+          >
+            <DrawingImage uri={image.uri} placement={placement} />
+            {children({ placement, viewport })}
+          </View>
+        </Animated.View>
+      </TouchSurface>
       {image.status === 'missing' && (
         <View style={styles.notice}>
           <Notice text={t('drawings.notDownloaded')} />
         </View>
       )}
-      <ZoomButtons onZoom={zoom} onFit={() => controls.jump(FIT)} />
+      <ZoomButtons controls={controls} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import {
-  screenBounds,
-  toSheet,
+  toScreen,
+  type Camera,
   type ImageSize,
   type Placement,
   type ScreenPoint,
@@ -8,12 +8,10 @@ import {
   type Viewport,
 } from '@repair-record/core';
 
-/** What is looked at, free of the viewport's size, so turning the tablet keeps the spot. */
-export interface Camera {
-  /** 1 fits the whole drawing. */
-  zoom: number;
-  centre: SheetPoint;
-}
+// A worklet runs on the UI thread, and can call only the worklets that stand above it.
+
+/** All that a camera needs to place a drawing. */
+export type Room = ImageSize & Viewport;
 
 // The image is laid out once at this size, a whole number of pixels at every screen density, and
 // only transformed after that. A rounded layout would drift from the marks at high zoom.
@@ -24,32 +22,29 @@ const ZOOM_RANGE = { min: 0.8, max: 15 };
 const FIT_MARGIN = 12;
 /** How far past the drawing's edge the centre may go, as a share of the viewport. */
 const OVERSHOOT = 0.35;
+const VISITING_ZOOM = 4;
 
-const clamp = (value: number, min: number, max: number) => Math.min(max, Math.max(min, value));
+function clamp(value: number, min: number, max: number): number {
+  'worklet';
+  return Math.min(max, Math.max(min, value));
+}
 
 export const clampToSheet = ({ x, y }: SheetPoint): SheetPoint => ({
   x: clamp(x, 0, 1),
   y: clamp(y, 0, 1),
 });
 
-export const middleOf = ({ width, height }: Viewport): ScreenPoint => ({
-  x: width / 2,
-  y: height / 2,
-});
-
-export function placeDrawing(
-  { zoom, centre }: Camera,
-  image: ImageSize,
-  viewport: Viewport,
-): Placement {
-  const room = (length: number) => Math.max(1, length - 2 * FIT_MARGIN);
-  const scale =
-    zoom * Math.min(room(viewport.width) / image.widthPx, room(viewport.height) / image.heightPx);
-  const width = image.widthPx * scale;
-  const height = image.heightPx * scale;
+export function placeDrawing({ zoom, centre }: Camera, room: Room): Placement {
+  'worklet';
+  const fitted = Math.min(
+    Math.max(1, room.width - 2 * FIT_MARGIN) / room.widthPx,
+    Math.max(1, room.height - 2 * FIT_MARGIN) / room.heightPx,
+  );
+  const width = room.widthPx * fitted * zoom;
+  const height = room.heightPx * fitted * zoom;
   return {
-    left: viewport.width / 2 - centre.x * width,
-    top: viewport.height / 2 - centre.y * height,
+    left: room.width / 2 - centre.x * width,
+    top: room.height / 2 - centre.y * height,
     width,
     height,
   };
@@ -62,37 +57,52 @@ export interface CameraMove {
   scale: number;
 }
 
-export function moveCamera(
-  camera: Camera,
-  move: CameraMove,
-  image: ImageSize,
-  viewport: Viewport,
-): Camera {
-  const held = toSheet(move.from, placeDrawing(camera, image, viewport));
-  const zoom = clamp(camera.zoom * move.scale, ZOOM_RANGE.min, ZOOM_RANGE.max);
-  const { width, height } = placeDrawing({ ...camera, zoom }, image, viewport);
-  // The drawing can be drawn out from under the legend, but never pushed out of sight.
-  const spareX = (OVERSHOOT * viewport.width) / width;
-  const spareY = (OVERSHOOT * viewport.height) / height;
-  const centre = {
-    x: clamp(held.x + (viewport.width / 2 - move.to.x) / width, -spareX, 1 + spareX),
-    y: clamp(held.y + (viewport.height / 2 - move.to.y) / height, -spareY, 1 + spareY),
+export function moveCamera(camera: Camera, { from, to, scale }: CameraMove, room: Room): Camera {
+  'worklet';
+  const before = placeDrawing(camera, room);
+  const zoom = clamp(camera.zoom * scale, ZOOM_RANGE.min, ZOOM_RANGE.max);
+  const after = placeDrawing({ zoom, centre: camera.centre }, room);
+  const centreAlong = (axis: 'x' | 'y', edge: 'left' | 'top', side: 'width' | 'height') => {
+    const held = (from[axis] - before[edge]) / before[side];
+    const spare = (OVERSHOOT * room[side]) / after[side];
+    return clamp(held + (room[side] / 2 - to[axis]) / after[side], -spare, 1 + spare);
   };
+  const centre = { x: centreAlong('x', 'left', 'width'), y: centreAlong('y', 'top', 'height') };
   return { zoom, centre };
 }
 
-const VISITING_ZOOM = 3;
+export function zoomCamera(camera: Camera, scale: number, room: Room): Camera {
+  const middle = { x: room.width / 2, y: room.height / 2 };
+  return moveCamera(camera, { from: middle, to: middle, scale }, room);
+}
 
-/** Close enough to see a plot, and far enough to see all of it. */
-export function cameraOn(points: readonly SheetPoint[]): Camera {
-  const { left, top, right, bottom } = screenBounds(points, {
-    left: 0,
-    top: 0,
-    width: 1,
-    height: 1,
-  });
-  const zoom = clamp(0.5 / Math.max(right - left, bottom - top), FIT.zoom, VISITING_ZOOM);
-  return { zoom, centre: { x: (left + right) / 2, y: (top + bottom) / 2 } };
+export function extentOf(points: readonly SheetPoint[]) {
+  const along = (axis: 'x' | 'y') => points.map((point) => point[axis]);
+  const [xs, ys] = [along('x'), along('y')];
+  return {
+    min: { x: Math.min(...xs), y: Math.min(...ys) },
+    max: { x: Math.max(...xs), y: Math.max(...ys) },
+  };
+}
+
+/**
+ * A camera that shows these points. Unless it is to look `closely`, it stays as it is while one of
+ * them is in view, and never zooms in.
+ */
+export function cameraShowing(
+  { points, closely }: { points: readonly SheetPoint[]; closely: boolean },
+  camera: Camera,
+  room: Room,
+): Camera {
+  const placement = placeDrawing(camera, room);
+  const inView = ({ x, y }: ScreenPoint) => x >= 0 && y >= 0 && x <= room.width && y <= room.height;
+  if (!closely && points.some((point) => inView(toScreen(point, placement)))) return camera;
+  const { min, max } = extentOf(points);
+  const closest = closely ? Math.max(camera.zoom, VISITING_ZOOM) : camera.zoom;
+  return {
+    zoom: clamp(0.5 / Math.max(max.x - min.x, max.y - min.y), FIT.zoom, closest),
+    centre: { x: (min.x + max.x) / 2, y: (min.y + max.y) / 2 },
+  };
 }
 
 /** The transform, about the top left corner, that carries one placement onto another. */

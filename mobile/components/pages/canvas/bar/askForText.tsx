@@ -29,6 +29,7 @@ function TextQuestion<Answer>({
           <FormText
             field={field}
             hideLabel
+            autoFocus
             selectTextOnFocus={!input.multiline}
             onSubmitEditing={form.handleSubmit}
             {...input}
