@@ -118,6 +118,18 @@ test('an A1 grid of 0.05 mm lines at 1 mm pitch is about a tenth ink', async () 
   expect(ink).toBeLessThan(0.12);
 });
 
+test('a line of width 0 stays one pixel wide, also in a reduced copy of another page', async () => {
+  const source = await PDFDocument.create();
+  const inner = source.addPage([4800, 1000]);
+  inner.drawLine({ start: { x: 0, y: 500 }, end: { x: 4800, y: 500 }, thickness: 0 });
+  const document = await PDFDocument.create();
+  const page = document.addPage([1200, 600]);
+  page.drawPage(await document.embedPage(inner), { xScale: 0.25, yScale: 0.25 });
+  page.drawLine({ start: { x: 0, y: 400 }, end: { x: 1200, y: 400 }, thickness: 0 });
+  const image = await render(await api.upload('/pdfs', await document.save()), 1);
+  expect(inkOf(image) * image.height).toBeCloseTo(2, 1);
+});
+
 test.each([true, false])(
   'a filled field is drawn (with its own appearance: %s)',
   async (stored) => {

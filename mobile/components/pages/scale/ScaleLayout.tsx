@@ -4,7 +4,7 @@ import { Card } from '@/components/common/Card';
 import { useLandscape } from '@/components/layout/useLandscape';
 import { sizes } from '@/constants/theme';
 
-const PANEL = 350;
+const PANEL = 380;
 
 interface Props {
   viewer: ReactNode;

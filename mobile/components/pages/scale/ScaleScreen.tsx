@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { LiveText } from '@/components/common/LiveText';
-import { Notice } from '@/components/common/Notice';
+import { shieldLastTap } from '@/components/common/overlays/tapShield';
 import { Segmented } from '@/components/common/Segmented';
 import { Text } from '@/components/common/Text';
 import { TextField } from '@/components/common/TextField';
@@ -53,6 +53,8 @@ export function ScaleScreen({ drawing, isNew }: { drawing: Drawing; isNew: boole
   const visit = (index: number) => {
     if (!viewer.current) return;
     const { jump, current } = viewer.current;
+    // A double tap would pass over an end unseen.
+    shieldLastTap();
     Keyboard.dismiss();
     jump(FIT);
     const zoom = Math.max(LEAST_CLOSE_ZOOM, ends.closeWidth() / current().width);
@@ -145,7 +147,9 @@ export function ScaleScreen({ drawing, isNew }: { drawing: Drawing; isNew: boole
         {paper && <Text size="value">{t('drawings.reduced')}</Text>}
         {!!outcome && <Text size="value">{outcome}</Text>}
         {!paper && toCheck === undefined && ends.error > TRUSTED_ERROR && (
-          <Notice text={t('drawings.tooShort', { percent: Math.ceil(ends.error * 100) })} />
+          <Text size="value" tone="waiting">
+            {t('drawings.tooShort', { percent: Math.ceil(ends.error * 100) })}
+          </Text>
         )}
       </ScaleLayout>
     </Page>

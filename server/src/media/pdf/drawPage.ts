@@ -1,6 +1,7 @@
 import { turnSize, type Framing, type ImageSize, type Paper } from '@repair-record/core';
 import sharp from 'sharp';
 import type { ReportProgress } from '../../workers/protocol';
+import { hasLines, widenZeroLines } from './lines';
 import type { Pdfium } from './pdfium';
 
 export interface PageLook extends Framing {
@@ -24,7 +25,6 @@ const DRAW_ANNOTATIONS = 0x01;
 const RGBA_ORDER = 0x10;
 const LIMITED_IMAGE_CACHE = 0x200;
 const FLAGS = DRAW_ANNOTATIONS | RGBA_ORDER | LIMITED_IMAGE_CACHE;
-const [TEXT_OBJECT, IMAGE_OBJECT] = [1, 3];
 const WHITE = 0xffffffff;
 
 function measure(library: Pdfium, page: number, { turn, crop, longEdgePx }: PageLook) {
@@ -40,15 +40,6 @@ function measure(library: Pdfium, page: number, { turn, crop, longEdgePx }: Page
   const mmPerPixel = Math.max(...part) / longEdgePx;
   const [widthPx, heightPx] = part.map((mm) => Math.max(1, Math.round(mm / mmPerPixel)));
   return { widthPx, heightPx, paper: { widthMm, heightMm, mmPerPixel } };
-}
-
-/** A scan or a page of text has no lines to keep thin. */
-function hasLines(library: Pdfium, page: number): boolean {
-  for (let index = library.FPDFPage_CountObjects(page) - 1; index >= 0; index--) {
-    const type = library.FPDFPageObj_GetType(library.FPDFPage_GetObject(page, index));
-    if (type !== TEXT_OBJECT && type !== IMAGE_OBJECT) return true;
-  }
-  return false;
 }
 
 /**
@@ -84,6 +75,7 @@ export async function drawPage(
   const { widthPx, heightPx, paper } = measure(library, page, look);
   const needed = hasLines(library, page) ? Math.ceil(paper.mmPerPixel / FINEST_PEN_MM) : 1;
   const times = Math.min(look.oversampling, needed);
+  if (times > 1) widenZeroLines(library, page, paper.mmPerPixel / MM_PER_POINT);
   const [pageWidth, pageHeight] = [paper.widthMm, paper.heightMm].map((mm) =>
     Math.max(1, Math.round((mm / paper.mmPerPixel) * times)),
   );
