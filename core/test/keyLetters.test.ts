@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { companyKeyLetters, keyIndexesOnSaving } from '../src/marks';
+import { companyKeyLetters, keyIndexesOnSaving } from '../src/legend';
 import { repairTypeSchema, SYMBOLS } from '../src/model';
 import * as v from 'valibot';
 
