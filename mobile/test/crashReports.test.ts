@@ -40,7 +40,7 @@ beforeAll(async () => {
 afterAll(async () => {
   delete process.env.EXPO_PUBLIC_SENTRY_DSN;
   await Sentry.close();
-  sentry.close();
+  sentry.close().closeAllConnections();
 });
 
 test('without a DSN nothing is started', () => {

@@ -3,6 +3,7 @@ import { shareAsync } from 'expo-sharing';
 import { createClient, pointAt } from '@/services/api/createClient';
 import { shareSpreadsheet } from '@/services/platform/shareSpreadsheet';
 import { fileFolder } from '@/services/storage/fileFolder';
+import { ImageCache } from '@/services/sync/ImageCache';
 import { disk } from './support/tabletDisk';
 import { network } from './support/tabletNetwork';
 
@@ -77,4 +78,45 @@ test('a download can be cancelled', async () => {
   await jest.advanceTimersByTimeAsync(1000);
   controller.abort();
   await expect(download).rejects.toMatchObject({ code: 'cancelled' });
+});
+
+describe('drawing images', () => {
+  const asked = () => network.requests.map(({ url }) => url.split('/').at(-1));
+
+  test('wait for the plots, and then come one at a time, the opened drawing first', async () => {
+    for (const ref of ['north', 'east', 'held']) serve(ref, 1);
+    serveSlowly('south', []);
+    disk.files.set(`${disk.documents}/images/held`, 'bytes');
+    const plots = new Promise((resolve) => setTimeout(resolve, 5000));
+    const images = new ImageCache(folder, client, () => plots);
+    for (const ref of ['north', 'east', 'south', 'held']) void images.want(ref);
+    await jest.advanceTimersByTimeAsync(1000);
+    expect([asked(), images.imageOf('held').status]).toEqual([[], 'ready']);
+
+    void images.want('south');
+    await jest.advanceTimersByTimeAsync(10_000);
+    expect(asked()).toEqual(['south']);
+    await jest.advanceTimersByTimeAsync(30_000);
+    expect(asked()).toEqual(['south', 'north', 'east']);
+    expect(images.imageOf('south').status).toBe('missing');
+
+    serve('south', 1);
+    await images.retryMissing();
+    expect(images.imageOf('south').status).toBe('ready');
+  });
+
+  test('are removed with their property, but never while shown or on their way', async () => {
+    const lay = (name) => disk.files.set(`${disk.documents}/images/${name}`, 'bytes');
+    ['held', 'evicted', 'shown', 'abandoned.partial'].forEach(lay);
+    serveSlowly('coming', []);
+    const images = new ImageCache(folder, client);
+    await images.want('shown');
+    void images.want('coming');
+    await jest.advanceTimersByTimeAsync(1000);
+    lay('coming.partial');
+    await images.removeAllBut(new Set(['held']));
+    const names = [...disk.files.keys()].map((uri) => uri.split('/').at(-1));
+    expect(names).toEqual(['held', 'shown', 'coming.partial']);
+    images.stop();
+  });
 });

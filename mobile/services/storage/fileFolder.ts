@@ -5,13 +5,21 @@ import type { FileFolder } from './types';
 export function fileFolder(path: string): FileFolder {
   const folder = () => new Directory(Paths.document, path);
   const fileAt = (name: string) => new File(folder(), name);
+  /** Left out of `names`, so that clearing up never takes a file that is being written. */
+  const filling = new Set<string>();
 
   /** A write can stop halfway, so a file gets its name only once it is whole. */
   async function place(name: string, fill: (partial: File) => Promise<void>) {
     folder().create({ intermediates: true, idempotent: true });
-    const partial = fileAt(`${name}.partial`);
-    await fill(partial);
-    await partial.move(fileAt(name), { overwrite: true });
+    const partialName = `${name}.partial`;
+    filling.add(partialName);
+    try {
+      const partial = fileAt(partialName);
+      await fill(partial);
+      await partial.move(fileAt(name), { overwrite: true });
+    } finally {
+      filling.delete(partialName);
+    }
   }
 
   return {
@@ -20,6 +28,7 @@ export function fileFolder(path: string): FileFolder {
         ? folder()
             .list()
             .map((file) => file.name)
+            .filter((name) => !filling.has(name))
         : [],
     uriOf: async (name) => (fileAt(name).exists ? fileAt(name).uri : undefined),
     download: (name, remote) => place(name, (partial) => downloadToFile(remote, partial)),
