@@ -16,9 +16,6 @@ export const properties = defineText(
     waiting: 'Waiting to send',
     readyOffline: 'Ready offline',
     drawings: 'Drawings',
-    settlement: 'Settlement',
-    breakdown: 'Breakdown Import',
-    export: 'Export',
     deleteTitle: 'Delete {{name}}?',
     deleteMessage:
       'This deletes {{drawings}}, {{plots}} and the settlement items, for everyone. It can be restored for 30 days, from Recently deleted in Settings.',
@@ -37,9 +34,6 @@ export const properties = defineText(
     waiting: '未送信',
     readyOffline: 'オフラインで使用可',
     drawings: '図面',
-    settlement: '精算',
-    breakdown: '内訳の取り込み',
-    export: '書き出し',
     deleteTitle: '{{name}}を削除しますか？',
     deleteMessage:
       '{{drawings}}、プロット{{plots}}、精算項目が全員の端末から削除されます。30日間は、設定の「最近削除した項目」から復元できます。',

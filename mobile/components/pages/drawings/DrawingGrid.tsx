@@ -16,7 +16,8 @@ export function DrawingGrid({ propertyId }: { propertyId: string }) {
   const navigation = useNavigation();
   const drawings = useDrawings(propertyId);
   const uploads = useUploads(propertyId);
-  const columns = Math.min(3, Math.max(1, Math.floor(useWindowDimensions().width / 250)));
+  const { width, fontScale } = useWindowDimensions();
+  const columns = Math.min(3, Math.max(1, Math.floor(width / fontScale / 250)));
   const cell = [styles.cell, { width: `${100 / columns}%` as const }];
   return (
     <>

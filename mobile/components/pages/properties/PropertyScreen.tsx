@@ -23,9 +23,9 @@ import { openPropertyForm } from './PropertyForm';
 
 const TILES = [
   { route: 'Totals', icon: 'sigma', label: 'totals.byDrawing' },
-  { route: 'Settlement', icon: 'calculator-variant-outline', label: 'properties.settlement' },
-  { route: 'Breakdown', icon: 'content-paste', label: 'properties.breakdown' },
-  { route: 'Export', icon: 'file-export-outline', label: 'properties.export' },
+  { route: 'Settlement', icon: 'calculator-variant-outline', label: 'settlement.title' },
+  { route: 'Breakdown', icon: 'content-paste', label: 'breakdown.title' },
+  { route: 'Export', icon: 'file-export-outline', label: 'exporting.title' },
 ] as const;
 
 function Summary({ property }: { property: Property }) {
@@ -90,7 +90,7 @@ export function PropertyScreen({ property }: { property: Property }) {
       <View style={[styles.stack, landscape && styles.columns]}>
         <View style={[styles.stack, landscape && styles.main]}>
           <Summary property={property} />
-          <Inline wrap>
+          <Inline wrap style={styles.tiles}>
             {TILES.map(({ route, icon, label }) => (
               <ListRow
                 key={route}
@@ -118,5 +118,6 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
   main: { flex: 2 },
   aside: { flex: 1 },
+  tiles: { alignItems: 'stretch' },
   tile: { flexGrow: 1, flexBasis: '40%', minWidth: 240, minHeight: sizes.tile },
 });
