@@ -1,6 +1,6 @@
 import polylabel from 'polylabel';
 import { areaPx, lengthPx } from '../geometry/measure';
-import { toScreen, type Placement, type ScreenPoint, type SheetPoint } from '../model/points';
+import type { Placement, ScreenPoint, SheetPoint } from '../model/points';
 import type { Framing } from './figures';
 
 const lengthOn = (points: readonly SheetPoint[], { width, height }: Placement): number =>
@@ -94,12 +94,4 @@ export function visualCentre(ring: readonly SheetPoint[], placement: Placement):
   visualCentres.set(ring, centre);
   return centre;
 }
-
-// Only until hit testing reads the tags.
 export { screenBounds } from './bounds';
-export const symbolAnchors = (
-  shape: string,
-  points: readonly SheetPoint[],
-  placement: Placement,
-  size: string,
-) => (shape === 'point' ? [toScreen(points[0], placement)] : placesAlong([0.5], points, placement));

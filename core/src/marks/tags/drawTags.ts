@@ -26,7 +26,7 @@ function newKit({ labelHeight, leaderWidth, haloWidth, tagHeight }: MarkMetrics)
       stroke: `${LIGHT_INK}B3`,
       strokeWidth: leaderWidth + 1.5 * haloWidth,
     }),
-    leaderFoot: symbolPath({ symbol: 'circle', size: leaderWidth * 1.8 }),
+    leaderFoot: symbolPath({ symbol: 'circle', size: leaderWidth * 2 }),
   };
 }
 

@@ -8,8 +8,10 @@ import { leaderEnd, type Tag } from './tag';
 export const TAG = 1;
 export const LEADER = 2;
 export const PLOT = 4;
-const SEVERAL_PLOTS = 8;
-const SERIAL_SHIFT = 4;
+/** A leader that passed here would seem to end here: at a point's dot, or just beside a tag. */
+export const FALSE_END = 8;
+const SEVERAL_PLOTS = 16;
+const SERIAL_SHIFT = 5;
 
 /** In symbol sizes. The gap is the wider, so that what is apart stays apart on a shifted grid. */
 const CELL = 0.2;
@@ -47,7 +49,7 @@ export class Field {
     const { plot, pen, bounds, isLarge } = figure;
     const { placement, metrics } = this.framing;
     const mark = markOf(figure);
-    if (pen.shape === 'point') return this.fill(bounds, metrics.dotRadius, mark);
+    if (pen.shape === 'point') return this.fill(bounds, metrics.dotRadius, mark | FALSE_END);
     if (pen.shape === 'area' && !isLarge) return this.fill(bounds, 0, mark);
 
     const { points } = plot;
@@ -65,6 +67,7 @@ export class Field {
 
   addTag({ box, leaderFrom }: Tag): void {
     this.fill(boundsOf(box), 0, TAG);
+    this.fill(boundsOf(box), this.gap / 2, FALSE_END);
     if (leaderFrom) this.trace(leaderFrom, leaderEnd(leaderFrom, box), LEADER);
   }
 
@@ -72,7 +75,7 @@ export class Field {
   isClear(box: Box, margin: number, kinds: number, seat?: Figure): boolean {
     const { cells, columns } = this;
     const own = seat ? markOf(seat) : 0;
-    const ignored = ~((TAG | LEADER) & ~kinds);
+    const ignored = ~((TAG | LEADER | FALSE_END) & ~kinds);
     const first = this.column(box.left - margin);
     const span = this.column(box.left + box.width + margin) - first;
     const lastRow = this.row(box.top + box.height + margin);
@@ -95,17 +98,17 @@ export class Field {
     const own = markOf(figure);
     const dx = to.x - from.x;
     const dy = to.y - from.y;
-    const steps = Math.ceil((Math.abs(dx) + Math.abs(dy)) * this.perCell);
+    const steps = Math.ceil(Math.sqrt(dx * dx + dy * dy) * this.perCell * 1.5);
     let crossed = 0;
-    // Stacked plots share the start of their leaders.
-    for (let step = 3; step <= steps; step++) {
+    // It starts on its own dot, and stacked plots share the start of their leaders.
+    for (let step = 5; step <= steps; step++) {
       const share = step / steps;
       const cell =
         cells[this.row(from.y + dy * share) * columns + this.column(from.x + dx * share)];
       if (cell & kinds) return Infinity;
       if (cell !== 0 && cell !== own) crossed++;
     }
-    return crossed / this.perCell;
+    return crossed;
   }
 
   private column(x: number): number {
@@ -121,7 +124,7 @@ export class Field {
   private put(at: number, mark: number): void {
     const cell = this.cells[at];
     const meetsPlot = mark & cell & PLOT && mark >> SERIAL_SHIFT !== cell >> SERIAL_SHIFT;
-    this.cells[at] = cell | (meetsPlot ? SEVERAL_PLOTS : mark);
+    this.cells[at] = cell | (meetsPlot ? SEVERAL_PLOTS | (mark & FALSE_END) : mark);
   }
 
   private fill({ left, top, right, bottom }: Bounds, margin: number, mark: number): void {

@@ -23,7 +23,8 @@ export function placeTags(input: PaperTagsInput): { tags: Tag[]; unplaced: strin
     figures.filter(({ plot }) => numbers.has(plot.id)),
     crowdingAmong(figures, field.bounds, 2 * metrics.symbolSize),
   ).map((figure) => looseTag(figure, input, numbers.get(figure.plot.id)));
-  const tags = findPlaces(wanted, field, [EFFORTS.far, EFFORTS.crossingLeaders, EFFORTS.anywhere]);
+  const { far, crossingLeaders, crossingDots, anywhere } = EFFORTS;
+  const tags = findPlaces(wanted, field, [far, crossingLeaders, crossingDots, anywhere]);
   const placed = new Set(tags.map(({ plotId }) => plotId));
   return { tags, unplaced: [...numbers.keys()].filter((id) => !placed.has(id)) };
 }

@@ -2,7 +2,7 @@ import { encloses } from '../../geometry/measure';
 import { toSheet, type ScreenPoint } from '../../model/points';
 import { boundsOf, extentOf, holdsBox, type Box } from '../bounds';
 import type { Figure } from '../figures';
-import { LEADER, PLOT, TAG, type Field } from './field';
+import { FALSE_END, LEADER, PLOT, TAG, type Field } from './field';
 import { rootsOf } from './roots';
 import { leaderEnd, tagAt, type LooseTag, type Tag } from './tag';
 
@@ -10,6 +10,8 @@ import { leaderEnd, tagAt, type LooseTag, type Tag } from './tag';
 export interface Effort {
   /** The longest leader beyond the plot's own size, in symbol sizes. */
   readonly reach: number;
+  /** How many spots on the plot to try. */
+  readonly roots: number;
   readonly directions: readonly ScreenPoint[];
   /** Each round of places is this many times further out than the last. */
   readonly growth: number;
@@ -24,15 +26,23 @@ const compass = (count: number): ScreenPoint[] =>
     .sort((a, b) => b.x - a.x);
 
 const ANYTHING = TAG | LEADER | PLOT;
-const tidy = { tagAvoids: ANYTHING, leaderAvoids: TAG | LEADER };
-const thorough = { directions: compass(64), growth: 1.08 };
+const tidy = { tagAvoids: ANYTHING, leaderAvoids: TAG | LEADER | FALSE_END };
+const thorough = { roots: 1, directions: compass(64), growth: 1.08 };
 
 export const EFFORTS = {
-  near: { ...tidy, reach: 4.5, directions: compass(12), growth: 1.45 },
-  far: { ...tidy, reach: 9, directions: compass(24), growth: 1.2 },
-  crossingLeaders: { ...thorough, reach: 24, tagAvoids: ANYTHING, leaderAvoids: TAG },
+  near: { ...tidy, roots: 2, reach: 4.5, directions: compass(12), growth: 1.45 },
+  far: { ...tidy, roots: 4, reach: 9, directions: compass(24), growth: 1.2 },
+  crossingLeaders: { ...thorough, reach: 24, tagAvoids: ANYTHING, leaderAvoids: TAG | FALSE_END },
+  crossingDots: { ...thorough, reach: 40, tagAvoids: ANYTHING, leaderAvoids: TAG },
   anywhere: { ...thorough, reach: Infinity, tagAvoids: TAG | PLOT, leaderAvoids: 0 },
-  overPlots: { reach: 12, directions: compass(12), growth: 1.3, tagAvoids: TAG, leaderAvoids: 0 },
+  overPlots: {
+    roots: 1,
+    reach: 12,
+    directions: compass(12),
+    growth: 1.3,
+    tagAvoids: TAG,
+    leaderAvoids: 0,
+  },
 } satisfies Record<string, Effort>;
 
 /** In symbol sizes. Any shorter would not show. */
@@ -94,7 +104,7 @@ function placeBeside(loose: LooseTag, root: ScreenPoint, field: Field, effort: E
 
 /**
  * The one rule for screen and paper. A tag sits on its plot where it fits, and else takes the nearest
- * free place that the first successful effort finds. Each is entered in the field, in this order.
+ * free place that the first successful effort finds. Each is entered in the field.
  */
 export function findPlaces(
   wanted: readonly LooseTag[],
@@ -102,14 +112,19 @@ export function findPlaces(
   efforts: readonly Effort[],
 ): Tag[] {
   const tags: Tag[] = [];
-  for (const loose of wanted) {
-    const roots = rootsOf(loose.figure, field);
-    let tag = seatOn(loose, roots, field);
-    for (let i = 0; !tag && roots.length > 0 && i < efforts.length; i++)
-      tag = placeBeside(loose, roots[0], field, efforts[i]);
-    if (!tag) continue;
+  const enter = (tag: Tag | null): boolean => {
+    if (!tag) return false;
     field.addTag(tag);
     tags.push(tag);
+    return true;
+  };
+  const standing = wanted
+    .map((loose) => ({ loose, roots: rootsOf(loose.figure, field) }))
+    .filter(({ loose, roots }) => !enter(seatOn(loose, roots, field)));
+  for (const { loose, roots } of standing) {
+    efforts.some((effort) =>
+      roots.slice(0, effort.roots).some((root) => enter(placeBeside(loose, root, field, effort))),
+    );
   }
   return tags;
 }

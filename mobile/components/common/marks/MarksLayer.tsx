@@ -3,28 +3,22 @@ import {
   createCanvasMarks,
   type CanvasMarksInput,
   type MarkSize,
-  type Tag,
+  type TouchableTag,
 } from '@repair-record/core';
 import { memo, useLayoutEffect, useState, type RefObject } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SceneView } from './SceneView';
 
-interface Props extends Omit<CanvasMarksInput, 'metrics' | 'drawing'> {
-  drawing?: CanvasMarksInput['drawing'];
+interface Props extends Omit<CanvasMarksInput, 'metrics'> {
   markSize: MarkSize;
   /** Holds the tags that were last drawn. */
-  shownTags?: RefObject<readonly Tag[]>;
+  shownTags?: RefObject<readonly TouchableTag[]>;
 }
 
 /** The marks of a drawing. It stays the size of the viewport, which Android backs with a bitmap. */
-export const MarksLayer = memo(function MarksLayer({
-  markSize,
-  shownTags,
-  drawing = { widthPx: 1, heightPx: 1, metresPerPixel: null },
-  ...input
-}: Props) {
+export const MarksLayer = memo(function MarksLayer({ markSize, shownTags, ...input }: Props) {
   const [marksOf] = useState(createCanvasMarks);
-  const { tags, settled, fresh } = marksOf({ ...input, drawing, metrics: MARK_SIZES[markSize] });
+  const { tags, settled, fresh } = marksOf({ ...input, metrics: MARK_SIZES[markSize] });
   useLayoutEffect(() => {
     if (shownTags) shownTags.current = tags;
   }, [shownTags, tags]);

@@ -15,7 +15,7 @@ interface Props {
 }
 
 const METRICS = markMetrics(17);
-const SIZE = swatchSize(METRICS);
+export const SWATCH_SIZE = swatchSize(METRICS);
 
 // The palette, the legend and the totals all show the same few.
 const sceneOf = weakMapMemoize(
@@ -26,5 +26,5 @@ const sceneOf = weakMapMemoize(
 /** A type's mark. */
 export function Swatch({ type: { shape, colour, symbol }, keyLetter }: Props) {
   const scene = sceneOf(shape, colour, symbol, keyLetter ?? null);
-  return <SceneView testID="swatch" scene={scene} {...SIZE} />;
+  return <SceneView testID="swatch" scene={scene} {...SWATCH_SIZE} />;
 }

@@ -1,13 +1,14 @@
-import type { MarkSize, Tag } from '@repair-record/core';
+import type { MarkSize, TouchableTag } from '@repair-record/core';
 import { useSyncExternalStore, type RefObject } from 'react';
 import { MarksLayer } from '@/components/common/marks/MarksLayer';
 import type { Frame } from '@/components/pages/viewer/Viewer';
 import type { Observable } from '@/services/observable';
+import { activePlotId } from '@/services/store/canvasSlice';
 import { useCanvas } from '@/services/store/canvasStore';
 import { useDrawing, usePlots, useRepairTypes } from '@/services/sync/hooks';
 import { useKeyLetters } from './canvasHooks';
 import { useCanvasPreferences } from './canvasPreferences';
-import type { Preview } from './useCanvasDrags';
+import type { Preview } from './canvasDrags';
 
 export interface LayerProps extends Frame {
   drawingId: string;
@@ -15,17 +16,21 @@ export interface LayerProps extends Frame {
   preview: Observable<Preview | null>;
 }
 
+/** For the one render between a drawing's deletion and its screen's closing. */
+const GONE = { widthPx: 1, heightPx: 1, metresPerPixel: null };
+
 interface Props extends LayerProps {
-  shownTags?: RefObject<readonly Tag[]>;
+  shownTags?: RefObject<readonly TouchableTag[]>;
 }
 
 export function PlotsLayer({ drawingId, preview, ...frame }: Props) {
   const dragging = useSyncExternalStore(preview.subscribe, () => preview.get()?.kind === 'plot');
+  const drawing = useDrawing(drawingId) ?? GONE;
   return (
     <MarksLayer
-      drawing={useDrawing(drawingId)}
+      drawing={drawing}
       quantitiesShown={useCanvasPreferences().quantitiesShown}
-      activePlotId={useCanvas((state) => state.selectedId)}
+      activePlotId={useCanvas(activePlotId)}
       types={useRepairTypes()}
       plots={usePlots(drawingId)}
       keyLetters={useKeyLetters(drawingId)}

@@ -4,20 +4,21 @@ import {
   keyLettersOf,
   legendEntries,
   mostAlike,
+  shortLabels,
   VISIONS,
   type RepairType,
   type Vision,
 } from '@repair-record/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { Inline } from '@/components/common/Inline';
 import { MarksLayer } from '@/components/common/marks/MarksLayer';
 import { Segmented } from '@/components/common/Segmented';
 import { Text } from '@/components/common/Text';
 import { useLandscape } from '@/components/layout/useLandscape';
-import { colours, sizes } from '@/constants/theme';
+import { colours, sizes, textSizes } from '@/constants/theme';
 import { spokenType } from '@/services/quantityText';
 import { WallDrawing } from './WallDrawing';
 import { baysOf, columnsIn, plotsIn } from './wallLayout';
@@ -29,6 +30,7 @@ interface Props {
 
 const WALL_HEIGHT = { landscape: 384, portrait: 240 };
 const MIN_BAY_HEIGHT = 76;
+const MAX_CAPTION_SCALE = 1.3;
 
 /** The letters that these types would carry together on a drawing. */
 const keyLettersAmong = (shown: readonly RepairType[], types: readonly RepairType[]) =>
@@ -62,6 +64,11 @@ export function TypePreview({ draft, types }: Props) {
   // In the list's order, so that neighbours stay where they are as the look changes.
   const neighbours = others.slice(0, bays.length - 1).sort(byTypeOrder);
   const shown = [draft, ...neighbours];
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CAPTION_SCALE);
+  const captions = shortLabels(
+    shown.map(({ name }) => name || t('repairTypes.new')),
+    { ems: (bays[0].width - 14) / (textSizes.label * fontScale), lines: 1 },
+  );
   const placed = bays.flatMap((bay, index) => {
     const type = shown[index];
     return type ? { bay, type } : [];
@@ -103,7 +110,7 @@ export function TypePreview({ draft, types }: Props) {
                 ...types.filter((type) => type.id !== id),
               ])}
             />
-            {placed.map(({ bay: { left, top, width, height }, type }) => (
+            {placed.map(({ bay: { left, top, width, height }, type }, index) => (
               <View
                 key={type.id}
                 style={[
@@ -117,10 +124,10 @@ export function TypePreview({ draft, types }: Props) {
                   weight={type === draft ? 'medium' : 'regular'}
                   tone={type === draft ? 'onPrimary' : 'secondaryText'}
                   numberOfLines={1}
-                  maxFontSizeMultiplier={1.3}
+                  maxFontSizeMultiplier={MAX_CAPTION_SCALE}
                   style={[styles.name, type === draft && styles.draftName]}
                 >
-                  {type.name || t('repairTypes.new')}
+                  {captions[index]}
                 </Text>
               </View>
             ))}
