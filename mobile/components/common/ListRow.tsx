@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colours, sizes } from '@/constants/theme';
 import { Card, cardStyle } from './Card';
 import { Icon, type IconName } from './Icon';
-import { Fill } from './Inline';
+import { Inline } from './Inline';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -27,15 +27,17 @@ export function ListRow({ title, subtitle, icon, leading, trailing, onPress, sty
         </View>
       )}
       {leading}
-      <Fill>
-        <Text weight="medium">{title}</Text>
-        {!!subtitle && (
-          <Text size="value" tone="secondaryText">
-            {subtitle}
-          </Text>
-        )}
-      </Fill>
-      {trailing}
+      <Inline wrap style={styles.body}>
+        <View style={styles.titles}>
+          <Text weight="medium">{title}</Text>
+          {!!subtitle && (
+            <Text size="value" tone="secondaryText">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {trailing}
+      </Inline>
     </>
   );
   if (!onPress) return <Card style={[styles.row, style]}>{content}</Card>;
@@ -49,6 +51,9 @@ export function ListRow({ title, subtitle, icon, leading, trailing, onPress, sty
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  // With large text, what trails drops below the title.
+  body: { flex: 1 },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   iconGround: {
     width: sizes.touch,
     height: sizes.touch,

@@ -1,6 +1,12 @@
 import { useEffect } from 'react';
 import type { UseSheetFocus } from './useSheetFocus';
 
+/** A field focused while its sheet is still rising makes the browser scroll the sheet's frame. */
+function keepFrameStill({ target }: Event) {
+  const box = target as HTMLElement;
+  if (getComputedStyle(box).overflowY === 'hidden') box.scrollTop = 0;
+}
+
 /** Keeps the keyboard inside the sheet while it is open. */
 export const useSheetFocus: UseSheetFocus = (sheet) => {
   useEffect(() => {
@@ -22,6 +28,7 @@ export const useSheetFocus: UseSheetFocus = (sheet) => {
       matchMedia('(pointer: fine)').matches && dialog.querySelector<HTMLElement>('input, textarea');
     if (!dialog.contains(document.activeElement)) (field || dialog).focus({ preventScroll: true });
     dialog.addEventListener('keydown', cycle, { capture: true });
+    dialog.addEventListener('scroll', keepFrameStill, { capture: true });
     return () => opener?.focus({ preventScroll: true });
   }, [sheet]);
 };
