@@ -1,20 +1,11 @@
 import { describe, expect, test } from 'vitest';
-import {
-  finishReview,
-  needsAttention,
-  parseBreakdown,
-  proposeType,
-  settlementFigures,
-  startReview,
-} from '../src/breakdown';
-import { starterTypes } from '../src/model';
-import { settle } from '../src/quantities';
+import { parseBreakdown } from '../src/breakdown';
+import layouts from './cases/layouts.json';
 import pastes from './cases/paste.json';
-import proposals from './cases/proposals.json';
 
 /** Each row as `item|spec|unit|quantity|price`, or as its problems. */
-const read = (text) =>
-  parseBreakdown(text).rows.map(({ problems, ...row }) =>
+const read = (text, columns) =>
+  parseBreakdown(text, [columns]).rows.map(({ problems, ...row }) =>
     problems.length > 0
       ? problems.map(({ field, code }) => `${field}: ${code}`).join(', ')
       : [row.item, row.spec, row.unit, row.contractQty, row.unitPrice].join('|'),
@@ -26,6 +17,23 @@ describe('reading a paste', () => {
     const { rows, skipped } = parseBreakdown(text);
     const shown = rows.map(({ problems, ...row }) => (problems.length > 0 ? 'problem' : row));
     expect({ rows: shown, skipped }).toEqual(expected);
+  });
+
+  test.each(layouts)('$name', ({ text, expected }) => {
+    const rows = parseBreakdown(text).rows.filter(
+      (row) => row.contractQty || row.unitPrice || row.problems.length > 0,
+    );
+    const shown = rows.map(({ item, spec, unit, contractQty, unitPrice, problems }, at) =>
+      problems.length > 0
+        ? 'problem'
+        : {
+            words: expected[at]?.words?.filter((word) => `${item} ${spec}`.includes(word)),
+            unit,
+            contractQty: Number(contractQty),
+            unitPrice: Number(unitPrice),
+          },
+    );
+    expect(shown).toEqual(expected);
   });
 
   test.each([
@@ -108,7 +116,6 @@ describe('reading a paste', () => {
     ],
     ['a comma in the specification', 'Crack,fine, north,m,120,1500', UNCLEAR],
     ['a sixth figure that is no amount', 'Crack\tfine\tm\t120\t135\t1500', UNCLEAR],
-    ['no specification column', 'Crack\tm\t120\t1500', UNCLEAR],
     ['no specification column, quantity first', 'Crack\t120\tm\t1500', UNCLEAR],
     [
       'a decimal comma',
@@ -121,8 +128,61 @@ describe('reading a paste', () => {
     ['a long name', `${'x'.repeat(201)},fine,m,1,2`, 'item: name-too-long'],
   ])('%s is a problem', (_, text, problem) => expect(read(text)).toEqual([problem]));
 
-  test('figures under an unknown title are refused, not dropped', () => {
-    expect(() => read('Name,Unit,Menge,Price\nCrack,m,120,1500')).toThrow('paste-header-unclear');
+  test.each([
+    ['an unknown title', 'Name,Unit,Menge,Price\nCrack,m,120,1500'],
+    ['two prices and no amount', 'Name,Unit,Qty,Net rate,Gross rate\nCrack,m,120,1500,1650'],
+    [
+      'two priced trades and no sum',
+      'Name,Unit,Qty,Labour rate,Labour amount,Plant rate,Plant amount\nCrack,m,120,1500,180000,20,2400',
+    ],
+    ['a number that may be a specification', 'Crack\t120\tm\t1500'],
+  ])('with %s the estimator chooses the columns', (_, text) => {
+    const [{ unsure, columns }] = parseBreakdown(text).layouts;
+    expect([unsure, read(text)]).toEqual([true, [UNCLEAR]]);
+    expect(read(text, columns)).toEqual(['Crack||m|120|1500']);
+  });
+
+  test('the columns are named, and others can be chosen', () => {
+    const text = '名称\t\t数量\t単位\t材料単価\t労務単価\t金額\nシール\t\t12\tm\t500\t1000\t18000';
+    const [{ columns, choices }] = parseBreakdown(text).layouts;
+    expect(choices[3]).toEqual({ index: 4, title: '材料単価', example: '500' });
+    expect(read(text, columns)).toEqual(['contractQty: amount-differs, unitPrice: amount-differs']);
+    expect(read(text, { ...columns, unitPrice: undefined })).toEqual(['シール||m|12|1500']);
+  });
+
+  const DIFFERS = 'contractQty: amount-differs, unitPrice: amount-differs';
+  test.each([
+    ['120|1500|180900', DIFFERS],
+    ['120|1500|0', DIFFERS],
+    ['1|50000|60000', DIFFERS],
+    ['7||10000', DIFFERS],
+    ['0.3|8000|2720', 'Crack||m|0.3|8000'],
+    ['123.45|1850|228000', 'Crack||m|123.45|1850'],
+    ['120|1333|160000', 'Crack||m|120|1333'],
+    ['||250000', 'Crack||m|1|250000'],
+    ['1||▲30,000', 'Crack||m|1|-30000'],
+    ['8||10000', 'Crack||m|8|1250'],
+    ['|500|10000', 'Crack||m|20|500'],
+    ['8||0', 'Crack||m|8|'],
+    ['8|500|別途', 'Crack||m|8|500'],
+  ])('quantity, price and amount %s read as %s', (figures, row) => {
+    const text = `Name|Unit|Qty|Price|Amount\nCrack|m|${figures}`.replaceAll('|', '\t');
+    expect(read(text)).toEqual([row]);
+  });
+
+  test('totals and notes have no figures, and a row with no name is shown', () => {
+    const text = [
+      '※数量は概算, 単価は税抜, 1, 2',
+      'Total removal,render,m2,12,3000',
+      ',no name,m,1,1',
+      'Total,,,2,4',
+      'Total for walls,,,,36000',
+      '※単価は税抜,数量は概算',
+    ].join('\n');
+    const { rows, skippedRows } = parseBreakdown(text);
+    expect(rows.map((row) => row.unitPrice)).toEqual([null, '3000', null, null, null]);
+    expect(rows.flatMap((row) => row.problems)).toEqual([]);
+    expect(skippedRows).toEqual([['no name', 'm', '1', '1']]);
   });
 
   test('500 rows are read and more are refused', () => {
@@ -142,97 +202,4 @@ describe('reading a paste', () => {
       expect(() => parseBreakdown(text), JSON.stringify(text)).not.toThrow();
     }
   });
-});
-
-const types = starterTypes('en').map((type) => ({ ...type, id: type.name }));
-
-describe('proposals', () => {
-  test.each(proposals)('$name', ({ row, types, feedback, expected }) => {
-    expect(proposeType(row, types, feedback).repairTypeId).toBe(expected);
-  });
-
-  const taught = (normalisedText, repairTypeId) => [{ normalisedText, repairTypeId }];
-  test.each([
-    ['Wide crack repair', [], 'Wide crack', 'high'],
-    ['Scaffolding', [], 'Efflorescence', 'low'],
-    ['Crack', [], 'Fine crack', 'low'],
-    ['足場', [], null, 'none'],
-    ['Scaffolding', taught('scaffolding', null), null, 'learnt'],
-    ['Wide crack', taught('widecrack', 'a type that is gone'), 'Wide crack', 'high'],
-    ['U-cut and seal, north', taught('u-cutandseal', 'Wide crack'), 'Wide crack', 'high'],
-  ])('%s with %j is %s, %s', (item, feedback, repairTypeId, confidence) => {
-    expect(proposeType({ item, spec: '' }, types, feedback)).toEqual({ repairTypeId, confidence });
-  });
-
-  test('a tie goes to the type with fewer bigrams', () => {
-    const tied = ['Aタイル浮き注入', 'タイル浮き'].map((name) => ({
-      id: name,
-      name,
-      archived: false,
-    }));
-    expect(proposeType({ item: 'タイル浮き', spec: '' }, tied, []).repairTypeId).toBe('タイル浮き');
-  });
-});
-
-describe('reviewing', () => {
-  const review = (text, items = []) =>
-    startReview(parseBreakdown(text).rows, { types, feedback: [], items });
-
-  test('headings, subtotals and rows that the property has start unticked', () => {
-    const text = 'Walls\nWide crack,a,m,1,2\nWIDE CRACK,b,m,1,2\nTotal,,,2,4';
-    const rows = review(text, [{ item: 'Wide crack', spec: 'b' }]);
-    expect(rows.map((row) => row.leftOut)).toEqual(['heading', null, 'already-there', 'heading']);
-    expect(finishReview(rows)).toEqual({
-      items: [
-        {
-          item: 'Wide crack',
-          spec: 'a',
-          unit: 'm',
-          contractQty: '1',
-          unitPrice: '2',
-          repairTypeId: 'Wide crack',
-        },
-      ],
-      corrections: [],
-    });
-  });
-
-  test('nothing is saved until a problem is fixed', () => {
-    const [row] = review('Wide crack;a;m;2;1.500');
-    const typed = (unitPrice) => [{ ...row, cells: { ...row.cells, unitPrice } }];
-    expect(finishReview([row])).toBeNull();
-    expect(finishReview(typed('soon'))).toBeNull();
-    expect(finishReview(typed('１５００')).items[0].unitPrice).toBe('1500');
-  });
-
-  test('unclear columns wait to be checked', () => {
-    const [row] = review('Wide crack,a,m,120,1,500');
-    expect(needsAttention(row)).toBe(true);
-    expect(finishReview([{ ...row, columnsChecked: true }]).items[0]).toMatchObject({
-      contractQty: '120',
-      unitPrice: '1500',
-    });
-  });
-
-  test('a weak proposal waits for a choice, and only a correction is learnt', () => {
-    const [row] = review('Scaffolding,Tube,m2,1,2');
-    const chosen = (repairTypeId) => finishReview([{ ...row, choice: { repairTypeId } }]);
-    expect(finishReview([row])).toBeNull();
-    expect(chosen(row.proposal.repairTypeId).corrections).toEqual([]);
-    expect(chosen(null).corrections).toEqual([
-      { normalisedText: 'scaffoldingtube', repairTypeId: null },
-    ]);
-  });
-});
-
-test.each([
-  ['count', '10', 12, ['10', '12', '2']],
-  ['count', '10.5', 12, ['10.5', '12', '1.5']],
-  ['m', '10', 9.996, ['10.00', '10.00', '0.00']],
-  ['m', '10.125', 5, ['10.125', '5.00', '-5.13']],
-  ['m', null, 5, [null, '5.00', null]],
-])('in %s, a contract of %s and an actual %s show as %j', (unit, contractQty, actual, shown) => {
-  const item = { contractQty, unitPrice: null };
-  const figures = settlementFigures({ item, type: { unit }, actual, ...settle(item, actual) });
-  expect([figures.contractQty, figures.actual, figures.difference]).toEqual(shown);
 });

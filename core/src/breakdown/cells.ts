@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { labelField, nameField } from '../model/fields';
+import { factorField } from '../model/rows/settlementItem';
 import { readNumber } from '../quantities/readNumber';
 
 const typedNumberField = v.pipe(
@@ -11,6 +12,8 @@ const typedNumberField = v.pipe(
     return NEVER;
   }),
 );
+
+export const typedFactorField = v.pipe(typedNumberField, v.nullable(factorField));
 
 /** The cells of a settlement item, whether they are typed into its form or pasted. */
 export const itemCellsSchema = v.object({
@@ -41,6 +44,9 @@ export const cellsOf = ({ item, spec, unit, contractQty, unitPrice }: ItemValues
 /** The code of the first rule that a cell's text breaks. */
 export const cellProblem = (field: ItemField, text: string): string | undefined =>
   v.safeParse(itemCellsSchema.entries[field], text).issues?.[0].message;
+
+export const factorProblem = (text: string): string | undefined =>
+  v.safeParse(typedFactorField, text).issues?.[0].message;
 
 /** The decimal that a cell holds, or null if it is blank or holds anything else. */
 export function numberIn(cell: string | undefined): string | null {

@@ -1,6 +1,21 @@
+import { figureIn, givesAmount } from './arithmetic';
 import { numberIn } from './cells';
-import { amountAgrees, cellAt, type Section } from './layout';
+import { cellAt, type Columns } from './columns';
+import type { Sheet } from './layout';
 import { isComma, type Cells } from './table';
+
+/** Undefined unless the row has all three figures. */
+export function amountAgrees(quantity: string, price: string, amount: string): boolean | undefined {
+  const [a, b, product] = [quantity, price, amount].map(figureIn);
+  return a && b && product ? givesAmount(a, b, product) : undefined;
+}
+
+const isProven = (cells: Cells, columns: Columns): boolean | undefined =>
+  amountAgrees(
+    cellAt(cells, columns, 'contractQty'),
+    cellAt(cells, columns, 'unitPrice'),
+    cellAt(cells, columns, 'amount'),
+  );
 
 /** Whether a cell and the next may be one number, cut at its thousands separator. */
 function mayBeCut(cells: Cells, column: number): boolean {
@@ -11,7 +26,7 @@ function mayBeCut(cells: Cells, column: number): boolean {
 }
 
 /** An unquoted comma, in a number or a name, pushes every later cell to the right. */
-function mayBeShifted(cells: Cells, { columns, width, hasHeader }: Section): boolean {
+function mayBeShifted(cells: Cells, { columns, width, hasHeader }: Sheet): boolean {
   const { contractQty = -1, unitPrice = -1 } = columns;
   const surplus = cells.slice(width);
   if (surplus.length === 0) return contractQty !== unitPrice + 1 && mayBeCut(cells, unitPrice);
@@ -23,20 +38,20 @@ function mayBeShifted(cells: Cells, { columns, width, hasHeader }: Section): boo
 }
 
 /** With no header, a figure too many or too early means that the order is not the one assumed. */
-function hasStrayFigure(cells: Cells, { columns }: Section): boolean {
+function hasStrayFigure(cells: Cells, { columns }: Sheet): boolean {
   const last = columns.amount ?? columns.unitPrice ?? 0;
   const lacksSpec =
     cells.length <= (columns.unitPrice ?? 0) && !!numberIn(cellAt(cells, columns, 'spec'));
   return lacksSpec || cells.slice(last + 1).some(numberIn);
 }
 
-/** Whether a row's figures may stand in other columns than its section's. */
-export function columnsInDoubt(cells: Cells, section: Section): boolean {
-  if (amountAgrees(cells, section.columns)) return false;
+/** Whether a row's figures may stand in other columns than its sheet's. */
+export function columnsInDoubt(cells: Cells, sheet: Sheet): boolean {
+  if (isProven(cells, sheet.columns)) return false;
   return (
-    !!numberIn(cellAt(cells, section.columns, 'unit')) ||
-    (!section.hasHeader && hasStrayFigure(cells, section)) ||
-    (isComma(section.delimiter) && mayBeShifted(cells, section))
+    !!numberIn(cellAt(cells, sheet.columns, 'unit')) ||
+    (!sheet.hasHeader && !sheet.chosen && hasStrayFigure(cells, sheet)) ||
+    (isComma(sheet.delimiter) && mayBeShifted(cells, sheet))
   );
 }
 

@@ -1,82 +1,91 @@
-import { normaliseText } from '../model/text';
-import { numberIn, type ItemField } from './cells';
-import { PasteRefusal } from './refusal';
 import type { Cells } from './table';
+import { names, RANK, rankOf, titleOf } from './titles';
+import { isNote } from './words';
 
-export type Column = ItemField | 'amount';
-export type Columns = Partial<Record<Column, number>>;
+/** The rows under one header, which may be repeated on every page. */
+export interface Section {
+  /** Null where the paste has none. */
+  header: Cells | null;
+  rows: Cells[];
+  /** What stands above the paste's first header. */
+  above: readonly Cells[];
+}
 
-/** Against titles without case, spaces, punctuation or brackets. A surer spelling comes first. */
-const TITLES: Record<Column, RegExp[]> = {
-  contractQty: [
-    /^(契約数量|contract(qty|quantity))$/,
-    /^(数量|qty|quantity)$/,
-    /数量|員数|qty|quantit|^q(nt|t)y?$/,
-  ],
-  unitPrice: [/^(契約単価|単価|unit(price|rate|cost))$/, /単価|^(unit|contract)?(price|rate|cost)/],
-  amount: [/金額|^(合計|小計|価格)$|amount|total|^(sum|value|extension)$/],
-  unit: [/^(単位|呼称|units?|uom|unitofmeasure(ment)?)$/],
-  item: [
-    /名称|^(品名|(item|work)?name)/,
-    /^(工事|作業|補修)?(項目|品目|細目|細別|内容)$|^(work)?items?$/,
-    /^(工種|種別|摘要|works?)$|description/,
-  ],
-  spec: [/規格|仕様|寸法|^spec/, /^(摘要|内容|形状|details?|size)$|description/],
-};
+interface Candidate {
+  cells: Cells;
+  at: number;
+  height: number;
+  count: number;
+}
 
-/** "12", "1.2", "A", "(3)" or "B-12": it numbers a row, and does not name it. */
-const REFERENCE = /^\(?[a-z]?[-.\d]*\)?$/;
+const MIN_TITLES = 2;
+/** How far below a header to look for its figures. */
+const ROWS_AHEAD = 12;
 
-export const holdsReferences = (rows: readonly Cells[], column: number): boolean =>
-  rows.every((cells) => REFERENCE.test(normaliseText(cells[column] ?? '')));
+const isFigure = (cell = ''): boolean => /^[¥￥$£€]?[\d０-９][\d０-９,.，．]*円?$/.test(cell);
 
-const titlesOf = (cells: Cells): string[] =>
-  cells.map((cell) => normaliseText(cell).replace(/\([^()]*\)|\[[^[\]]*\]|[-_.:/・*'’]/g, ''));
+const mayHoldTitles = (cells: Cells): boolean =>
+  !cells.some(isFigure) && !isNote(cells.find(Boolean) ?? '');
 
-/** How many of a row's cells are the title of a column that an item needs. */
-export function titleCount(cells: Cells): number {
-  if (cells.some((cell) => /^[¥￥]?[\d０-９][\d０-９,.]*$/.test(cell))) return 0;
-  const titles = titlesOf(cells);
+/** How many of the columns that an item needs a row names. */
+function titleCount(cells: Cells): number {
+  const titles = cells.filter(Boolean).map(titleOf);
   const titled = (['item', 'unit', 'contractQty', 'unitPrice'] as const)
-    .map((column) => titles.findIndex((title) => TITLES[column].some((name) => name.test(title))))
+    .map((column) =>
+      titles.findIndex((title) => names(title, column) && rankOf(title, column) !== RANK.whole),
+    )
     .filter((index) => index >= 0);
   return new Set(titled).size;
 }
 
-/** Where a header puts each column of the rows below it. */
-export function columnsUnder(header: Cells, rows: readonly Cells[]): Columns {
-  const titles = titlesOf(header);
-  const columns: Columns = {};
-  const free = (): number[] =>
-    [...titles.keys()].filter((index) => !Object.values(columns).includes(index));
-  const titled = (column: Column): number[] =>
-    TITLES[column].flatMap((name) => free().filter((index) => name.test(titles[index] ?? '')));
+/** Whether a row is the lower half of a header: it has no name, and its words stand over figures. */
+function continuesHeader(upper: Cells, lower: Cells, below: readonly Cells[]): boolean {
+  const name = upper.findIndex((cell) => names(titleOf(cell), 'item'));
+  return (
+    mayHoldTitles(lower) &&
+    !lower[name < 0 ? upper.findIndex(Boolean) : name] &&
+    !lower.some((cell) => rankOf(titleOf(cell), 'item') === 0) &&
+    lower.some((cell, index) => cell && below.some((cells) => isFigure(cells[index])))
+  );
+}
 
-  for (const column of ['contractQty', 'unitPrice', 'amount', 'unit'] as const) {
-    columns[column] = titled(column)[0];
+/** A title merged across columns stands in the first of them, and belongs to each. */
+function joinHeader(upper: Cells, lower: Cells): Cells {
+  let group = '';
+  return Array.from({ length: Math.max(upper.length, lower.length) }, (_, index) => {
+    if (!lower[index]) return upper[index] ?? '';
+    group = upper[index] || group;
+    return `${group} ${lower[index]}`.trim();
+  });
+}
+
+function headersIn(rows: readonly Cells[]): Candidate[] {
+  const candidates: Candidate[] = [];
+  for (let at = 0; at < rows.length; at++) {
+    if (!mayHoldTitles(rows[at]) || titleCount(rows[at]) === 0) continue;
+    const [lower, ...below] = rows.slice(at + 1, at + ROWS_AHEAD);
+    const height = lower && continuesHeader(rows[at], lower, below) ? 2 : 1;
+    const cells = height === 2 ? joinHeader(rows[at], lower) : rows[at];
+    candidates.push({ cells, at, height, count: titleCount(cells) });
+    at += height - 1;
   }
-  const firstFigure = Math.min(
-    columns.unit ?? Infinity,
-    columns.contractQty ?? Infinity,
-    columns.unitPrice ?? Infinity,
-  );
-  const leading = (): number[] => free().filter((index) => index < firstFigure);
+  // A title block may have a word or two of a header, but never as many as the header itself.
+  const most = Math.max(MIN_TITLES, ...candidates.map(({ count }) => count));
+  return candidates.filter(({ count }) => count === most);
+}
 
-  // In a bill of quantities "Item" numbers the row, and "Description" names it.
-  const priced = rows.filter((cells) =>
-    numberIn(cells[columns.contractQty ?? columns.unitPrice ?? -1]),
-  );
-  const names = titled('item').length > 0 ? titled('item') : leading();
-  const item = names.find((index) => !holdsReferences(priced, index)) ?? names[0];
-  if (item === undefined) throw new PasteRefusal('paste-header-unclear');
-  columns.item = item;
-  columns.spec = titled('spec')[0] ?? leading().find((index) => index > item);
+const keyOf = (header: Cells | null): string => header?.map(titleOf).join('\t').trimEnd() ?? '';
 
-  const figuresUnread = free().some(
-    (index) => index > item && rows.some((cells) => numberIn(cells[index])),
-  );
-  if (figuresUnread && (columns.contractQty === undefined || columns.unitPrice === undefined)) {
-    throw new PasteRefusal('paste-header-unclear');
-  }
-  return columns;
+/** Another header starts another section, as when two sheets are pasted together. */
+export function sectionsOf(rows: readonly Cells[]): Section[] {
+  const headers = headersIn(rows);
+  if (headers.length === 0) return [{ header: null, rows: [...rows], above: [] }];
+  const sections: Section[] = [];
+  headers.forEach(({ cells: header, at, height }, index) => {
+    const below = rows.slice(at + height, headers[index + 1]?.at);
+    const last = sections.at(-1);
+    if (last && keyOf(last.header) === keyOf(header)) last.rows.push(...below);
+    else sections.push({ header, rows: below, above: last ? [] : rows.slice(0, at) });
+  });
+  return sections;
 }

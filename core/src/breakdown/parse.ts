@@ -1,18 +1,31 @@
+import Big from 'big.js';
 import { LIMITS } from '../model/limits';
-import { normaliseText } from '../model/text';
 import {
   cellProblem,
   isNumberField,
   ITEM_FIELDS,
   numberIn,
-  type ItemCells,
   type ItemField,
   type ItemValues,
 } from './cells';
-import { columnsInDoubt, separatorDoubt } from './doubts';
-import { cellAt, sectionsOf, type Section } from './layout';
+import type { Columns } from './columns';
+import { amountAgrees, separatorDoubt } from './doubts';
+import { sectionsOf } from './header';
+import { layOut, type Layout } from './layout';
+import {
+  fillMergedNames,
+  hasFigure,
+  isTotalLine,
+  joinPairs,
+  lineOf,
+  NO_FIGURES,
+  repeatDittos,
+  type Line,
+} from './lines';
 import { PasteRefusal } from './refusal';
-import { readTable, type Cells } from './table';
+import { subtotalsIn } from './subtotals';
+import { readTable } from './table';
+import { isDitto } from './words';
 
 export interface CellProblem {
   field: ItemField;
@@ -20,94 +33,107 @@ export interface CellProblem {
   code: string;
   /** The cell as it was pasted. */
   text: string;
+  /** The pasted amount, where the problem is that the row does not give it. */
+  amount?: string;
 }
 
-/** A figure that has a problem is null. */
+/** A figure that has a problem is null. Headings and totals have no figures. */
 export interface BreakdownRow extends ItemValues {
   problems: CellProblem[];
+  /** The amount of a row that is taken for a subtotal only because other rows add up to it. */
+  subtotal?: string;
 }
 
 export interface Breakdown {
   rows: BreakdownRow[];
-  /** Rows that have no name. */
+  /** How many rows have no name. */
   skipped: number;
+  /** Their cells. */
+  skippedRows: string[][];
+  /** One for each different header. */
+  layouts: Layout[];
 }
 
-interface PastedRow {
-  cells: ItemCells;
-  inDoubt: boolean;
-}
-
-const isDitto = (cell: string): boolean =>
-  /^(〃|同上|["“”]|′′|''|ditto|do\.)$/.test(normaliseText(cell));
-
-function pickCells(cells: Cells, section: Section): PastedRow {
-  const { columns, delimiter } = section;
-  const inDoubt = columnsInDoubt(cells, section);
-  // In doubt, the price shows all that follows it, so that nothing pasted is out of sight.
-  const price =
-    inDoubt && columns.unitPrice !== undefined
-      ? cells.slice(columns.unitPrice)
-      : [cellAt(cells, columns, 'unitPrice')];
-  return {
-    inDoubt,
-    cells: {
-      item: cellAt(cells, columns, 'item'),
-      spec: cellAt(cells, columns, 'spec'),
-      unit: cellAt(cells, columns, 'unit'),
-      contractQty: cellAt(cells, columns, 'contractQty'),
-      unitPrice: price.filter(Boolean).join(delimiter === '\t' ? ' ' : delimiter),
-    },
+/** What a row with an amount leaves blank, if dividing gives it exactly. */
+function withAmountKept(line: Line): Line {
+  const amount = numberIn(line.amount);
+  if (!amount || amount === '0' || line.inDoubt) return line;
+  const over = (cell: string): string => {
+    const divisor = numberIn(cell);
+    if (!divisor || divisor === '0') return '';
+    const quotient = new Big(amount).div(divisor).round(2);
+    return quotient.times(divisor).eq(amount) ? quotient.toFixed() : '';
   };
+  const contractQty = line.contractQty || (line.unitPrice ? over(line.unitPrice) : '1');
+  return { ...line, contractQty, unitPrice: line.unitPrice || over(contractQty) };
 }
 
-function repeatDittos(rows: readonly PastedRow[]): PastedRow[] {
-  let above: PastedRow | undefined;
-  return rows.map((row) => {
-    const repeated = { ...row, cells: { ...row.cells } };
-    for (const field of ITEM_FIELDS) {
-      if (!above?.cells[field] || !isDitto(row.cells[field])) continue;
-      repeated.cells[field] = above.cells[field];
-      repeated.inDoubt ||= above.inDoubt && isNumberField(field);
-    }
-    above = repeated;
-    return repeated;
-  });
+function contradictsAmount({ contractQty, unitPrice, amount }: Line): boolean {
+  if (amount === '' || (numberIn(amount) === '0' && !(contractQty && unitPrice))) return false;
+  return !amountAgrees(contractQty, unitPrice, amount);
 }
 
-function readRow(
-  { cells, inDoubt }: PastedRow,
-  isAmbiguous: (figure: string) => boolean,
-): BreakdownRow {
+function readRow(line: Line, isAmbiguous: (figure: string) => boolean): BreakdownRow {
   const problemIn = (field: ItemField): string | undefined => {
-    if (isDitto(cells[field])) return 'nothing-above';
-    if (isNumberField(field) && inDoubt) return 'columns-unclear';
-    if (isNumberField(field) && isAmbiguous(cells[field])) return 'ambiguous-number';
-    return cellProblem(field, cells[field]);
+    if (isDitto(line[field])) return 'nothing-above';
+    if (isNumberField(field) && line.inDoubt) return 'columns-unclear';
+    if (isNumberField(field) && isAmbiguous(line[field])) return 'ambiguous-number';
+    return cellProblem(field, line[field]);
   };
-  const problems = ITEM_FIELDS.flatMap((field) => {
+  const problems = ITEM_FIELDS.flatMap((field): CellProblem[] => {
     const code = problemIn(field);
-    return code ? { field, code, text: cells[field] } : [];
+    return code ? [{ field, code, text: line[field] }] : [];
   });
+  if (!problems.some(({ field }) => isNumberField(field)) && contradictsAmount(line)) {
+    for (const field of ITEM_FIELDS.filter(isNumberField)) {
+      problems.push({ field, code: 'amount-differs', text: line[field], amount: line.amount });
+    }
+  }
   const figure = (field: ItemField): string | null =>
-    problems.some((problem) => problem.field === field) ? null : numberIn(cells[field]);
-  return { ...cells, contractQty: figure('contractQty'), unitPrice: figure('unitPrice'), problems };
+    problems.some((problem) => problem.field === field) ? null : numberIn(line[field]);
+  const { item, spec, unit } = line;
+  return {
+    item,
+    spec,
+    unit,
+    contractQty: figure('contractQty'),
+    unitPrice: figure('unitPrice'),
+    problems,
+  };
 }
 
-/** Reads an estimate's pasted rows. Throws a `PasteRefusal` rather than read a part of them. */
-export function parseBreakdown(text: string): Breakdown {
-  const table = readTable(text);
-  const pasted = sectionsOf(table).flatMap((section) =>
-    section.rows.map((cells) => pickCells(cells, section)),
-  );
-  const named = repeatDittos(pasted.filter(({ cells }) => cells.item !== ''));
+/**
+ * Reads an estimate's pasted rows, in the `chosen` columns of each layout where it has them. Throws
+ * a `PasteRefusal` rather than read a part.
+ */
+export function parseBreakdown(
+  text: string,
+  chosen: readonly (Columns | undefined)[] = [],
+): Breakdown {
+  const { rows, delimiter } = readTable(text);
+  const sheets = sectionsOf(rows).map((section, at) => layOut(section, delimiter, chosen[at]));
+  const lines = sheets.flatMap((sheet) => sheet.rows.map((cells) => lineOf(cells, sheet)));
+  const items = fillMergedNames(joinPairs(lines));
+  const named = repeatDittos(items.filter(({ item }) => item !== ''));
   if (named.length > LIMITS.pasteRows) throw new PasteRefusal('paste-too-many-rows');
-  const figures = named.flatMap(({ cells, inDoubt }) =>
-    inDoubt ? [] : [cells.contractQty, cells.unitPrice],
-  );
-  const isAmbiguous = separatorDoubt(figures, table.delimiter);
+
+  const figures = named.flatMap((line) => (line.inDoubt ? [] : [line.contractQty, line.unitPrice]));
+  const isAmbiguous = separatorDoubt(figures, delimiter);
+  const subtotals = subtotalsIn(named);
+  const read = (line: Line): BreakdownRow => {
+    if (hasFigure(line) && !isTotalLine(line) && !subtotals.has(line)) {
+      return readRow(withAmountKept(line), isAmbiguous);
+    }
+    const heading = readRow({ ...line, ...NO_FIGURES }, isAmbiguous);
+    return subtotals.has(line) ? { ...heading, subtotal: line.amount } : heading;
+  };
+  const skippedRows = items
+    .filter(({ item }) => item === '')
+    .map(({ pasted }) => pasted.filter(Boolean));
   return {
-    rows: named.map((row) => readRow(row, isAmbiguous)),
-    skipped: pasted.length - named.length,
+    rows: named.map(read),
+    skipped: skippedRows.length,
+    skippedRows,
+    layouts: sheets.map(({ columns, unsure, choices }) => ({ columns, unsure, choices })),
   };
 }

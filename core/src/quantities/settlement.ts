@@ -1,13 +1,18 @@
 import Big from 'big.js';
 import type { RepairType, SettlementItem, Unit } from '../model/entities';
 import { exactQuantity, formatDecimal } from './rounding';
-import type { TypeTotal } from './totals';
-import { readUnit } from './units';
+import { knownQuantity, type TypeTotal } from './totals';
+import { unitsAgree } from './units';
 
 export interface Settled {
   difference: string | null;
   amount: string | null;
 }
+
+const priced = (quantity: Big.BigSource | null, unitPrice: string | null): string | null =>
+  quantity === null || unitPrice === null
+    ? null
+    : formatDecimal(new Big(quantity).times(unitPrice), 0);
 
 export function settle(
   { contractQty, unitPrice }: Pick<SettlementItem, 'contractQty' | 'unitPrice'>,
@@ -17,32 +22,82 @@ export function settle(
   const quantity = exactQuantity(actual);
   return {
     difference: contractQty === null ? null : quantity.minus(contractQty).toFixed(),
-    amount: unitPrice === null ? null : formatDecimal(quantity.times(unitPrice), 0),
+    amount: priced(quantity, unitPrice),
   };
 }
 
-/** Reasons to doubt an amount. */
+/** An item's factor, if it needs one and was given it for this unit. */
+export function factorFor(
+  item: Pick<SettlementItem, 'unit' | 'factor' | 'factorPer'>,
+  typeUnit: Unit,
+): string | null {
+  const holds = !unitsAgree(item.unit, typeUnit) && (item.factorPer ?? typeUnit) === typeUnit;
+  return holds ? (item.factor ?? null) : null;
+}
+
+/** Why an amount is missing, short or counted twice. */
 export interface SettlementFlags {
   unscaledDrawingIds: string[];
-  unitMismatch: boolean;
+  needsFactor: boolean;
+  /** Work was plotted, but has no unit price. */
+  unpriced: boolean;
   linkedTwice: boolean;
 }
 
 export interface SettlementRow extends Settled, SettlementFlags {
   item: SettlementItem;
   type: RepairType | null;
+  /** In the type's unit. Null with no type, or where none of it can be measured. */
+  plotted: number | null;
+  factor: string | null;
+  /** In the item's unit. */
   actual: number | null;
+  contractAmount: string | null;
+  /** Amount − contract amount. Work with no contract quantity is all change. */
+  change: string | null;
 }
 
 export interface Settlement {
   rows: SettlementRow[];
-  total: SettlementFlags & { amount: string };
+  /** Of the items that have a type. */
+  total: SettlementFlags & Record<'contractAmount' | 'amount' | 'change', string>;
+  /** The items that have none, and so are not in the total. */
+  unlinked: { count: number; contractAmount: string };
   /** Plotted types that no item bills. */
   unbilled: { type: RepairType; total: TypeTotal }[];
 }
 
-const unitDiffers = (written: string, unit: Unit): boolean =>
-  written.trim() !== '' && readUnit(written) !== unit;
+function settleItem(
+  item: SettlementItem,
+  type: RepairType | null,
+  total: TypeTotal | undefined,
+): Omit<SettlementRow, 'linkedTwice'> {
+  const plotted = type && (total ? knownQuantity(total) : 0);
+  const factor = type && factorFor(item, type.unit);
+  const needsFactor = type !== null && factor === null && !unitsAgree(item.unit, type.unit);
+  const converted = (quantity: number): number =>
+    factor === null ? quantity : exactQuantity(quantity).times(factor).toNumber();
+  const actual = plotted === null || needsFactor ? null : converted(plotted);
+  const { difference, amount } = settle(item, actual);
+  const contractAmount = priced(item.contractQty, item.unitPrice);
+  return {
+    item,
+    type,
+    plotted,
+    factor,
+    actual,
+    difference,
+    contractAmount,
+    amount,
+    change: amount && new Big(amount).minus(contractAmount ?? 0).toFixed(),
+    unscaledDrawingIds: total?.unscaledDrawingIds ?? [],
+    needsFactor,
+    unpriced: total !== undefined && item.unitPrice === null,
+  };
+}
+
+const sumOf = (rows: readonly SettlementRow[], figure: 'contractAmount' | 'amount' | 'change') =>
+  rows.reduce((sum, row) => sum.plus(row[figure] ?? 0), new Big(0)).toFixed();
 
 /** The settlement of a property, as both the screen and the export show it. */
 export function settleProperty(
@@ -57,30 +112,33 @@ export function settleProperty(
 
   const rows = items.map((item): SettlementRow => {
     const type = typesById.get(item.repairTypeId ?? '') ?? null;
-    const total = type && totalsById.get(type.id);
-    const actual = type && (total?.quantity ?? 0);
     return {
-      item,
-      type,
-      actual,
-      ...settle(item, actual),
-      unscaledDrawingIds: total?.unscaledDrawingIds ?? [],
-      unitMismatch: type !== null && unitDiffers(item.unit, type.unit),
+      ...settleItem(item, type, totalsById.get(type?.id ?? '')),
       linkedTwice: type !== null && links.get(type.id) !== 1,
     };
   });
+  const linked = rows.filter((row) => row.type);
+  const unlinked = rows.filter((row) => !row.type);
 
   return {
     rows,
     total: {
-      amount: rows.reduce((sum, row) => sum.plus(row.amount ?? 0), new Big(0)).toFixed(),
-      unscaledDrawingIds: [...new Set(rows.flatMap((row) => row.unscaledDrawingIds))],
-      unitMismatch: rows.some((row) => row.unitMismatch),
-      linkedTwice: rows.some((row) => row.linkedTwice),
+      contractAmount: sumOf(linked, 'contractAmount'),
+      amount: sumOf(linked, 'amount'),
+      change: sumOf(linked, 'change'),
+      unscaledDrawingIds: [...new Set(linked.flatMap((row) => row.unscaledDrawingIds))],
+      needsFactor: linked.some((row) => row.needsFactor),
+      unpriced: linked.some((row) => row.unpriced),
+      linkedTwice: linked.some((row) => row.linkedTwice),
     },
+    unlinked: { count: unlinked.length, contractAmount: sumOf(unlinked, 'contractAmount') },
     unbilled: types.flatMap((type) => {
       const total = totalsById.get(type.id);
       return total && !links.has(type.id) ? { type, total } : [];
     }),
   };
 }
+
+/** Whether a total leaves out work that was plotted against its items. */
+export const isIncomplete = (flags: SettlementFlags): boolean =>
+  flags.needsFactor || flags.unpriced || flags.unscaledDrawingIds.length > 0;

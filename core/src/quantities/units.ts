@@ -14,3 +14,11 @@ export function readUnit(written: string): Unit | null {
   const spelling = normaliseText(written).replace(/\.$/, '');
   return UNITS.find((unit) => SPELLINGS[unit].test(spelling)) ?? null;
 }
+
+/** Whether an estimate's unit is a type's. A blank one is. */
+export const unitsAgree = (written: string, unit: Unit): boolean =>
+  written.trim() === '' || readUnit(written) === unit;
+
+/** Whether two estimates' spellings stand for one unit. */
+export const sameUnit = (a: string, b: string): boolean =>
+  (readUnit(a) ?? normaliseText(a)) === (readUnit(b) ?? normaliseText(b));

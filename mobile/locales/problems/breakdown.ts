@@ -7,8 +7,7 @@ export const breakdown = defineText(
     'nothing-above': 'There is nothing above for this ditto mark to repeat.',
     'paste-too-many-rows': 'This is more than {{pasteRows}} rows. Paste it in parts.',
     'paste-too-large': 'This is too much text. Copy only the rows of the breakdown.',
-    'paste-header-unclear':
-      'The header row is unclear. Title the columns Name, Spec, Unit, Qty and Price.',
+    'factor-not-positive': 'Enter a number above 0.',
   },
   {
     'not-a-number': '数値として読み取れません。',
@@ -16,7 +15,6 @@ export const breakdown = defineText(
     'nothing-above': '「同上」の参照先が上の行にありません。',
     'paste-too-many-rows': '{{pasteRows}}行を超えています。分けて貼り付けてください。',
     'paste-too-large': '文字数が多すぎます。内訳の行だけをコピーしてください。',
-    'paste-header-unclear':
-      '見出し行を読み取れません。列名を名称・規格・単位・数量・単価にしてください。',
+    'factor-not-positive': '0より大きい数値を入力してください。',
   },
 );

@@ -1,7 +1,6 @@
 import type { ExportJob, ExportProblem, ExportRequest } from '@repair-record/core';
 import { hasCode } from './ApiError';
 import { api } from './client';
-import { TRANSFER_TIMEOUT_MS } from './files';
 
 const POLL_MS = 400;
 /** A job outlasts a restart of the server, so the wait does too. */
@@ -10,7 +9,10 @@ const OUTAGE_MS = 20_000;
 export class ExportError extends Error {
   override name = 'ExportError';
 
-  constructor(readonly code: ExportProblem) {
+  constructor(
+    readonly code: ExportProblem,
+    readonly drawingName?: string | null,
+  ) {
     super(code);
   }
 }
@@ -34,11 +36,10 @@ export async function runExportJob(
       if (signal.aborted || !briefOutage) throw error;
     }
   }
-  if (!job.fileRef) throw new ExportError(job.error ?? 'export-failed');
+  if (!job.fileRef)
+    throw new ExportError(
+      job.error ?? 'export-failed',
+      (job as { drawingName?: string }).drawingName,
+    );
   return job.fileRef;
-}
-
-export async function downloadExport(fileRef: string, signal: AbortSignal): Promise<ArrayBuffer> {
-  const options = { responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS, signal } as const;
-  return (await api.get<ArrayBuffer>(`/files/${fileRef}`, options)).data;
 }

@@ -1,16 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import {
-  parseBreakdown,
-  startReview,
-  type ReviewOutcome,
-  type ReviewRow,
-} from '@repair-record/core';
+import { parseBreakdown, startReview, type Columns } from '@repair-record/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { Notice } from '@/components/common/Notice';
 import { shieldLastTap } from '@/components/common/overlays/tapShield';
-import { toastSuccess } from '@/components/common/overlays/toasts';
+import { toastError } from '@/components/common/overlays/toasts';
 import { Text } from '@/components/common/Text';
 import { TextField } from '@/components/common/TextField';
 import { Page } from '@/components/layout/Page';
@@ -18,69 +14,82 @@ import { GonePage } from '@/components/pages/GonePage';
 import { useDiscardGuard } from '@/components/layout/useDiscardGuard';
 import { describeError } from '@/services/describeError';
 import { currentReplica } from '@/services/sync/current';
-import { useDownloaded, useProperty } from '@/services/sync/hooks';
+import { useProperty, usePropertyState } from '@/services/sync/hooks';
 import { OfflineNotice } from './OfflineNotice';
-import { ReviewPage } from './ReviewPage';
-import { saveImport } from './saveImport';
+import { ReviewPage, type Review } from './ReviewPage';
 
 export function BreakdownScreen({ propertyId }: { propertyId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const property = useProperty(propertyId);
-  const downloaded = useDownloaded();
+  const state = usePropertyState(propertyId);
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
-  const [review, setReview] = useState<{ proposed: ReviewRow[]; skipped: number }>();
+  const [review, setReview] = useState<Review>();
   const isBlank = text.trim() === '';
   const leave = useDiscardGuard(!isBlank);
   if (!property) return <GonePage />;
 
-  function preview() {
+  function read(chosen: Review['chosen']): Review {
     const replica = currentReplica();
+    const breakdown = parseBreakdown(text, chosen);
+    const proposed = startReview(breakdown.rows, {
+      types: replica.types(),
+      feedback: replica.feedback(),
+      items: replica.settlementItemsOf(propertyId),
+    });
+    return { breakdown, proposed, chosen };
+  }
+
+  function preview() {
     try {
-      const { rows, skipped } = parseBreakdown(text);
-      if (rows.length === 0) return setError(t('breakdown.noRows'));
-      const proposed = startReview(rows, {
-        types: replica.types(),
-        feedback: replica.feedback(),
-        items: replica.settlementItemsOf(propertyId),
-      });
+      const first = read([]);
+      if (first.proposed.length + first.breakdown.skipped === 0)
+        return setError(t('breakdown.noRows'));
       shieldLastTap();
-      setReview({ proposed, skipped });
+      setReview(first);
     } catch (refusal) {
       setError(describeError(refusal));
     }
   }
 
-  function finish(outcome: ReviewOutcome) {
-    saveImport(propertyId, outcome);
-    toastSuccess(t('breakdown.saved', { count: outcome.items.length }));
-    leave(() => navigation.dispatch(StackActions.replace('Settlement', { propertyId })));
+  function chooseColumns(layout: number, columns: Columns) {
+    try {
+      setReview(read(Object.assign([...(review?.chosen ?? [])], { [layout]: columns })));
+    } catch (refusal) {
+      toastError(refusal);
+    }
   }
 
   const header = { title: t('breakdown.title'), subtitle: property.name };
   if (review)
     return (
       <ReviewPage
+        key={JSON.stringify(review.chosen)}
         {...review}
         header={header}
+        propertyId={propertyId}
+        onColumns={chooseColumns}
         onEditText={() => setReview(undefined)}
-        onSave={finish}
+        onSaved={() =>
+          leave(() => navigation.dispatch(StackActions.replace('Settlement', { propertyId })))
+        }
       />
     );
   return (
     <Page
       {...header}
-      loading={!downloaded}
+      loading={state === 'loading'}
       footer={
         <Button
           large
           label={t('breakdown.preview')}
-          disabled={isBlank || !downloaded}
+          disabled={isBlank || state !== 'ready'}
           onPress={preview}
         />
       }
     >
+      {state === 'absent' && <Notice text={t('sync.notOnDevice')} />}
       <OfflineNotice />
       <Card>
         <Text size="value">{t('breakdown.how')}</Text>

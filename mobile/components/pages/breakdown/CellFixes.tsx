@@ -1,7 +1,7 @@
 import {
-  hasUnclearColumns,
   isNumberField,
   ITEM_FIELDS,
+  openDoubt,
   openProblem,
   type ItemField,
   type ReviewRow,
@@ -23,6 +23,7 @@ interface Props {
 /** A field for each cell that could not be read. Where the columns slipped, that is all of them. */
 export function CellFixes({ row, onChange }: Props) {
   const { t } = useTranslation();
+  const doubt = openDoubt(row);
   const isEditable = (name: ItemField) =>
     row.problems.some(({ field, code }) => field === name || code === 'columns-unclear');
   return (
@@ -43,12 +44,19 @@ export function CellFixes({ row, onChange }: Props) {
           );
         })}
       </Inline>
-      {hasUnclearColumns(row) && (
-        <Notice tone="danger" text={t('breakdown.columnsUnclear')}>
+      {doubt && (
+        <Notice
+          tone="danger"
+          text={
+            doubt.amount
+              ? t('breakdown.amountDiffers', { amount: doubt.amount })
+              : t('breakdown.columnsUnclear')
+          }
+        >
           <Button
             look="outlined"
-            label={t('breakdown.columnsChecked')}
-            onPress={() => onChange({ columnsChecked: true })}
+            label={t('breakdown.figuresChecked')}
+            onPress={() => onChange({ figuresChecked: true })}
           />
         </Notice>
       )}

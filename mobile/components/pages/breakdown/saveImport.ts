@@ -1,27 +1,48 @@
-import { nextSortOrder, type ReviewOutcome } from '@repair-record/core';
-import { newId } from '@/services/newId';
-import { currentReplica, saveAll } from '@/services/sync/current';
+import { matchText, nextSortOrder, type ReviewOutcome } from '@repair-record/core';
+import uuid from 'react-native-uuid';
+import { currentReplica, saveAll, syncNow } from '@/services/sync/current';
+import { learnTypes } from '../settlement/learnTypes';
 
-/** Adds the items after the property's own, and teaches the corrections to the whole company. */
-export function saveImport(propertyId: string, { items, corrections }: ReviewOutcome): void {
-  const replica = currentReplica();
-  const first = nextSortOrder(replica.settlementItemsOf(propertyId));
-  saveAll(
-    'settlementItem',
-    items.map((item, index) => ({
+/**
+ * Gives a row the id that any device would, so that two people who save one paste at the same
+ * moment get one set of items. An id that an item already has is passed over.
+ */
+function idMaker(propertyId: string, taken: Set<string>) {
+  const repeats = new Map<string, number>();
+  return (item: ReviewOutcome['added'][number]): string => {
+    const text = JSON.stringify([matchText(item), item.contractQty, item.unitPrice]);
+    for (let repeat = repeats.get(text) ?? 0; ; repeat++) {
+      const id = String(uuid.v5(`${repeat}${text}`, propertyId));
+      repeats.set(text, repeat + 1);
+      if (!taken.has(id)) return id;
+    }
+  };
+}
+
+/** Adds the items after the property's own, and tells how far they got. */
+export async function saveImport(
+  propertyId: string,
+  { added, updated, lessons }: ReviewOutcome,
+): Promise<'sent' | 'unsent' | 'partlyRefused'> {
+  const items = currentReplica().settlementItemsOf(propertyId);
+  const idOf = idMaker(propertyId, new Set(items.map(({ id }) => id)));
+  const first = nextSortOrder(items);
+  const drafts = [
+    ...updated,
+    ...added.map((item, index) => ({
       ...item,
-      id: newId(),
+      id: idOf(item),
       propertyId,
-      source: 'import',
+      source: 'import' as const,
       sortOrder: first + index,
+      // The same row may have been imported and deleted before.
+      deleted: false,
     })),
-  );
-  const known = new Map(replica.feedback().map(({ normalisedText, id }) => [normalisedText, id]));
-  saveAll(
-    'assignmentFeedback',
-    corrections.map((correction) => ({
-      ...correction,
-      id: known.get(correction.normalisedText) ?? newId(),
-    })),
-  );
+  ];
+  saveAll('settlementItem', drafts);
+  learnTypes(lessons);
+
+  const round = await syncNow().catch(() => undefined);
+  if (drafts.some(({ id }) => currentReplica().isWaiting(id))) return 'unsent';
+  return round?.refused ? 'partlyRefused' : 'sent';
 }

@@ -1,15 +1,15 @@
 import { exportFileName, type ExportSheet } from '@repair-record/core';
 import { useMutation } from '@tanstack/react-query';
 import { getCalendars } from 'expo-localization';
-import { useState } from 'react';
-import { confirm } from '@/components/common/overlays/confirm';
-import { useLeaveSignal } from '@/components/common/useLeaveSignal';
-import { currentLanguage, i18n } from '@/locales';
-import { ApiError, hasCode } from '@/services/api/ApiError';
-import { downloadExport, runExportJob } from '@/services/api/exports';
+import { useEffect, useRef, useState } from 'react';
+import { currentLanguage } from '@/locales';
+import { ApiError } from '@/services/api/ApiError';
+import { api } from '@/services/api/client';
+import { runExportJob } from '@/services/api/exports';
 import { reportFailure } from '@/services/crashReports';
 import { shareSpreadsheet } from '@/services/platform/shareSpreadsheet';
 import { currentReplica, syncNow } from '@/services/sync/current';
+import { useAcceptOmissions } from './useAcceptOmissions';
 
 export interface Choice {
   sheets: ExportSheet[];
@@ -27,27 +27,21 @@ export const chosenDrawingIds = (drawings: readonly { id: string }[], choice: Ch
     ? drawings.map(({ id }) => id).filter((id) => !choice.omittedDrawingIds.includes(id))
     : [];
 
-/** Also those that an earlier sync had refused, until the member dismisses them. */
-async function acceptRefusals(): Promise<boolean> {
-  const count = currentReplica().refused().length;
-  if (count === 0) return true;
-  return confirm({
-    title: i18n.t('exporting.refused', { count }),
-    message: i18n.t('exporting.refusedDetail'),
-    action: i18n.t('exporting.exportAnyway'),
-  });
-}
-
 /** Syncs, has the server make the file, and hands it over. Its result is the file's name. */
 export function useExport(propertyId: string) {
   const [step, setStep] = useState<Step>({ name: 'syncing' });
-  const leaveSignal = useLeaveSignal();
+  const acceptOmissions = useAcceptOmissions(propertyId);
+  const running = useRef<AbortController>(undefined);
+  useEffect(() => () => running.current?.abort(), []);
 
   async function generate(choice: Choice): Promise<string | null> {
-    const signal = leaveSignal();
+    running.current?.abort();
+    const { signal } = (running.current = new AbortController());
     setStep({ name: 'syncing' });
     await syncNow();
-    if (signal.aborted || !(await acceptRefusals())) return null;
+    if (signal.aborted || !(await acceptOmissions())) return null;
+    // An upload may have ended while the question was open.
+    if (currentReplica().waiting > 0) await syncNow();
 
     const property = currentReplica().property(propertyId);
     if (!property) throw new ApiError('not-found');
@@ -58,20 +52,23 @@ export function useExport(propertyId: string) {
       language: currentLanguage(),
       timeZone: getCalendars()[0]?.timeZone ?? undefined,
     };
-    const fileRef = await runExportJob(request, signal, ({ status, progress }) =>
+    const ref = await runExportJob(request, signal, ({ status, progress }) =>
       setStep({ name: status === 'queued' ? 'queued' : 'running', fraction: progress }),
     );
-    setStep({ name: 'downloading', fraction: 1 });
+    const onProgress = (fraction: number) => setStep({ name: 'downloading', fraction });
+    onProgress(0);
     const name = exportFileName(property.name);
-    await shareSpreadsheet(name, await downloadExport(fileRef, signal));
+    await shareSpreadsheet(name, { client: api, ref, signal, onProgress });
     return name;
   }
 
   const mutation = useMutation({
     mutationFn: generate,
-    onError(error) {
-      if (!hasCode(error, 'offline')) reportFailure('export', error);
-    },
+    onError: (error) => reportFailure('export', error),
   });
-  return { ...mutation, step };
+  function cancel() {
+    running.current?.abort();
+    mutation.reset();
+  }
+  return { ...mutation, step, cancel };
 }

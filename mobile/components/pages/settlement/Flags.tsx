@@ -15,7 +15,8 @@ export function Flags({ flags, unbilledCount = 0 }: Props) {
   const unscaledCount = flags.unscaledDrawingIds.length;
   const labels = [
     unscaledCount > 0 && unscaledText(unscaledCount),
-    flags.unitMismatch && t('settlement.unitMismatch'),
+    flags.needsFactor && t('settlement.needsFactor'),
+    flags.unpriced && t('settlement.unpriced'),
     flags.linkedTwice && t('settlement.linkedTwice'),
     unbilledCount > 0 && t('settlement.unbilledCount', { count: unbilledCount }),
   ].filter((label) => label !== false);

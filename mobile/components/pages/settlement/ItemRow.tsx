@@ -6,33 +6,36 @@ import { Fill, Inline } from '@/components/common/Inline';
 import { Swatch } from '@/components/common/marks/Swatch';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { unitName } from '@/services/quantityText';
+import { quantityText, unitName } from '@/services/quantityText';
+import { Figure } from './Figure';
 import { figureText, signedText } from './figureText';
 import { Flags } from './Flags';
 
 interface Props {
   row: SettlementRow;
-  /** Until then, what comes from plots would be only a part. */
-  downloaded: boolean;
+  /** Stands for whatever comes from plots, while the device has only a part of them. */
+  pending?: string;
   onPress: () => void;
 }
 
-export function ItemRow({ row, downloaded, onPress }: Props) {
+export function ItemRow({ row, pending, onPress }: Props) {
   const { t } = useTranslation();
-  const { item, type } = row;
+  const { item, type, plotted, factor, needsFactor } = row;
   const figures = settlementFigures(row);
-  const measured = (text: string) => (downloaded ? text : t('common.loading'));
+  const unit = item.unit || (type ? unitName(type.unit) : '');
+  const actual = type && plotted === null ? t('totals.unscaled') : figureText(figures.actual);
   const cells: { name: keyof SettlementFigures; text: string; unit?: string }[] = [
-    { name: 'contractQty', text: figureText(figures.contractQty), unit: item.unit },
-    {
-      name: 'actual',
-      text: measured(figureText(figures.actual)),
-      unit: type ? unitName(type.unit) : '',
-    },
-    { name: 'difference', text: measured(signedText(figures.difference)) },
+    { name: 'contractQty', text: figureText(figures.contractQty), unit },
+    { name: 'actual', text: pending ?? actual },
+    { name: 'difference', text: pending ?? signedText(figures.difference) },
     { name: 'unitPrice', text: figureText(figures.unitPrice) },
-    { name: 'amount', text: measured(figureText(figures.amount)) },
+    { name: 'contractAmount', text: figureText(figures.contractAmount) },
+    { name: 'amount', text: pending ?? figureText(figures.amount) },
+    { name: 'change', text: pending ?? signedText(figures.change) },
   ];
+  const typeLine = [type?.name ?? t('settlement.notLinked')];
+  if (type && (factor || needsFactor) && !pending) typeLine.push(quantityText(plotted, type.unit));
+  if (type && factor) typeLine.push(`1 ${unitName(type.unit)} = ${factor} ${item.unit}`);
   return (
     <Touchable testID="settlement-item" onPress={() => onPress()} style={cardStyle}>
       <Inline wrap>
@@ -47,38 +50,30 @@ export function ItemRow({ row, downloaded, onPress }: Props) {
             {type && <Swatch type={type} />}
             <Fill>
               <Text size="value" tone="secondaryText">
-                {type?.name ?? t('settlement.notLinked')}
+                {typeLine.join(' · ')}
               </Text>
             </Fill>
           </Inline>
         </View>
         <Inline wrap style={styles.figures}>
           {cells.map(({ name, text, unit }) => (
-            <View key={name} style={styles.figure}>
-              <Text size="label" tone="secondaryText" style={styles.right}>
-                {t(`settlement.figure_${name}`)}
-                {!!unit && ` (${unit})`}
-              </Text>
-              <Text
-                testID={name}
-                weight={name === 'amount' ? 'bold' : 'regular'}
-                style={styles.right}
-              >
-                {text}
-              </Text>
-            </View>
+            <Figure
+              key={name}
+              testID={name}
+              label={t(`settlement.figure_${name}`) + (unit ? ` (${unit})` : '')}
+              text={text}
+              bold={name === 'amount'}
+            />
           ))}
         </Inline>
       </Inline>
-      <Flags flags={row} />
+      {!pending && <Flags flags={row} />}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
   type: { gap: 8 },
-  figures: { flexGrow: 1, flexShrink: 1, flexBasis: 530, alignItems: 'flex-end' },
-  figure: { flexGrow: 1, flexBasis: 90 },
-  right: { textAlign: 'right' },
+  figures: { flexShrink: 1, marginLeft: 'auto', justifyContent: 'flex-end', gap: 8 },
 });

@@ -1,4 +1,4 @@
-import type { Settlement } from '@repair-record/core';
+import { knownQuantity, type Settlement } from '@repair-record/core';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
@@ -15,16 +15,16 @@ export function Unbilled({ unbilled }: Pick<Settlement, 'unbilled'>) {
       <Text role="heading" weight="medium">
         {t('settlement.unbilled')}
       </Text>
-      {unbilled.map(({ type, total: { quantity, unscaledDrawingIds } }) => (
+      {unbilled.map(({ type, total }) => (
         <Inline key={type.id}>
           <Swatch type={type} />
           <Fill>
             <Text size="value">{type.name}</Text>
           </Fill>
-          {unscaledDrawingIds.length > 0 && (
-            <Badge tone="waiting" label={unscaledText(unscaledDrawingIds.length)} />
+          {total.quantity > 0 && total.unscaledDrawingIds.length > 0 && (
+            <Badge tone="waiting" label={unscaledText(total.unscaledDrawingIds.length)} />
           )}
-          <Text>{quantityText(quantity, type.unit)}</Text>
+          <Text>{quantityText(knownQuantity(total), type.unit)}</Text>
         </Inline>
       ))}
     </Card>

@@ -1,11 +1,15 @@
 import {
+  exactQuantity,
+  formatQuantity,
+  isIncomplete,
+  knownQuantity,
   settlementFigures,
   settleProperty,
   type SettlementFlags,
   type SettlementRow,
+  type Unit,
 } from '@repair-record/core';
 import type { CellObject } from 'write-excel-file/node';
-import type { WorkbookWords } from '../words';
 import { numberCell, signedCell, textCell } from '../xlsx/cells';
 import type { PrintedSheet } from '../xlsx/printedSheet';
 import { HEADING, tableSheet, type Column, type TableRow } from '../xlsx/table';
@@ -18,84 +22,135 @@ import {
   typeCell,
   type Report,
 } from './report';
+import { SETTLEMENT_WORDS } from './settlementWords';
 
 const WIDTHS = {
-  item: 25,
-  spec: 26,
+  item: 22,
+  spec: 22,
   mark: SWATCH_COLUMN_WIDTH,
   repairType: 21,
   unitHeading: 7,
-  contract: 11,
-  actual: 11,
-  difference: 12,
-  unitPrice: 12,
-  amount: 13,
-  remarks: 26,
+  contract: 10,
+  actual: 10,
+  difference: 11,
+  unitPrice: 10,
+  contractAmount: 11,
+  amount: 11,
+  change: 11,
+  remarks: 24,
 };
 type Field = keyof typeof WIDTHS;
 const FIELDS = Object.keys(WIDTHS) as Field[];
 
+const wordsOf = (report: Report) => ({
+  ...report.words,
+  ...SETTLEMENT_WORDS[report.words.unit.sheet === '枚' ? 'ja' : 'en'],
+});
+type Words = ReturnType<typeof wordsOf>;
+
 const inColumns = (cells: Partial<Record<Field, CellObject>>, style?: CellObject): CellObject[] =>
   FIELDS.map((field) => ({ ...style, ...cells[field] }));
 
-const figureCell = (shown: string | null) => (shown === null ? dashCell() : numberCell(shown));
+const labelUpTo = (field: Field, text: string): CellObject =>
+  textCell(text, { columnSpan: FIELDS.indexOf(field) });
 
-const flagsOf = (flags: SettlementFlags, words: WorkbookWords): string[] => [
+const figureCell = (shown: string | null, exact = shown) =>
+  shown === null ? dashCell() : numberCell(shown, exact ?? shown);
+
+const changeCell = (shown: string | null, exact = shown) =>
+  shown === null ? dashCell() : signedCell(shown, exact ?? shown);
+
+const unscaledCell = (words: Words) => flagCell([words.unscaled], { align: 'center' });
+
+const flagsOf = (flags: SettlementFlags, words: Words): string[] => [
   ...scaleFlags(flags.unscaledDrawingIds, words),
-  ...(flags.unitMismatch ? [words.unitMismatch] : []),
-  ...(flags.linkedTwice ? [words.linkedTwice] : []),
+  ...(['needsFactor', 'unpriced', 'linkedTwice'] as const)
+    .filter((flag) => flags[flag])
+    .map((flag) => words[flag]),
 ];
 
-function itemRow(row: SettlementRow, { words, swatches }: Report): TableRow {
-  const { item, type, actual, difference } = row;
+/** Where the units differ, the type's own quantity and what turns it into the item's. */
+function conversionOf({ item, type, plotted, factor, needsFactor }: SettlementRow, words: Words) {
+  if (!type || plotted === null || !(factor || needsFactor)) return [];
+  const withUnit = (quantity: number, unit: Unit): string =>
+    unit === 'count'
+      ? `${formatQuantity(quantity, unit)} ${words.unit.count}`
+      : words.quantity(quantity, unit);
+  return [
+    words.plotted(withUnit(plotted, type.unit)),
+    ...(factor ? [`1 ${words.unit[type.unit]} = ${factor} ${item.unit}`] : []),
+  ];
+}
+
+function itemRow(row: SettlementRow, words: Words, { swatches }: Report): TableRow {
+  const { item, type, plotted, actual, difference } = row;
   const shown = settlementFigures(row);
+  const flags = flagsOf(row, words);
+  const remarks = [...conversionOf(row, words), ...flags];
   const cells = inColumns({
     item: textCell(item.item),
     spec: textCell(item.spec),
     repairType: type ? typeCell(type, words) : textCell('—'),
     unitHeading: textCell(item.unit || (type ? words.unit[type.unit] : ''), { align: 'center' }),
     contract: figureCell(shown.contractQty),
-    actual: type && actual !== null ? quantityCell(actual, type.unit) : dashCell(),
-    difference:
-      shown.difference && difference ? signedCell(shown.difference, difference) : dashCell(),
+    actual:
+      type && plotted === null
+        ? unscaledCell(words)
+        : figureCell(shown.actual, exactQuantity(actual ?? 0).toFixed()),
+    difference: changeCell(shown.difference, difference),
     unitPrice: figureCell(shown.unitPrice),
+    contractAmount: figureCell(shown.contractAmount),
     amount: figureCell(shown.amount),
-    remarks: flagCell(flagsOf(row, words)),
+    change: changeCell(shown.change),
+    remarks: flags.length > 0 ? flagCell(remarks) : textCell(remarks.join('\n')),
   });
   return { cells, swatch: swatches.get(type?.id ?? '') };
 }
 
 export function settlementSheet(report: Report): PrintedSheet {
-  const { words, swatches, settlementItems, types, totals } = report;
-  const { rows, total, unbilled } = settleProperty(settlementItems, types, totals);
+  const { swatches, settlementItems, types, totals } = report;
+  const words = wordsOf(report);
+  const { rows, total, unlinked, unbilled } = settleProperty(settlementItems, types, totals);
 
   const totalCells = {
-    item: textCell(words.totalAmount, { columnSpan: FIELDS.indexOf('amount') }),
+    item: labelUpTo('contractAmount', isIncomplete(total) ? words.incompleteTotal : words.total),
+    contractAmount: numberCell(total.contractAmount),
     amount: numberCell(total.amount),
+    change: changeCell(total.change),
     remarks: flagCell(flagsOf(total, words), { fontWeight: undefined }),
   };
-  const unbilledRows = unbilled.map(({ type, total: { quantity, unscaledDrawingIds } }) => ({
+  const unlinkedCells = {
+    item: labelUpTo('contractAmount', words.unlinked(unlinked.count)),
+    contractAmount: numberCell(unlinked.contractAmount),
+    amount: dashCell(),
+    change: dashCell(),
+  };
+  const unbilledRows = unbilled.map(({ type, total: plotted }) => ({
     swatch: swatches.get(type.id),
     cells: inColumns({
-      item: textCell(words.unbilled, { columnSpan: FIELDS.indexOf('mark') }),
+      item: labelUpTo('mark', words.unbilled),
       repairType: typeCell(type, words),
       unitHeading: textCell(words.unit[type.unit], { align: 'center' }),
-      actual: quantityCell(quantity, type.unit),
-      remarks: flagCell(scaleFlags(unscaledDrawingIds, words)),
+      actual:
+        knownQuantity(plotted) === null
+          ? unscaledCell(words)
+          : quantityCell(plotted.quantity, type.unit),
+      remarks: flagCell(scaleFlags(plotted.unscaledDrawingIds, words)),
     }),
   }));
 
   return tableSheet({
-    name: words.settlement,
-    head: [words.settlementTitle, ...report.head],
+    name: words.name,
+    head: [words.title, ...report.head],
     columns: FIELDS.map((field): Column => ({ heading: words[field], width: WIDTHS[field] })),
     swatchColumn: FIELDS.indexOf('mark'),
     headColumns: 1,
     rows: [
-      ...rows.map((row) => itemRow(row, report)),
+      ...rows.map((row) => itemRow(row, words, report)),
       { cells: inColumns(totalCells, HEADING) },
+      ...(unlinked.count > 0 ? [{ cells: inColumns(unlinkedCells) }] : []),
       ...unbilledRows,
     ],
-    notes: [rows.length > 0 ? words.settlementFootnote : words.noItems],
+    notes: [rows.length > 0 ? words.footnote : words.noItems],
   });
 }
