@@ -1,4 +1,4 @@
-export { screenBounds, type Box, type Viewport } from './bounds';
+export { boundsOf, meet, screenBounds, type Box, type Viewport } from './bounds';
 export * from './canvasMarks';
 export * from './colour';
 export type { KeyLetters, MarksInput, ScenePlot, SceneType } from './figures';

@@ -100,15 +100,18 @@ export class Field {
     const dy = to.y - from.y;
     const steps = Math.ceil(Math.sqrt(dx * dx + dy * dy) * this.perCell * 1.5);
     let crossed = 0;
+    let onOwn = 0;
     // It starts on its own dot, and stacked plots share the start of their leaders.
     for (let step = 5; step <= steps; step++) {
       const share = step / steps;
       const cell =
         cells[this.row(from.y + dy * share) * columns + this.column(from.x + dx * share)];
       if (cell & kinds) return Infinity;
-      if (cell !== 0 && cell !== own) crossed++;
+      if (cell === own) onOwn++;
+      else if (cell !== 0) crossed++;
     }
-    return crossed;
+    // One that runs along its own crack would pass for more of the crack.
+    return kinds && figure.pen.shape === 'line' && onOwn > 4 ? Infinity : crossed;
   }
 
   private column(x: number): number {

@@ -78,10 +78,11 @@ function placeBeside(loose: LooseTag, root: ScreenPoint, field: Field, effort: E
   const { figure, width } = loose;
   const { symbolSize, tagHeight: height } = field.framing.metrics;
   const { directions, tagAvoids, leaderAvoids } = effort;
+  const standOff = (leaderAvoids && loose.standOff) || 0;
   const ownSize = Math.min(extentOf(figure.bounds) / 2, LARGEST_HEAD_START * symbolSize);
-  const furthest = Math.min(ownSize + effort.reach * symbolSize, extentOf(field.bounds));
+  const furthest = Math.min(standOff + ownSize + effort.reach * symbolSize, extentOf(field.bounds));
   const box = { left: 0, top: 0, width, height };
-  let away = SHORTEST_LEADER * symbolSize;
+  let away = standOff + SHORTEST_LEADER * symbolSize;
   for (; away <= furthest; away = Math.max(away * effort.growth, away + field.gap * 1.5)) {
     let best: Box | null = null;
     let leastCrossed = Infinity;

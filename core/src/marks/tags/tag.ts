@@ -33,6 +33,8 @@ export interface Tag {
 export interface LooseTag extends Pick<Tag, 'quantity' | 'label'> {
   readonly figure: Figure;
   readonly width: number;
+  /** How far off to start looking, so that the leaders of a heap of plots have room to fan out. */
+  readonly standOff?: number;
 }
 
 function figureText(quantity: number | null, { unit }: SceneType): string {
