@@ -74,10 +74,31 @@ export async function driveCanvas(page, { widthPx, heightPx }) {
     async tap(...places) {
       for (const place of await locate(...places)) await gesture([[place]]);
     },
-    async longPress(place) {
-      await touch('touchStart', await locate(place));
-      await page.waitForTimeout(800);
+    /** A tap whose finger rolls sideways before it lifts, or rests. */
+    async unsteadyTap(place, { roll = 0, restMs = 0 }) {
+      const [at] = await locate(place);
+      await touch('touchStart', [at]);
+      await touch('touchMove', [{ ...at, x: at.x + roll }]);
+      await page.waitForTimeout(restMs);
       await touch('touchEnd', []);
+    },
+    /** A pen through places on screen. `midway` runs while it is down. */
+    async pen(path, midway) {
+      const send = (type, at) =>
+        browser.send('Input.dispatchMouseEvent', {
+          ...at,
+          type,
+          pointerType: 'pen',
+          button: 'left',
+          clickCount: 1,
+        });
+      await send('mousePressed', path[0]);
+      for (const [index, at] of path.entries()) {
+        await send('mouseMoved', at);
+        if (index === 1) await midway?.();
+      }
+      await send('mouseReleased', path.at(-1));
+      await frames();
     },
     /** One finger through each place in turn. */
     async drag(places, stepsBetween = 6) {

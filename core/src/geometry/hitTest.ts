@@ -1,4 +1,6 @@
 import { screenBounds } from '../marks/anchors';
+import type { Box } from '../marks/bounds';
+import type { Tag } from '../marks/tags/tag';
 import type { Plot, RepairType, Shape } from '../model/entities';
 import { toScreen, type Placement, type ScreenPoint } from '../model/points';
 import { distance, encloses, gapToSegment, signedArea } from './measure';
@@ -8,21 +10,13 @@ export const FINGER_REACH = 22;
 /** The ink of a point that has no symbol on it. */
 const DOT_REACH = 4;
 
-/** What a finger needs to know of a tag. One with no leader sits on its plot. */
-export interface TouchableTag {
-  plotId: string;
-  box: Placement;
-  swatchAt: ScreenPoint;
-  leaderFrom: ScreenPoint | null;
-}
-
 type Drawn = Pick<Plot, 'id' | 'repairTypeId' | 'points'>;
 
 /** What is on the screen. Plots of other types are hidden. */
 export interface Shown<P extends Drawn> {
   plots: readonly P[];
   types: readonly Pick<RepairType, 'id' | 'shape'>[];
-  tags: readonly TouchableTag[];
+  tags: readonly Tag[];
   placement: Placement;
 }
 
@@ -31,7 +25,7 @@ export function gapToOutline(at: ScreenPoint, shape: Shape, path: readonly Scree
   return Math.min(...path.map((to, i) => gapToSegment(at, before(i), to)));
 }
 
-const gapToBox = ({ x, y }: ScreenPoint, { left, top, width, height }: Placement): number =>
+const gapToBox = ({ x, y }: ScreenPoint, { left, top, width, height }: Box): number =>
   Math.hypot(Math.max(left - x, 0, x - left - width), Math.max(top - y, 0, y - top - height));
 
 function leastOf<Item>(scored: { item: Item; score: number }[], most: number): Item | undefined {

@@ -9,7 +9,7 @@ import {
   type RepairType,
   type ScreenPoint,
   type SheetPoint,
-  type TouchableTag,
+  type Tag,
 } from '@repair-record/core';
 import { canvasActions, type CanvasState, type Draft } from './canvasSlice';
 import { addPlot, cancelDraft, finishDraft, problemWith, setDraft } from './canvasSteps';
@@ -27,7 +27,7 @@ export interface Tap {
   spot: SheetPoint | null;
   time: number;
   placement: Placement;
-  tags: readonly TouchableTag[];
+  tags: readonly Tag[];
   symbolSize: number;
 }
 

@@ -1,4 +1,4 @@
-import { MARK_SIZES, type Drawing, type TouchableTag } from '@repair-record/core';
+import { MARK_SIZES, type Drawing, type Tag } from '@repair-record/core';
 import { useEffect, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { spotUnder } from '@/components/pages/viewer/pointing';
@@ -18,7 +18,7 @@ export function Stage({ drawing }: { drawing: Drawing }) {
   const { dispatch, getState, subscribe } = useCanvasStore();
   const { markSize } = useCanvasPreferences();
   const viewer = useRef<ViewerHandle>(null);
-  const shownTags = useRef<readonly TouchableTag[]>([]);
+  const shownTags = useRef<readonly Tag[]>([]);
   const [preview] = useState(() => createObservable<Preview | null>(null));
   const takesDrags = useSharedValue(mayTakeDrags(getState()));
 
@@ -56,7 +56,7 @@ export function Stage({ drawing }: { drawing: Drawing }) {
       {(frame) => (
         <>
           <SelectionLayer {...layer} {...frame} />
-          <PlotsLayer {...layer} {...frame} />
+          <PlotsLayer {...layer} {...frame} shownTags={shownTags} />
           <DraftLayer {...layer} {...frame} />
         </>
       )}
