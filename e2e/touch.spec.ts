@@ -3,7 +3,7 @@ import { button, expect, field, sheet, test } from './support/app';
 import { openCanvas } from './support/canvas';
 import { LANDSCAPE, PORTRAIT } from './support/tablet';
 
-/** A blank wall at 4×. `at` gives a place on screen from its middle, and `metres` a length there. */
+/** A blank wall at 4×. `at` gives a place on screen from its middle. */
 const wallTest = test.extend({
   wall: async ({ page, server, api }, use) => {
     const canvas = await openCanvas(page, server, await api.addDrawing(await api.addProperty()));
@@ -24,7 +24,7 @@ const wallTest = test.extend({
     }
     const expectLength = (type, points) =>
       expect(canvas.total(type)).toHaveText(`${metres(points).toFixed(2)} m`);
-    await use({ ...canvas, at, metres, width, expectPlots, expectLength });
+    await use({ ...canvas, at, width, expectPlots, expectLength });
   },
 });
 
@@ -51,10 +51,12 @@ wallTest.describe('in landscape', () => {
       await wall.tap(at(0), at(60), at(54), at(0, 60), at(60, 60));
       await expect(wall.mode).toContainText('Area edges cross');
       await wall.done();
-      const [x, y] = await centreOf(page.getByRole('alert'));
       await button(page, 'Undo').tap();
-      await wall.tap({ x, y });
-      await expect(page.getByRole('alert')).toBeVisible();
+      const message = () => centreOf(page.getByRole('alert'));
+      const { y: top } = await page.getByTestId('viewer').boundingBox();
+      await expect.poll(async () => (await message())[1]).toBeGreaterThan(top + 8);
+      await page.touchscreen.tap(...(await message()));
+      await expect(wall.mode).toContainText(/4 vertices|edges cross/);
       await button(page, 'Undo').tap();
       await expect(wall.mode).toContainText('3 vertices');
       await wall.done();
@@ -71,7 +73,7 @@ wallTest.describe('in landscape', () => {
     await wall.drag([at(36), at(136)]);
     expect((await wall.sheetBox()).x - before.x).toBeCloseTo(100, 0);
     const plots = await wall.expectPlots(['Cracked tile', 1, 1], ['Cracked tile', 1, 1]);
-    const offsets = plots.map(({ points }) => Math.round((points[0].x - 0.5) * wall.width) + 0);
+    const offsets = plots.map(({ points }) => Math.round((points[0].x - 0.5) * wall.width));
     expect(offsets.map(Math.abs).sort()).toEqual([0, 18]);
   });
 

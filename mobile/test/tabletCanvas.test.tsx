@@ -36,7 +36,7 @@ async function openProperty() {
   fireEvent.press(row);
 }
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] }));
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] }));
 afterEach(() => act(signOut));
 
 test('a touch on the native canvas plots a point and changes the total', async () => {

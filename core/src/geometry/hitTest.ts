@@ -1,5 +1,4 @@
-import { screenBounds } from '../marks/anchors';
-import type { Box } from '../marks/bounds';
+import { screenBounds, type Box } from '../marks/bounds';
 import type { Tag } from '../marks/tags/tag';
 import type { Plot, RepairType, Shape } from '../model/entities';
 import { toScreen, type Placement, type ScreenPoint } from '../model/points';
@@ -9,6 +8,8 @@ import { distance, encloses, gapToSegment, signedArea } from './measure';
 export const FINGER_REACH = 22;
 /** The ink of a point that has no symbol on it. */
 const DOT_REACH = 4;
+
+export type TouchableTag = Tag;
 
 type Drawn = Pick<Plot, 'id' | 'repairTypeId' | 'points'>;
 

@@ -27,7 +27,7 @@ export interface CanvasState {
   selectedId: string | null;
   /** Where the tap that selected it would otherwise have plotted. */
   offeredSpot: SheetPoint | null;
-  /** Just made or changed. The bar offers its count or size. */
+  /** Of the chosen type, and just made or changed. The bar offers its count or size. */
   madeId: string | null;
   /** Just deleted. The bar says so, and offers to undo it. */
   removed: Plot | null;
@@ -103,8 +103,8 @@ function arrive(state: CanvasState, step: Step, side: 'before' | 'after') {
   const plot = step[side];
   if (plot.id === state.selectedId && !plot.deleted) return;
   letGo(state);
-  if (!plot.deleted) state.madeId = plot.id;
-  else if (side === 'after') state.removed = plot;
+  if (plot.deleted) state.removed = side === 'after' ? plot : null;
+  else if (plot.repairTypeId === state.typeId) state.madeId = plot.id;
 }
 
 function take(state: CanvasState, step: Step) {

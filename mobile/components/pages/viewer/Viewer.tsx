@@ -64,7 +64,7 @@ function MeasuredViewer({
           <Notice text={t('drawings.notDownloaded')} />
         </View>
       )}
-      <ZoomButtons controls={controls} />
+      <ZoomButtons controls={controls} viewport={viewport} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import type { Box, Viewport } from '@repair-record/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,11 +8,26 @@ import { FIT } from './camera';
 import type { CameraControls } from './useCamera';
 
 const STEP = 2;
+const MARGIN = 8;
+const GAP = 4;
+const LENGTH = 3 * sizes.touch + 2 * GAP;
 
-export const ZoomButtons = memo(function ZoomButtons({ controls }: { controls: CameraControls }) {
+/** What the buttons cover: a column, or a row where the viewer is too low for one. */
+export function zoomButtonsBox(viewport: Viewport): Box {
+  const fits = viewport.height >= LENGTH + MARGIN;
+  const [width, height] = fits ? [sizes.touch, LENGTH] : [LENGTH, sizes.touch];
+  return { left: viewport.width - MARGIN - width, top: MARGIN, width, height };
+}
+
+interface Props {
+  controls: CameraControls;
+  viewport: Viewport;
+}
+
+export const ZoomButtons = memo(function ZoomButtons({ controls, viewport }: Props) {
   const { t } = useTranslation();
   return (
-    <View style={styles.column}>
+    <View style={[styles.buttons, zoomButtonsBox(viewport)]}>
       <IconButton
         icon="plus"
         label={t('canvas.zoomIn')}
@@ -36,11 +52,11 @@ export const ZoomButtons = memo(function ZoomButtons({ controls }: { controls: C
 
 const styles = StyleSheet.create({
   // Its ground also keeps a tap between two buttons off the drawing.
-  column: {
+  buttons: {
     position: 'absolute',
-    top: 8,
-    right: 8,
-    gap: 4,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: GAP,
     borderRadius: sizes.smallRadius,
     backgroundColor: colours.card,
   },

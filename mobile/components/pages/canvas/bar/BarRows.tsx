@@ -1,5 +1,5 @@
-import { createContext, use, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { createContext, use, useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import type { IconName } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
@@ -34,6 +34,22 @@ interface Props {
   selected?: boolean;
 }
 
+/** Tools that do not fit scroll, and start at their end, where Done is. */
+function Scrolling({ children }: { children: ReactNode }) {
+  const scroller = useRef<ScrollView>(null);
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal
+      style={styles.scroller}
+      contentContainerStyle={[styles.row, styles.tools, styles.scrolled]}
+      onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 export function BarRows({ start, label, children, selected }: Props) {
   const wide = use(BarRoom) === 'wide';
   return (
@@ -42,7 +58,11 @@ export function BarRows({ start, label, children, selected }: Props) {
         {start}
         {label}
       </View>
-      <View style={[styles.row, styles.tools]}>{children}</View>
+      {wide ? (
+        <View style={[styles.row, styles.tools]}>{children}</View>
+      ) : (
+        <Scrolling>{children}</Scrolling>
+      )}
     </View>
   );
 }
@@ -70,5 +90,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   words: { flex: 1, minWidth: 0 },
   tools: { justifyContent: 'flex-end', minHeight: sizes.largeButton },
-  main: { flexShrink: 1, minWidth: 96, paddingHorizontal: 12 },
+  scroller: { flexGrow: 0 },
+  scrolled: { flexGrow: 1, gap: 4 },
+  main: { minWidth: 96, paddingHorizontal: 12 },
 });

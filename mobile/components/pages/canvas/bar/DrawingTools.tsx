@@ -1,11 +1,10 @@
 import { geometryProblem, plotQuantity, type Drawing, type RepairType } from '@repair-record/core';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { describeProblem } from '@/services/describeError';
 import { quantityText } from '@/services/quantityText';
-import { canvasActions } from '@/services/store/canvasSlice';
+import { canvasActions, type CanvasState } from '@/services/store/canvasSlice';
 import {
   cancelDraft,
   chooseType,
@@ -28,10 +27,11 @@ interface Props {
 
 const useHasDraft = () => useCanvas((state) => state.draft !== null);
 
-/** Undo can put a plot of another type in hand. The bar must not offer that under this type's name. */
+const madeIdOf = ({ draft, madeId }: CanvasState) => (draft ? null : madeId);
+
 function useMadePlot({ drawing, type }: Props) {
-  const madeId = useCanvas((state) => (state.draft ? null : state.madeId));
-  const plot = usePlot(drawing.id, madeId);
+  const plot = usePlot(drawing.id, useCanvas(madeIdOf));
+  // A colleague may have changed its type.
   return plot?.repairTypeId === type.id ? plot : undefined;
 }
 
@@ -71,19 +71,21 @@ function Leave() {
   );
 }
 
-const EditMade = memo(function EditMade({ disabled }: { disabled: boolean }) {
+/** It stands where the selected plot's bar has no button, so that a second tap presses nothing. */
+function EditMade() {
   const { t } = useTranslation();
   const { dispatch, getState } = useCanvasStore();
+  const hasMade = useCanvas((state) => madeIdOf(state) !== null);
   return (
     <IconButton
       icon="pencil-outline"
       tone="primary"
       label={t('canvas.editPlot')}
-      disabled={disabled}
-      onPress={shielded(() => dispatch(canvasActions.plotSelected(getState().madeId)))}
+      disabled={!hasMade}
+      onPress={() => dispatch(canvasActions.plotSelected(getState().madeId))}
     />
   );
-});
+}
 
 function Offers(props: Props) {
   const { t } = useTranslation();
@@ -94,12 +96,7 @@ function Offers(props: Props) {
     const finish = shielded(() => dispatch(finishRectangle()));
     return <BarButton icon="rectangle-outline" label={t('canvas.rectangle')} onPress={finish} />;
   }
-  return (
-    <>
-      {(made || props.type.shape !== 'point') && <EditMade disabled={!made} />}
-      <QuantityControl {...props} plot={made} />
-    </>
-  );
+  return <QuantityControl {...props} plot={made} />;
 }
 
 function TraceSwitch() {
@@ -121,7 +118,15 @@ function Done() {
 export function DrawingTools(props: Props) {
   const hasVertices = props.type.shape !== 'point';
   return (
-    <BarRows start={<Leave />} label={<Label {...props} />}>
+    <BarRows
+      start={
+        <>
+          <Leave />
+          <EditMade />
+        </>
+      }
+      label={<Label {...props} />}
+    >
       <Offers {...props} />
       {hasVertices && <TraceSwitch />}
       {hasVertices && <Done />}

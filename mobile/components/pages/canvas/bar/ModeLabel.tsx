@@ -24,16 +24,14 @@ const joined = (...parts: (string | undefined)[]) => parts.filter(Boolean).join(
 
 export function ModeLabel({ drawingId, type, title, detail, note, origin, isProblem }: Props) {
   const keyLetters = useKeyLetters(drawingId);
-  const wide = use(BarRoom) === 'wide';
+  const room = use(BarRoom);
+  const wide = room === 'wide';
   const lines = wide && !origin ? 2 : 1;
   useAnnouncement(joined(title, detail));
   return (
     <View testID="mode" role="status" style={styles.label}>
-      {type ? (
-        <Swatch type={type} keyLetter={keyLetters.get(type.id)} />
-      ) : (
-        <Icon name="gesture-tap" tone="secondaryText" />
-      )}
+      {type && room !== 'tight' && <Swatch type={type} keyLetter={keyLetters.get(type.id)} />}
+      {!type && <Icon name="gesture-tap" tone="secondaryText" />}
       <Fill>
         <Text size="value" weight="medium" numberOfLines={lines}>
           {wide ? title : joined(title, origin)}

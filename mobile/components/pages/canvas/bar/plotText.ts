@@ -13,6 +13,7 @@ import { quantityText } from '@/services/quantityText';
 export function plotText(type: RepairType, drawing: Drawing, plot: Plot): string {
   const taped = tapedQuantity(type, plot);
   const drawn = drawnQuantity(type, drawing, plot);
+  if (type.unit === 'count') return i18n.t('canvas.editCount', { count: drawn ?? 1 });
   if (taped === null) return quantityText(drawn, type.unit);
   const quantity = quantityText(taped, type.unit);
   return drawn === null

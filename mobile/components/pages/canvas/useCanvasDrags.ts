@@ -1,1 +1,0 @@
-export type { Preview } from './canvasDrags';
