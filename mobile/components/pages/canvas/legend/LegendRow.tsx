@@ -15,7 +15,7 @@ interface Props extends Figures {
   hidden: boolean;
   /** The type is in front. */
   focused: boolean;
-  /** The selected plot is of this type. */
+  /** The plot that is selected, or was just made, is of this type. */
   highlighted: boolean;
 }
 

@@ -14,6 +14,7 @@ import {
   type ListProps,
 } from '@/components/pages/totals/TotalsList';
 import { colours, sizes } from '@/constants/theme';
+import { activePlotId } from '@/services/store/canvasSlice';
 import { useCanvas } from '@/services/store/canvasStore';
 import { useReplica } from '@/services/sync/hooks';
 import { useCanvasPreferences } from '../canvasPreferences';
@@ -38,9 +39,9 @@ const Rows = ({ scope, half, ...list }: RowsProps) =>
 function LegendRows(props: RowsProps) {
   const hiddenTypeIds = useCanvas((state) => state.hiddenTypeIds);
   const focusTypeId = useCanvas((state) => state.focusTypeId);
-  const selectedId = useCanvas((state) => state.selectedId);
-  const selectedTypeId = useReplica(
-    (replica) => selectedId && replica.plotOn(props.drawingId, selectedId)?.repairTypeId,
+  const plotId = useCanvas(activePlotId);
+  const activeTypeId = useReplica(
+    (replica) => plotId && replica.plotOn(props.drawingId, plotId)?.repairTypeId,
   );
   return (
     <Rows
@@ -54,7 +55,7 @@ function LegendRows(props: RowsProps) {
             half={props.half}
             hidden={hiddenTypeIds.includes(id)}
             focused={id === focusTypeId}
-            highlighted={id === selectedTypeId}
+            highlighted={id === activeTypeId}
           />
         );
       }}

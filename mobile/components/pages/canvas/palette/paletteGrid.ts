@@ -1,9 +1,9 @@
-import { fitsIn, MARK_SIZES, swatchSize, type TextRoom } from '@repair-record/core';
+import { fitsIn, type TextRoom } from '@repair-record/core';
+import { SWATCH_SIZE } from '@/components/common/marks/Swatch';
 import { sizes, textSizes } from '@/constants/theme';
 
 export const TILE = { gap: 6, border: 2, padding: 3, lineHeight: 14 } as const;
 
-const SWATCH = swatchSize(MARK_SIZES.medium);
 const INSET = 2 * (TILE.border + TILE.padding);
 const ROWS_AT_REST = { landscape: 2, portrait: 3 };
 const MIN_COLUMNS_IN_ONE_ROW = 8;
@@ -46,9 +46,9 @@ const LONG_NAMES: Form = { stacked: false, ems: 8, lines: 3 };
 function gridOf({ stacked, ems, lines }: Form, needs: PaletteNeeds, maxRows?: number) {
   const { names, usedCount, width, maxHeight, landscape, fontScale } = needs;
   const em = textSizes.label * fontScale;
-  const besideLabel = INSET + (stacked ? 0 : SWATCH.width + TILE.padding);
+  const besideLabel = INSET + (stacked ? 0 : SWATCH_SIZE.width + TILE.padding);
   const textHeight = lines * TILE.lineHeight * fontScale;
-  const tileHeight = Math.max(sizes.field, INSET + textHeight + (stacked ? SWATCH.height : 0));
+  const tileHeight = Math.max(sizes.field, INSET + textHeight + (stacked ? SWATCH_SIZE.height : 0));
   const across = (room: number, size: number) =>
     Math.max(1, Math.floor((room + TILE.gap) / (size + TILE.gap)));
   const maxColumns = Math.max(2, across(width, besideLabel + ems * em));
