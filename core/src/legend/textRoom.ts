@@ -14,16 +14,22 @@ const UNBROKEN = new RegExp(`[${OPENS}]*(?:[${LATIN}]+|\\S)[${CLOSES}]*\\s*`, 'g
 // Roboto Medium's widths, rounded up. Estimated, since measuring text would cost a second layout.
 const WIDTHS = new Map(
   Object.entries({
-    " .,:;'ijl": 0.28,
-    '()/-frtI': 0.38,
-    'mwMW%': 0.89,
-    ABCDEFGHJKLNOPQRSTUVXYZ: 0.69,
+    " ,;'ijl": 0.26,
+    '.:!I': 0.29,
+    '()-frt': 0.36,
+    '/vxyz': 0.51,
+    aceks: 0.54,
+    '#STZY': 0.62,
+    'ABCDGHKNOPQRUVX&~': 0.7,
+    'mwMW%@': 0.89,
   }).flatMap(([characters, ems]) => [...characters].map((character) => [character, ems] as const)),
 );
 
+const isLatin = (character: string): boolean => character <= '\u024f';
+
 function emsOf(text: string): number {
   let sum = 0;
-  for (const character of text) sum += WIDTHS.get(character) ?? (character <= '\u024f' ? 0.57 : 1);
+  for (const character of text) sum += WIDTHS.get(character) ?? (isLatin(character) ? 0.57 : 1);
   return sum;
 }
 
@@ -45,6 +51,6 @@ export function fitsIn(text: string, { ems, lines }: TextRoom): boolean {
 /** Japanese breaks anywhere, even inside a word, so a text in two parts is broken between them. */
 export function brokenAtSpace(text: string, { ems, lines }: TextRoom): string {
   const parts = text.split(/\s/);
-  const breaks = parts.length <= lines && emsOf(text) > ems;
+  const breaks = parts.length <= lines && emsOf(text) > ems && ![...text].every(isLatin);
   return breaks && parts.every((part) => emsOf(part) <= ems) ? parts.join('\n') : text;
 }
