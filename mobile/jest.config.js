@@ -2,7 +2,7 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 // These ship only as ES modules, which Jest must compile.
 const MODULES =
-  '@gorhom|immer|react-redux|@reduxjs|@sentry|robust-predicates|polylabel|tinyqueue|culori|csv-parse';
+  '@gorhom|immer|react-redux|@reduxjs|@sentry|robust-predicates|rbush|quickselect|polylabel|tinyqueue|culori|csv-parse';
 
 module.exports = {
   preset: 'jest-expo',
