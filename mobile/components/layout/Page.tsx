@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
@@ -17,8 +18,19 @@ interface Props extends HeaderProps {
   footer?: ReactNode;
 }
 
-export function Page({ children, loading, fixed, narrow, footer, ...header }: Props) {
+/** A covered page is not told when its loading ends, and would animate for good. */
+function LoadingBar() {
   const { t } = useTranslation();
+  return (
+    useIsFocused() && (
+      <View style={styles.loading}>
+        <ProgressBar indeterminate aria-label={t('common.loading')} />
+      </View>
+    )
+  );
+}
+
+export function Page({ children, loading, fixed, narrow, footer, ...header }: Props) {
   const { bottom, left, right } = useSafeAreaInsets();
   const insets = header.isTab
     ? null
@@ -36,11 +48,7 @@ export function Page({ children, loading, fixed, narrow, footer, ...header }: Pr
           </ScrollView>
         )}
         {footer && <View style={contentStyle}>{footer}</View>}
-        {loading && (
-          <View style={styles.loading}>
-            <ProgressBar indeterminate aria-label={t('common.loading')} />
-          </View>
-        )}
+        {loading && <LoadingBar />}
       </View>
     </KeyboardAvoidingView>
   );
