@@ -1,9 +1,9 @@
-import { boundsOf, holdsBox, holdsPoint, meet } from '../bounds';
+import { boundsOf, holdsBox, meet } from '../bounds';
 import type { Figure, MarksInput } from '../figures';
 import { crowdedFirst, crowdingAmong } from './crowding';
 import { PLOT, TAG, type Field } from './field';
 import { EFFORTS, findPlaces } from './search';
-import { looseTag, rootOf, type Tag } from './tag';
+import { looseTag, type Tag } from './tag';
 
 export interface ScreenTagsInput extends MarksInput {
   readonly focusTypeId?: string | null;
@@ -31,12 +31,14 @@ export function keepTags(
   const figureOf = new Map(figures.map((figure) => [figure.plot.id, figure]));
   return earlier.filter((tag) => {
     const { box, plotId } = tag;
-    const inView = meet(boundsOf(box), field.bounds) || holdsPoint(field.bounds, rootOf(tag));
-    // One that the edge cuts is not shown, but keeps its place for when the view moves on.
+    const figure = figureOf.get(plotId);
+    // One that the edge cuts is not shown, but keeps its place for when the view moves on. A large
+    // plot whose tag has left the view gets another.
+    const isLeftBehind = figure?.isLarge && !meet(boundsOf(box), field.bounds);
     const stays = holdsBox(field.bounds, box)
       ? field.isClear(box, 0, TAG) &&
-        (plotId === activePlotId || canStay(tag, figureOf.get(plotId), field))
-      : inView && plotId !== activePlotId;
+        (plotId === activePlotId || canStay(tag, figure, field))
+      : !isLeftBehind && plotId !== activePlotId;
     if (stays) field.addTag(tag);
     return stays;
   });
@@ -62,6 +64,7 @@ export function addTags(
   input: ScreenTagsInput,
 ): Tag[] {
   const { activePlotId, focusTypeId } = input;
+  const { near, far, crossingLeaders, anywhere, overPlots } = EFFORTS;
   const loosen = (figures: readonly Figure[]) => figures.map((figure) => looseTag(figure, input));
   const inFront = ({ type }: Figure) => type.id === focusTypeId;
   const active = wanted.filter(({ plot }) => plot.id === activePlotId);
@@ -69,8 +72,8 @@ export function addTags(
   const front = focusTypeId ? withRoom(others.filter(inFront), all.filter(inFront), field) : [];
   const rest = withRoom(focusTypeId ? others.filter((f) => !inFront(f)) : others, all, field);
   return [
-    ...findPlaces(loosen(active), field, [EFFORTS.far, EFFORTS.overPlots, EFFORTS.anywhere]),
-    ...findPlaces(loosen(front), field, [EFFORTS.near]),
-    ...findPlaces(loosen(rest), field, [EFFORTS.near]),
+    ...findPlaces(loosen(active), field, [far, crossingLeaders, anywhere, overPlots]),
+    ...findPlaces(loosen(front), field, [near]),
+    ...findPlaces(loosen(rest), field, [near]),
   ];
 }
