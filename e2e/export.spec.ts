@@ -141,7 +141,9 @@ test('acceptance 11: the file has a marked sheet per drawing, and the figures on
     actual: 'Actual quantity',
     difference: 'Difference',
     unitPrice: 'Unit price',
+    contractAmount: 'Contract amount',
     amount: 'Amount',
+    change: 'Change in amount',
   };
   for (const [figure, column] of Object.entries(figures)) {
     await expect(page.getByTestId('settlement-item').getByTestId(figure)).toHaveText(
@@ -164,7 +166,7 @@ async function plotOffline(page, server, api) {
   await button(page, 'Export').tap();
   await generate(page).tap();
   await expect(button(page, 'Retry')).toBeVisible();
-  await expect(page.getByText('Connect to export')).toBeVisible();
+  await expect(page.getByText(/^The server is not answering/)).toBeVisible();
   return drawing;
 }
 
@@ -174,6 +176,10 @@ test('offline it asks for a connection, and then sends unsent plots first', asyn
   api,
 }) => {
   await plotOffline(page, server, api);
+  await page.context().setOffline(true);
+  await button(page, 'Retry').tap();
+  await expect(page.getByText('Connect to export', { exact: true })).toBeVisible();
+  await page.context().setOffline(false);
   await page.getByRole('checkbox', { name: 'Settlement' }).tap();
   await page.getByRole('checkbox', { name: 'South elevation' }).tap();
   await page.unroute('**/api/**');
@@ -190,6 +196,30 @@ test('tells of a refused change before it exports', async ({ page, server, api }
   await expect(sheet(page)).toContainText('1 change was refused');
   const workbook = await download(page, button(sheet(page), 'Export anyway'));
   expect(tabsOf(workbook)).toEqual(['Totals', 'Settlement']);
+});
+
+test('tells of an unfinished plot, and a stalled download can be cancelled', async ({
+  page,
+  server,
+  api,
+}) => {
+  const property = await api.addProperty();
+  const canvas = await openCanvas(page, server, await api.addDrawing(property));
+  await canvas.chooseType('Wide crack');
+  await canvas.tap([300, 300]);
+  await canvas.tap([500, 300]);
+  await expect(button(page, 'Done')).toBeEnabled();
+  page.on('dialog', (dialog) => dialog.accept());
+  await page.goto(`${server.url}/properties/${property.id}/export`);
+  await generate(page).tap();
+  await expect(sheet(page)).toContainText('“South elevation” has an unfinished plot');
+
+  await page.route('**/api/files/*', () => undefined);
+  await button(sheet(page), 'Export anyway').tap();
+  await expect(page.getByText(/^Downloading/)).toBeVisible({ timeout: 90_000 });
+  await button(page, 'Cancel').tap();
+  await expect(generate(page)).toBeEnabled();
+  await expect(page.getByRole('alert')).toHaveCount(0);
 });
 
 test('a failed export shows its error and a retry', async ({ page, server, api }) => {

@@ -16,7 +16,7 @@ async function expectFigures(row, figures) {
     await expect(row.getByTestId(name)).toHaveText(text);
 }
 
-async function chooseType(page, select, name) {
+async function chooseOption(page, select, name) {
   await select.tap();
   // While the sheet rises, a tap's click can land on the option below.
   await expect(sheet(page).getByRole('menuitem').last()).toBeInViewport({ ratio: 1 });
@@ -44,7 +44,7 @@ test('acceptance 8: 12 actual against 10 at 1000 shows +2 and 12,000', async ({
   await field(page, 'Unit').fill('枚');
   await field(page, 'Contract quantity').fill('ten');
   await field(page, 'Unit price').fill('￥１，０００');
-  await chooseType(page, button(page, 'Repair type: None'), 'Cracked tile');
+  await chooseOption(page, button(page, 'Repair type: None'), 'Cracked tile');
   await button(page, 'Save').tap();
   await expect(sheet(page).getByRole('alert')).toHaveText('This is not a number.');
   await field(page, 'Contract quantity').fill('10');
@@ -58,7 +58,7 @@ test('acceptance 8: 12 actual against 10 at 1000 shows +2 and 12,000', async ({
     .toMatchObject([{ contractQty: '10', unitPrice: '1000', source: 'manual' }]);
 
   await row.tap();
-  await chooseType(page, button(page, 'Repair type: Cracked tile'), 'None');
+  await chooseOption(page, button(page, 'Repair type: Cracked tile'), 'None');
   await button(page, 'Save').tap();
   await expectFigures(row, { actual: '—', difference: '—', amount: '—' });
 
@@ -100,13 +100,14 @@ test('rows and the total flag a missing scale, another unit and a type linked tw
     difference: '−1.50',
     amount: '501',
   });
-  await expect(page.getByTestId('total-amount')).toHaveText('1,002');
+  await expect(page.getByTestId('total-amount')).toHaveText('501');
   await expect(page.getByText('scale not set on 1 drawing').filter({ visible: true })).toHaveCount(
     3,
   );
   await expect(page.getByText('type linked to more than one item')).toHaveCount(3);
   await expect(page.getByText(/^unit differs/)).toHaveCount(2);
-  await expect(itemRow(page, 'Sealing')).toContainText('unit differs');
+  await expectFigures(itemRow(page, 'Sealing'), { actual: '—', amount: '—' });
+  await expect(page.getByText('Total amount (incomplete)')).toBeVisible();
   await expect(page.getByRole('group', { name: 'Plotted, but billed by no item' })).toContainText(
     'Rebar spall7',
   );
@@ -136,7 +137,8 @@ test('a settlement shows no amount until everything is downloaded', async ({
   await button(page, /^Settlement/).tap();
 
   await expectFigures(itemRow(page, 'Sealing'), { actual: 'Loading…', amount: 'Loading…' });
-  await expect(page.getByTestId('total-amount')).toHaveText('Totals are still loading.');
+  await expect(page.getByText('Totals are still loading.').last()).toBeVisible();
+  await expect(page.getByTestId('total-amount')).toHaveCount(0);
   await page.unrouteAll();
   await page.reload();
   await expect(page.getByTestId('total-amount')).toHaveText('50');
@@ -152,7 +154,7 @@ test('acceptance 7: a corrected row is proposed its type next time, for the whol
   const text = 'Tile crack injection\tEpoxy\tm\t25\t1,800';
   await signIn(page, server, at(property, 'breakdown'));
   await preview(page, text);
-  await chooseType(page, button(page, 'Type for Tile crack injection: Fine crack'), 'Wide crack');
+  await chooseOption(page, button(page, 'Type for Tile crack injection: Fine crack'), 'Wide crack');
   await button(page, 'Save').dblclick();
   await expectFigures(itemRow(page, 'Wide crack'), { contractQty: '25.00', unitPrice: '1,800' });
   await expect
@@ -166,12 +168,12 @@ test('acceptance 7: a corrected row is proposed its type next time, for the whol
   await expect(button(otherDevice, 'Type for Tile crack injection: Wide crack')).toBeVisible();
   await expect(pastedRow(otherDevice, 'Learnt')).toContainText('Already in this property');
 
-  await otherDevice.getByRole('checkbox').tap();
-  await chooseType(otherDevice, button(otherDevice, /^Type for/), 'None');
+  await chooseOption(otherDevice, button(otherDevice, /^Type for/), 'None');
   await button(otherDevice, 'Save').tap();
   await expect
     .poll(() => api.rows('assignmentFeedback'))
     .toMatchObject([{ repairTypeId: null, hits: 2 }]);
+  expect(await api.rows('settlementItem')).toMatchObject([{ repairTypeId: null }]);
 });
 
 test('problems are fixed in place and weak proposals confirmed before anything is saved', async ({
@@ -193,6 +195,7 @@ test('problems are fixed in place and weak proposals confirmed before anything i
     ].join('\n'),
   );
   await expect(page.getByText('1 row has no name and was skipped.')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Skipped rows' })).toContainText('no name');
   await expect(page.getByRole('checkbox', { name: 'Import Walls' })).not.toBeChecked();
 
   await button(page, 'Save').tap();
@@ -200,7 +203,7 @@ test('problems are fixed in place and weak proposals confirmed before anything i
   await expect(page.getByTestId('pasted-row')).toHaveCount(3);
   await field(pastedRow(page, 'U-cut'), 'Contract quantity').fill('１２．５');
   await button(page, 'These are right').tap();
-  await button(pastedRow(page, 'Low confidence'), 'Confirm').tap();
+  await button(pastedRow(page, 'Low confidence'), 'Use no type').tap();
   await button(page, 'Save').tap();
 
   await expect(page.getByTestId('settlement-item').getByTestId('contractQty')).toHaveText([
@@ -210,6 +213,87 @@ test('problems are fixed in place and weak proposals confirmed before anything i
     '4',
   ]);
   await expectFigures(itemRow(page, 'Fine crack'), { unitPrice: '1,500' });
+});
+
+test('tiles priced per m² are billed through a factor, asked in the preview and the form', async ({
+  page,
+  server,
+  api,
+}) => {
+  const property = await api.addProperty();
+  const types = await api.typesByName();
+  await api.addPlots(await api.addDrawing(property), [
+    { type: types['Cracked tile'], at: [[10, 10]], count: 980 },
+    { type: types['Rebar spall'], at: [[20, 20]], count: 3 },
+  ]);
+  await signIn(page, server, at(property, 'breakdown'));
+  await preview(page, 'Cracked tile,,m2,4,42000\n足場,,式,1,778000');
+  await button(page, 'Confirm').tap();
+  await field(page, 'm2 for 1 sheet').fill('0.005');
+  await button(page, 'Save').tap();
+
+  const row = itemRow(page, '42,000');
+  await expectFigures(row, { actual: '4.90', contractAmount: '168,000', change: '+37,800' });
+  await expect(row).toContainText('980 sheets · 1 sheet = 0.005 m2');
+  await expect(page.getByTestId('total-amount')).toHaveText('205,800');
+  await expect(page.getByText(/1 item with no repair type, contract sum 778,000/)).toBeVisible();
+
+  await row.tap();
+  await chooseOption(page, button(page, 'Repair type: Cracked tile'), 'Rebar spall');
+  await expect(field(page, 'm2 for 1 count')).toHaveValue('');
+  await button(page, 'The same').tap();
+  await button(page, 'Save').tap();
+  await expectFigures(row, { actual: '3.00', amount: '126,000' });
+  await expect
+    .poll(() => api.rows('assignmentFeedback'))
+    .toMatchObject([{ normalisedText: 'crackedtile', repairTypeId: types['Rebar spall'].id }]);
+});
+
+test('unclear columns are chosen first, and a second import updates its item', async ({
+  page,
+  server,
+  api,
+}) => {
+  const property = await api.addProperty();
+  const item = { item: 'Wide crack', unit: 'm', contractQty: '10', unitPrice: '900' };
+  await api.save('settlementItem', { ...item, propertyId: property.id });
+  await signIn(page, server, at(property, 'breakdown'));
+  await preview(page, 'Name,Unit,Qty,Net rate,Gross rate\nWide crack,m,10,900,990');
+  await expect(button(page, 'Save')).toBeDisabled();
+  await chooseOption(page, button(page, /^Unit price: Net rate/), 'Gross rate (990)');
+  await button(page, 'Use these columns').tap();
+
+  await expect(page.getByRole('group', { name: 'Columns' })).toContainText('Gross rate');
+  await expect(pastedRow(page, 'Already in')).toContainText('Unit price: 900 → 990');
+  await page.getByRole('checkbox').tap();
+  await button(page, 'Save').tap();
+  await expect.poll(() => api.rows('settlementItem')).toMatchObject([{ unitPrice: '990' }]);
+});
+
+test('two people who save one paste get one set of items', async ({
+  page,
+  otherDevice,
+  server,
+  api,
+}) => {
+  const property = await api.addProperty();
+  for (const device of [page, otherDevice]) {
+    await signIn(device, server, at(property, 'breakdown'));
+    await preview(device, 'Wide crack,U-cut,m,10,900\nWide crack,U-cut,m,10,900');
+  }
+  await page.route('**/api/sync/push*', (route) => route.abort());
+  await button(page, 'Save').tap();
+  await expect(page.getByText(/^Saved on this device only/)).toBeVisible();
+  await button(otherDevice, 'Save').tap();
+  await expect(otherDevice.getByText('2 items imported.')).toBeVisible();
+
+  await page.unrouteAll();
+  await page.goto(server.url + at(property, 'breakdown').path);
+  await preview(page, 'Fine crack,Seal,m,5,300');
+  await api.save('settlementItem', { propertyId: property.id, item: 'Fine crack', spec: 'Seal' });
+  await button(page, 'Save').tap();
+  await expect(page.getByText(/^Some of these rows were saved meanwhile/)).toBeVisible();
+  expect(await api.rows('settlementItem')).toHaveLength(3);
 });
 
 test('offline, the import says so and keeps everything until it can save', async ({
