@@ -164,10 +164,11 @@ test('a plot that lost its property and its type is put back', async ({
   await button(page, 'Put back').tap();
   await page.getByRole('menuitem', { name: 'Block B / North' }).tap();
   await page.getByRole('menuitem', { name: 'Missing piece' }).tap();
+  await button(sheet(page), 'Put back').tap();
   await expect
     .poll(() => api.rows('plot'))
     .toMatchObject([{ drawingId: other.id, repairTypeId: types['Missing piece'].id }]);
-  await expect(shown(page, 'Refused changes')).toHaveCount(0);
+  await expect(shown(page, 'Changes to check')).toHaveCount(0);
 });
 
 test('two tabs plot at once, and one sends what the other left', async ({

@@ -22,7 +22,7 @@ test.each(CLOCKS)('a clock that is %s adds, deletes and revives a plot', async (
   await a.sync();
   expect([await site.idsOnServer(), a.plotIds(drawing), b.plotIds(drawing)]).toEqual([[], [], []]);
 
-  await b.save('plot', sentBetween);
+  await b.save('plot', { ...sentBetween, deleted: false });
   await b.sync();
   expect(await site.idsOnServer()).toEqual([sentBetween.id]);
 });
@@ -68,8 +68,9 @@ test('the later edit of a plot wins, whichever arrives first', async () => {
   a.skew = -MINUTE;
   await a.save('plot', { ...plot, count: 3 });
   await a.sync();
-  expect(await b.sync()).toEqual({ refused: 0 });
+  await b.sync();
   expect(b.replica.plotsOf(drawing.id)).toMatchObject([{ count: 3 }]);
+  expect([a.reasons(), b.reasons()]).toEqual([[], ['overruled']]);
 });
 
 test('a scale and an offline rename of the same drawing both survive', async () => {
@@ -86,7 +87,7 @@ test('a deleted property stays deleted, and its unsent plots can be put back', a
   const { a, b, api, property, drawing, tile } = site;
   const other = await api.addDrawing(await api.addProperty('Other'));
   const sent = await b.plot(drawing, tile);
-  await b.sync();
+  for (const device of [b, a]) await device.sync();
   const edited = await b.plot(drawing, tile);
   await b.save('plot', { ...edited, count: 3 });
   await b.save('plot', { ...(await b.plot(drawing, tile)), deleted: true });
@@ -94,15 +95,19 @@ test('a deleted property stays deleted, and its unsent plots can be put back', a
   await a.save('property', { id: property.id, deleted: true });
   await a.sync();
 
-  expect(await b.sync()).toEqual({ refused: 1 });
+  b.close(property);
+  expect(await b.sync()).toEqual({ refused: 2 });
   await b.restart();
   expect(b.replica.property(property.id)).toBeUndefined();
   expect([...b.disk.values.values()].join()).not.toContain(sent.id);
-  expect(b.reasons()).toEqual(['parent-deleted']);
+  expect(b.reasons()).toEqual(['parent-deleted', 'parent-deleted']);
 
-  const [group] = groupRefusals(b.replica.refused());
-  putBack(b.replica, group, { drawingId: other.id, repairTypeId: tile.id });
-  putBack(b.replica, group, { drawingId: other.id, repairTypeId: tile.id });
+  const [group, rename] = ['plot', 'property'].map((entity) =>
+    groupRefusals(b.replica.refused()).find(([{ change }]) => change.entity === entity),
+  );
+  b.replica.dismiss(rename);
+  await putBack(b.replica, group, { drawing: other, type: tile });
+  await putBack(b.replica, group, { drawing: other, type: tile });
   await b.sync();
   expect(await site.plotsOnServer(other)).toMatchObject([{ count: 3, points: edited.points }]);
   expect(b.reasons()).toEqual([]);
@@ -127,7 +132,7 @@ test('a plot whose type changed shape is never measured as that shape, and can b
   await b.sync();
   expect(b.reasons()).toEqual(['shape-changed']);
   const repairTypeId = types['Hollow render'].id;
-  putBack(b.replica, b.replica.refused(), { drawingId: drawing.id, repairTypeId });
+  await putBack(b.replica, b.replica.refused(), { drawing, type: types['Hollow render'] });
   await b.sync();
   await a.sync();
   expect(a.totals(property)).toMatchObject([

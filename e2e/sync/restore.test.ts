@@ -90,8 +90,8 @@ test('a device killed while it recovers loses nothing, and revives nothing delet
   restore();
 
   device.network.push = () => Promise.reject(new Error('cut off'));
-  for (let entries = 0; entries < 9; entries++) {
-    device.store.killAfter(entries);
+  for (let writes = 0; writes < 9; writes++) {
+    device.store.killAfter(writes);
     await device.sync().catch((error) => expect(error.message).toBe('cut off'));
     await device.restart();
     expect(device.plotIds(drawing)).toEqual(idsOf(plots));

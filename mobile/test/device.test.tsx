@@ -1,5 +1,4 @@
 import { network } from './support/tabletNetwork';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { totalsByType } from '@repair-record/core';
 import { act, fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { addEventListener } from 'expo-linking';
@@ -13,6 +12,7 @@ import { currentReplica, currentWorkspace, save, syncNow } from '@/services/sync
 import { useDrawingImage } from '@/services/sync/drawingImages';
 import { addDrawingFromImage, retryUpload } from '@/services/sync/uploads';
 import fixture from './fixtures/deviceStore1.json';
+import { database } from './support/tabletDatabase';
 import { disk } from './support/tabletDisk';
 import { restoreFixture } from './support/tabletFixture';
 
@@ -54,11 +54,13 @@ test('a store of format 1 opens whole, with no connection', async () => {
   expect(drawing.name).toBe('Renamed offline');
   const totals = totalsByType(replica.types(), [drawing], replica.plotsOf(drawing.id));
   expect(totals.map(({ quantity }) => quantity.toFixed(2))).toEqual(['3.00', '4.20', '4.00']);
-  expect(replica.plotsOf(drawing.id)[0].note).toBe('窓の下');
+  expect(replica.plotsOf(drawing.id)).toContainEqual(
+    expect.objectContaining({ note: '窓の下', measured: null }),
+  );
   expect(replica.settlementItemsOf(property.id)).toMatchObject([{ unitPrice: '1000' }]);
   expect(replica.feedback()).toMatchObject([{ normalisedText: 'tilereplacement' }]);
   expect(replica.refused()).toMatchObject([{ change: { payload: { note: 'On the old sheet' } } }]);
-  expect(replica).toMatchObject({ waiting: 3, position: { downloaded: true } });
+  expect(replica).toMatchObject({ waiting: 3, downloaded: true });
   expect(uploads()).toMatchObject([{ name: 'Roof plan' }]);
 });
 
@@ -117,14 +119,13 @@ test("a failed upload outlasts the picker's file and a new sign-in", async () =>
 test('a change that storage had no room for outlasts a 401', async () => {
   await resumeSession();
   const { property } = openProperty();
-  const multiSet = AsyncStorage.multiSet.getMockImplementation();
-  AsyncStorage.multiSet.mockRejectedValue(new Error('database or disk is full'));
+  database.setFull(true);
   save('property', { id: property.id, name: 'Unstored' });
   network.routes['POST /sync/push'] = () => ({ status: 401, data: '' });
   await expect(syncNow()).rejects.toMatchObject({ code: 'signed-out' });
   expect([sessionState.get().status, disk.secrets.size]).toEqual(['signedOut', 0]);
 
-  AsyncStorage.multiSet.mockImplementation(multiSet);
+  database.setFull(false);
   network.routes = {};
   await signInAgain();
   expect(openProperty().property.name).toBe('Unstored');

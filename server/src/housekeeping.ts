@@ -2,6 +2,7 @@ import type { AppContext } from './context';
 import { writeAsCompany } from './db/transactions';
 import { logError } from './log';
 import { forgetUnusedImages } from './media/unusedImages';
+import { eraseExpired } from './sync/deletion';
 import { DAY, HOUR, timestamp } from './time';
 
 const KEEP = {
@@ -28,6 +29,7 @@ export async function tidy({ db, files }: AppContext): Promise<void> {
     await files.erase(expired.map(({ ref }) => ref));
   }
   for (const { id } of await db.selectFrom('companies').select('id').execute()) {
+    await files.erase(await writeAsCompany(db, id, (tx) => eraseExpired(tx, id)));
     const before = timestamp(-KEEP.unusedImage);
     await files.erase(await writeAsCompany(db, id, (tx) => forgetUnusedImages(tx, id, { before })));
   }

@@ -110,6 +110,17 @@ const ROUTES = [
   ['DELETE /members/:id', OUR_ADMINS, () => ({ path: ourMember() })],
   ['POST /sync/push', MEMBERS, () => ({ body: { changes: [] } })],
   ['GET /sync/pull', MEMBERS],
+  ['GET /deleted', MEMBERS],
+  [
+    'POST /deleted/:id/restore',
+    OUR_MEMBERS,
+    () => ({ path: `/deleted/${ours.drawing.id}/restore` }),
+  ],
+  [
+    'GET /repair-types/:id/totals',
+    OUR_MEMBERS,
+    () => ({ path: `/repair-types/${ours.repairType.id}/totals?from=m&to=m` }),
+  ],
   ['POST /images', MEMBERS, () => ({ body: fileForm(image) })],
   [
     'PUT /images/:ref',
@@ -213,6 +224,25 @@ test("a pull and the member list hold the caller's company only, whatever the cu
   const { members } = await callers.outsider.call('GET', '/members');
   const owners = [...changes.map(({ payload }) => payload), ...members].map((row) => row.companyId);
   expect(new Set(owners)).toEqual(new Set([theirs.property.companyId]));
+});
+
+test("a scope, a summary and the deleted list hold the caller's company only", async () => {
+  const { outsider, admin } = callers;
+  const { companyId } = ours.property;
+  await admin.save('property', { id: (await admin.addProperty()).id, deleted: true });
+  // A property whose id is another company's must not stand for that company's rows.
+  await outsider.save('property', { id: companyId, name: 'Same id' });
+  for (const scope of [ours.property.id, companyId]) {
+    expect((await outsider.call('GET', `/sync/pull?scope=${scope}`)).changes).toEqual([]);
+  }
+  const { summaries, authors } = await outsider.call('GET', '/sync/pull?scope=company');
+  expect(summaries.map(({ id }) => id)).toEqual([theirs.property.id]);
+  const { members } = await outsider.call('GET', '/members');
+  expect(authors).toEqual(Object.fromEntries(members.map(({ id, email }) => [id, email])));
+  const before = await pullAll(admin);
+  await outsider.save('property', { id: companyId, deleted: true });
+  expect(await pullAll(admin)).toEqual(before);
+  expect((await outsider.call('GET', '/deleted')).deleted).toMatchObject([{ name: 'Same id' }]);
 });
 
 test("deleting a property takes its exports, and no other company's", async () => {

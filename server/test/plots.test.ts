@@ -24,7 +24,14 @@ test('a plot keeps its coordinates exactly, and gets its defaults, company and a
   const plot = newPlot(site.drawing, site.line, { points });
   const { status, row } = await pushPlot({ ...plot, companyId: randomUUID(), createdBy: 'me' });
   expect(status).toBe('applied');
-  const filledIn = { shape: 'line', count: 1, note: '', deleted: false };
+  const filledIn = {
+    shape: 'line',
+    count: 1,
+    note: '',
+    measured: null,
+    deleted: false,
+    createdAt: plot.updatedAt,
+  };
   expect(row).toEqual({ ...plot, ...filledIn, companyId: member.companyId, createdBy: member.id });
   expect(await held(plot)).toEqual(row);
 });
@@ -43,6 +50,28 @@ test('the later write wins, in whichever order they arrive', async () => {
   expect(late).toMatchObject({ status: 'superseded', row: { count: 2 } });
   await pushPlot({ ...plot, count: 3, updatedAt: inMinutes(-1) });
   expect((await held(plot)).count).toBe(3);
+});
+
+test('changed fields merge, and the answer tells what was lost or not seen, also when repeated', async () => {
+  const plot = newPlot(site.drawing, site.point, { updatedAt: inMinutes(-9) });
+  await pushPlot(plot);
+  await pushPlot({ id: plot.id, count: 3, updatedAt: inMinutes(-2) });
+  await pushPlot({ id: plot.id, note: 'theirs', updatedAt: inMinutes(-6) });
+  const offline = change(
+    'plot',
+    { id: plot.id, count: 8, note: 'mine', updatedAt: inMinutes(-4) },
+    { base: { count: 1, note: '' } },
+  );
+  const answer = {
+    status: 'applied',
+    row: { count: 3, note: 'mine', points: plot.points, createdAt: plot.updatedAt },
+    lost: ['count'],
+    unseen: { count: 3, note: 'theirs' },
+  };
+  expect([...(await pushAll(api, [offline])), ...(await pushAll(api, [offline]))]).toMatchObject([
+    answer,
+    answer,
+  ]);
 });
 
 test('equal times end the same in either order', async () => {
@@ -79,7 +108,7 @@ test('a deletion leaves a marker, needs only the id and time, and can be undone'
   const deletion = await pushPlot({ id: plot.id, deleted: true, updatedAt: inMinutes(-2) });
   expect(deletion.row).toMatchObject({ deleted: true, points: plot.points });
   expect(await held(plot)).toBeUndefined();
-  await pushPlot({ ...plot, updatedAt: inMinutes(-1) });
+  await pushPlot({ ...plot, deleted: false, updatedAt: inMinutes(-1) });
   expect(await held(plot)).toBeDefined();
 });
 
@@ -94,7 +123,10 @@ test.each([
   ['a vertex off the sheet', 'point', { points: [{ x: 1.1, y: 0 }] }, 'invalid'],
   ['a count of 0', 'point', { count: 0 }, 'invalid'],
   ['a count of 1.5', 'point', { count: 1.5 }, 'invalid'],
-  ['no time', 'point', { updatedAt: undefined }, 'invalid'],
+  ['a time that is none', 'point', { updatedAt: 'noon' }, 'invalid'],
+  ['a taped point', 'point', { measured: { length: 1 } }, 'invalid'],
+  ['a line taped as an area', 'line', { measured: { width: 1, height: 1 } }, 'invalid'],
+  ['an area taped as a line', 'area', { measured: { length: 1 } }, 'invalid'],
   ['an unknown drawing', 'point', { drawingId: randomUUID() }, 'not-found'],
   ['an unknown type', 'point', { repairTypeId: randomUUID() }, 'not-found'],
 ])('%s is refused, and the changes around it apply', async (_, shape, fields, reason) => {
@@ -130,7 +162,9 @@ test('after its type changes shape, a plot can be deleted but not brought back',
   await pushPlot({ ...plot, deleted: true, updatedAt: inMinutes(-3) });
   expect((await reshape()).status).toBe('applied');
 
-  expect((await pushPlot({ ...plot, updatedAt: inMinutes(-2) })).reason).toBe('shape-changed');
+  expect((await pushPlot({ ...plot, deleted: false, updatedAt: inMinutes(-2) })).reason).toBe(
+    'shape-changed',
+  );
   const deletedOffline = { ...plot, shape: 'line', deleted: true, updatedAt: inMinutes(-1) };
   expect((await pushPlot(deletedOffline)).status).toBe('applied');
 });

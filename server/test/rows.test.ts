@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { change, newPlot, newSite, pullAll, pushAll, pushOne, send } from './support/http';
+import { change, newPlot, newSite, pullAll, pushAll, pushOne, refusal, send } from './support/http';
 import { testServer } from './support/server';
 
 let server, api;
@@ -12,15 +11,16 @@ beforeAll(async () => {
 afterAll(() => server.remove());
 
 describe('changed fields', () => {
-  test('a stale rename does not erase a newer scale', async () => {
-    const { id } = (await newSite(api)).drawing;
+  test('a stale rename does not erase a newer scale, nor a stale scale replace it', async () => {
+    const { id, updatedAt } = (await newSite(api)).drawing;
+    const later = (ms) => new Date(Date.parse(updatedAt) + ms).toISOString();
     await pushOne(api, 'drawing', { id, metresPerPixel: 0.025 });
-    const { row } = await pushOne(api, 'drawing', {
-      id,
-      name: 'East',
-      updatedAt: '2020-01-01T00:00:00Z',
+    await pushOne(api, 'drawing', { id, metresPerPixel: 0.05 });
+    const stale = { id, name: 'East', metresPerPixel: 0.1, updatedAt: later(1) };
+    expect(await pushOne(api, 'drawing', stale)).toMatchObject({
+      row: { name: 'East', metresPerPixel: 0.05 },
+      lost: ['metresPerPixel'],
     });
-    expect(row).toMatchObject({ name: 'East', metresPerPixel: 0.025 });
   });
 
   test('a change id applies once, and may be any short text', async () => {
@@ -105,7 +105,9 @@ describe('repair types', () => {
 
     const sameName = { ...stain, name: ' ＳＴＡＩＮ', symbol: 'cross' };
     expect((await pushType(sameName)).reason).toBe('name-taken');
-    expect((await pushType({ ...stain, name: 'Rust' })).reason).toBe('look-taken');
+    const rust = await pushType({ ...stain, name: 'Rust' });
+    expect([rust.status, rust.lost]).toEqual(['applied', expect.arrayContaining(['colour'])]);
+    expect((await pushType({ ...stain, id: rust.row.id, name: 'Rust' })).reason).toBe('look-taken');
     expect((await pushType({ id: row.id, unit: 'm' })).reason).toBe('invalid');
     expect((await pushType({ id: row.id, deleted: true })).reason).toBe('invalid');
 
@@ -135,51 +137,6 @@ test('feedback has one entry per text, counts its hits, and the latest correctio
   expect(await api.rows('assignmentFeedback')).toMatchObject([entry]);
 });
 
-describe('deleting', () => {
-  const isStored = async (ref) => [
-    (await send(server, api, 'GET', `/files/${ref}`)).status === 200,
-    existsSync(server.context.files.pathOf(ref)),
-  ];
-
-  test('a property takes its children and images, and stays deleted', async () => {
-    const { property, drawing, area } = await newSite(api);
-    const plot = await api.save('plot', newPlot(drawing, area));
-    const item = await api.save('settlementItem', { propertyId: property.id, item: 'Pinning' });
-    const { cursor } = await pullAll(api);
-    await pushOne(api, 'property', { id: property.id, deleted: true });
-
-    expect((await pullAll(api, cursor)).changes.map(({ payload }) => payload)).toMatchObject(
-      [property, drawing, item].map(({ id }) => ({ id, deleted: true })),
-    );
-    expect(await api.rows('plot')).not.toContainEqual(plot);
-    expect(await isStored(drawing.imageRef)).toEqual([false, false]);
-
-    const stillDeleted = { status: 'superseded', row: { deleted: true } };
-    expect(
-      await pushAll(api, [
-        change('property', { ...property, deleted: false }),
-        change('drawing', { id: drawing.id, name: 'Renamed offline' }),
-        change('plot', { ...plot, deleted: true }),
-        change('plot', newPlot(drawing, area)),
-        change('drawing', { ...drawing, id: randomUUID() }),
-        change('settlementItem', { ...item, id: randomUUID() }),
-      ]),
-    ).toMatchObject([
-      ...Array(3).fill(stillDeleted),
-      ...Array(3).fill({ reason: 'parent-deleted' }),
-    ]);
-  });
-
-  test('an image stays until its last drawing goes', async () => {
-    const { drawing } = await newSite(api);
-    const twin = await api.save('drawing', { ...drawing, id: randomUUID() });
-    await api.save('drawing', { id: drawing.id, deleted: true });
-    expect(await isStored(drawing.imageRef)).toEqual([true, true]);
-    await api.save('drawing', { id: twin.id, deleted: true });
-    expect(await isStored(drawing.imageRef)).toEqual([false, false]);
-  });
-});
-
 describe('pulling', () => {
   test('an edit made earlier but sent later reaches a device that has synced since', async () => {
     const { drawing, point } = await newSite(api);
@@ -206,6 +163,40 @@ describe('pulling', () => {
     const { pages, changes } = await pullAll(api, cursor);
     expect(pages).toHaveLength(2);
     expect(changes.map(({ payload }) => payload.id)).toEqual(plots.map(({ id }) => id));
+  });
+
+  test("a scope holds the company's own rows with summaries, or one property's plots and items", async () => {
+    const { property, drawing, point, line } = await newSite(api);
+    const { cursor } = await pullAll(api);
+    const pullScope = (scope, since) => api.call('GET', `/sync/pull?scope=${scope}&since=${since}`);
+    const plots = await api.push(
+      'plot',
+      [point, point, line].map((type) => newPlot(drawing, type)),
+    );
+    const gone = await api.save('plot', { id: plots[2].id, deleted: true });
+    const item = await api.save('settlementItem', { propertyId: property.id, item: 'Pinning' });
+    const other = await api.addProperty();
+
+    const company = await pullScope('company', cursor);
+    expect(company.changes).toEqual([{ entity: 'property', payload: other }]);
+    expect(company.summaries).toMatchObject([{ id: property.id, updatedAt: item.updatedAt }]);
+    expect(company.summaries[0].plots).toEqual({ [drawing.id]: { [point.id]: 2 } });
+    expect(company.authors).toEqual({ [item.createdBy]: 'admin@example.com' });
+    expect((await pullScope('company', company.cursor)).summaries).toBeUndefined();
+    const own = await pullScope(property.id, '');
+    expect(own.changes.map(({ payload }) => payload)).toEqual([plots[0], plots[1], gone, item]);
+  });
+
+  test('an app of an older format is turned away, and nothing applies', async () => {
+    const changes = [change('property', { name: 'From an old app' })];
+    const tooOld = refusal(409, 'app-too-old');
+    expect(await send(server, api, 'GET', '/sync/pull?format=0')).toMatchObject(tooOld);
+    expect(await send(server, api, 'POST', '/sync/push', { format: 0, changes })).toMatchObject(
+      tooOld,
+    );
+    expect(await api.rows('property')).not.toContainEqual(
+      expect.objectContaining(changes[0].payload),
+    );
   });
 
   test('a cursor that the server did not issue pulls from the start', async () => {

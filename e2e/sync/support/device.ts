@@ -17,16 +17,19 @@ export const loseReply = async (send) => {
 export const sendTwice = async (send) => (await Promise.all([send(), send()]))[1];
 
 /** The app's own replica, engine and HTTP client, on a disk, network and clock that tests steer. */
-export async function openDevice(url, token, { disk = memoryStore(), skew = 0 } = {}) {
+export async function openDevice(url, token, { disk = memoryStore(), skew = 0, quietMs = 0 } = {}) {
   const client = pointAt(createClient(), url, token);
   client.defaults.proxy = false;
   const images = new Map();
+  const opened = new Map();
   const http = httpTransport(client, { uriOf: async (imageRef) => images.get(imageRef) });
-  const through = (name) => async (argument) => {
-    if (!device.online) throw new ApiError('offline');
-    const send = () => http[name](argument);
-    return device.network[name]?.(send, argument) ?? send();
-  };
+  const through =
+    (name) =>
+    async (...args) => {
+      if (!device.online) throw new ApiError('offline');
+      const send = () => http[name](...args);
+      return device.network[name]?.(send, ...args) ?? send();
+    };
 
   const device = {
     disk,
@@ -43,9 +46,21 @@ export async function openDevice(url, token, { disk = memoryStore(), skew = 0 } 
       const now = () => Date.now() + device.skew;
       device.replica = await Replica.open({ store: device.store, now, newId: randomUUID });
       const transport = Object.fromEntries(Object.keys(http).map((name) => [name, through(name)]));
-      device.engine = new SyncEngine(device.replica, transport);
+      device.engine = new SyncEngine(device.replica, transport, quietMs);
+      for (const id of opened.keys()) await device.open({ id });
     },
-    sync: () => device.engine.sync(),
+    /** As a screen does. It is opened again after a restart. */
+    async open({ id }) {
+      const { loaded, release } = device.replica.open(id);
+      opened.set(id, release);
+      await loaded;
+    },
+    close({ id }) {
+      opened.get(id)?.();
+      opened.delete(id);
+    },
+    sync: () => device.engine.sync().finally(() => device.engine.idle()),
+    restore: (row) => client.post(`/deleted/${row.id}/restore`, {}),
     async save(entity, fields) {
       const draft = { id: randomUUID(), ...fields };
       device.replica.saveAll(entity, [draft]);

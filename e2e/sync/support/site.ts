@@ -1,13 +1,15 @@
 import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { addMember } from '../../support/accounts';
 import { connect } from '../../support/api';
 import { startServer } from '../../support/server';
 import { idsOf, openDevice } from './device';
 
-/** One server for the file. Each test has a new property and drawing, and devices `a` and `b`. */
+/** One server for the file. Each test has a new property and drawing, open on devices `a` and `b` of two members. */
 export function useSite() {
   const site = {
     async device(options, token = site.api.token) {
       const device = await openDevice(site.server.url, token, options);
+      await device.open(site.property);
       await device.sync();
       return device;
     },
@@ -18,6 +20,11 @@ export function useSite() {
   beforeAll(async () => {
     site.server = await startServer();
     site.api = await connect(site.server.url);
+    const colleague = await addMember(site.server, site.api, {
+      email: 'b@example.com',
+      role: 'admin',
+    });
+    site.colleague = await connect(site.server.url, colleague);
     site.types = await site.api.typesByName();
     site.tile = site.types['Cracked tile'];
   });
@@ -26,7 +33,7 @@ export function useSite() {
     site.property = await site.api.addProperty();
     site.drawing = await site.api.addDrawing(site.property);
     site.a = await site.device();
-    site.b = await site.device();
+    site.b = await site.device({}, site.colleague.token);
   });
   return site;
 }

@@ -1,34 +1,53 @@
-import { LIMITS, type Change, type Drawing, type PullReply } from '@repair-record/core';
+import {
+  COMPANY,
+  cursorOf,
+  LIMITS,
+  type Change,
+  type Drawing,
+  type PullReply,
+} from '@repair-record/core';
 import { ApiError, hasCode } from '../api/ApiError';
-import type { Answer, Replica } from './replica/Replica';
-import type { Queued } from './replica/types';
+import { lookupIn } from './replica/lostRows';
+import type { Replica } from './replica/Replica';
+import type { Answer, Queued } from './replica/types';
 import type { Transport } from './transport';
 
 /** In characters of JSON. Small enough to get through on a weak signal. */
 const BATCH_SIZE = 400_000;
 
-const toChange = ({ id, entity, payload, resent }: Queued) =>
-  ({ id, entity, payload, resent }) as Change;
+/** After a start, larger downloads ahead of need leave the line to what the member opens first. */
+const QUIET = { ms: 6000, plots: 1000 };
+
+const toChange = ({ order, ...change }: Queued) => change as Change;
 
 /** Exchanges changes between a replica and the server, one round at a time. */
 export class SyncEngine {
   private running: Promise<unknown> = Promise.resolve();
   private next: Promise<{ refused: number }> | undefined;
+  private quietUntil: number | undefined;
   private stopped = false;
 
   constructor(
     private readonly replica: Replica,
     private readonly transport: Transport,
+    private readonly quietMs = QUIET.ms,
   ) {}
 
   /** Resolves after a round that began after this call, with how many changes it had refused. */
   sync(): Promise<{ refused: number }> {
-    this.next ??= this.running.then(() => {
+    if (this.next) return this.next;
+    this.next = this.running.then(() => {
       this.next = undefined;
       return this.round();
     });
-    this.running = this.next.catch(() => undefined);
+    // What a download ahead of need leaves undone, the next one takes up.
+    this.running = this.next.then(() => this.downloadAhead()).catch(() => undefined);
     return this.next;
+  }
+
+  /** Resolves once the downloads that follow a round have ended too. */
+  async idle(): Promise<void> {
+    await this.running;
   }
 
   /** A reply that is still on its way is ignored. */
@@ -38,44 +57,103 @@ export class SyncEngine {
 
   private async round(): Promise<{ refused: number }> {
     const { replica } = this;
+    const { holdings, rows } = replica;
     const refusedBefore = new Set(replica.refused());
     await replica.flush();
     await replica.adoptForeignChanges();
     await this.pushAll().catch((error: unknown) => {
       if (!hasCode(error, 'new-epoch')) throw error;
     });
-    await this.pull();
+    await this.pullCompany();
+    replica.intake.retryRestored();
     // A restored server takes nothing until it has been pulled from.
-    await this.pushAll();
+    if (await this.pushAll()) await this.pullCompany();
+    await holdings.loadInUse();
+    await this.download(() => {
+      const inUse = holdings.inUse();
+      return holdings.behind().find((id) => inUse.includes(id) || rows.isComplete(id));
+    });
+    await holdings.tidy();
     replica.markSynced();
+    replica.publish();
     await replica.flush();
     return { refused: replica.refused().filter((refusal) => !refusedBefore.has(refusal)).length };
   }
 
-  private async pull(): Promise<void> {
+  /** Fetches the other properties that belong on the device, until the next round is due. */
+  private async downloadAhead(): Promise<void> {
+    const { holdings, rows } = this.replica;
+    this.quietUntil ??= performance.now() + this.quietMs;
+    const counts = holdings
+      .behind()
+      .flatMap((id) => Object.values(rows.summaryOf(id)?.plots ?? {}));
+    const plots = counts.flatMap(Object.values<number>).reduce((sum, count) => sum + count, 0);
+    if (plots > QUIET.plots && performance.now() < this.quietUntil) return;
+    await this.download(() => (this.next ? undefined : holdings.behind()[0]));
+  }
+
+  /** Chooses again after each page, so that a property that has just been opened comes first. */
+  private async download(choose: () => string | undefined): Promise<void> {
+    for (let scope = choose(); scope; scope = choose()) {
+      // The rest of a download that was whole before is as urgent as its start.
+      do await this.pullPage(scope);
+      while (!this.next && this.replica.rows.isBehind(scope));
+      await this.pushAll();
+    }
+  }
+
+  private async pullCompany(): Promise<void> {
+    do await this.pullPage(COMPANY);
+    while (!this.replica.downloaded);
+  }
+
+  private async pullPage(scope: string): Promise<void> {
     const { replica } = this;
-    for (let more = true; more;) {
-      const { cursor, epoch } = replica.position;
-      const page = await this.call(() => this.transport.pull(cursor));
-      const restored = epoch !== null && page.epoch !== epoch;
-      if (restored) replica.takeRestored(await this.pullRest(page));
-      else replica.takePage(page);
-      more = page.more && !restored;
-    }
+    const { epoch, seq, complete } = replica.rows.logOf(scope).position;
+    const page = await this.call(() => this.transport.pull(scope, cursorOf(epoch, seq)));
+    if (replica.rows.isFromAnotherEpoch(page.epoch)) return this.recover();
+    replica.takeAuthors(page);
+    // Screens hear when a download begins and ends, and are not redrawn for each page between.
+    if (replica.intake.takePage(scope, seq, page) && (complete || !page.more)) replica.publish();
   }
 
-  private async pullRest(first: PullReply): Promise<PullReply> {
-    const pages = [first.changes];
-    let page = first;
-    while (page.more) {
-      page = await this.call(() => this.transport.pull(page.cursor));
-      if (page.epoch !== first.epoch) return this.pullRest(page);
-      pages.push(page.changes);
+  /** The company's rows are replaced last, since their epoch is what lets a push through. */
+  private async recover(): Promise<void> {
+    const { rows, holdings, intake, publish } = this.replica;
+    const company = await this.pullWhole(COMPANY);
+    const companyRow = lookupIn(company.changes);
+    for (const log of rows.propertyLogs()) {
+      if ([company.epoch, ''].includes(log.position.epoch)) continue;
+      const release = holdings.use(log.scope);
+      try {
+        await holdings.load(log.scope);
+        intake.takeRestored(log, await this.pullWhole(log.scope), companyRow);
+      } finally {
+        release();
+      }
+      holdings.unloadUnused();
     }
-    return { ...page, changes: pages.flat() };
+    intake.takeRestored(rows.company, company, companyRow);
+    publish();
   }
 
-  private async pushAll(): Promise<void> {
+  private async pullWhole(scope: string): Promise<PullReply> {
+    const pages: PullReply[] = [];
+    while (pages.at(-1)?.more ?? true) {
+      const page = await this.call(() => this.transport.pull(scope, pages.at(-1)?.cursor ?? ''));
+      if (page.epoch !== pages[0]?.epoch) pages.length = 0;
+      pages.push(page);
+    }
+    const changes = pages.flatMap((page) => page.changes);
+    const summaries = pages.flatMap((page) => page.summaries ?? []);
+    return { ...pages[pages.length - 1], changes, summaries };
+  }
+
+  /** Resolves with whether there was anything to send. */
+  private async pushAll(): Promise<boolean> {
+    if (this.replica.waiting === 0) return false;
+    // Storage that cannot be read must not keep the changes from the server.
+    await this.replica.holdings.loadInUse().catch(() => undefined);
     for (let batch = this.nextBatch(); batch.length > 0; batch = this.nextBatch()) {
       for (const { entity, payload, resent } of batch) {
         if (resent && entity === 'drawing' && !payload.deleted) {
@@ -84,6 +162,7 @@ export class SyncEngine {
       }
       await this.push(batch);
     }
+    return true;
   }
 
   private nextBatch(): Queued[] {
@@ -98,9 +177,10 @@ export class SyncEngine {
   }
 
   private async push(batch: Queued[]): Promise<void> {
+    const { rows, intake, publish } = this.replica;
     const request = {
       changes: batch.map(toChange),
-      epoch: this.replica.position.epoch ?? undefined,
+      epoch: rows.company.position.epoch || undefined,
     };
     let answers: Answer[];
     try {
@@ -119,13 +199,15 @@ export class SyncEngine {
       }
       answers = batch.map((change) => ({ change, status: 'rejected', reason: 'too-large' }));
     }
-    this.replica.takeAnswers(answers);
+    intake.takeAnswers(answers);
+    publish();
   }
 
   private async call<Reply>(request: () => Promise<Reply>): Promise<Reply> {
-    const reply = this.stopped ? undefined : await request();
     // The last reply is stored while this one travels, so that writes never pile up.
-    await this.replica.flush();
+    const stored = this.replica.flush();
+    const reply = this.stopped ? undefined : await request();
+    await stored;
     if (reply === undefined || this.stopped) throw new ApiError('signed-out');
     return reply;
   }

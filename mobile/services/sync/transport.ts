@@ -1,4 +1,10 @@
-import type { Drawing, PullReply, PushReply, PushRequest } from '@repair-record/core';
+import {
+  DATA_FORMAT,
+  type Drawing,
+  type PullReply,
+  type PushReply,
+  type PushRequest,
+} from '@repair-record/core';
 import type { AxiosInstance } from 'axios';
 import { hasCode } from '../api/ApiError';
 import { sendFile } from '../api/files';
@@ -6,18 +12,22 @@ import type { FileFolder } from '../storage/types';
 
 export interface Transport {
   push(request: PushRequest): Promise<PushReply>;
-  pull(since: string): Promise<PullReply>;
+  pull(scope: string, since: string): Promise<PullReply>;
   /** Gives a restored server this device's copy of a drawing's image, if there is one. */
   restoreImage(drawing: Drawing): Promise<void>;
 }
+
+const format = DATA_FORMAT;
 
 export const httpTransport = (
   client: AxiosInstance,
   images: Pick<FileFolder, 'uriOf'>,
 ): Transport => ({
-  push: async (request) => (await client.post<PushReply>('/sync/push', request)).data,
+  push: async (request) =>
+    (await client.post<PushReply>('/sync/push', { ...request, format })).data,
 
-  pull: async (since) => (await client.get<PullReply>('/sync/pull', { params: { since } })).data,
+  pull: async (scope, since) =>
+    (await client.get<PullReply>('/sync/pull', { params: { scope, since, format } })).data,
 
   async restoreImage({ imageRef, widthPx, heightPx }) {
     try {

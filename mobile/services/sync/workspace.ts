@@ -5,12 +5,14 @@ import { onConnectionChange } from '../api/connection';
 import { sendFile } from '../api/files';
 import { reportFailure } from '../crashReports';
 import { newId } from '../newId';
+import { createObservable } from '../observable';
 import { persistQueries } from '../session/queries';
 import { STORAGE_KEYS } from '../storage/keys';
 import { dropCompanyRows, emptyFolder, openMemberStorage } from '../storage/memberStorage';
 import { askToPersist } from '../storage/persistence';
 import { scoped } from '../storage/scoped';
 import { ImageCache } from './ImageCache';
+import { findOrphanedDrafts, type KeptDraft } from './orphanedDrafts';
 import { Replica } from './replica/Replica';
 import { SyncEngine } from './SyncEngine';
 import { SyncSchedule } from './SyncSchedule';
@@ -37,12 +39,20 @@ export async function openWorkspace(
   unstored.delete(scope);
   const engine = new SyncEngine(replica, httpTransport(client, imageFolder));
 
-  const images = new ImageCache(imageFolder, client);
-  if (replica.position.downloaded) {
-    const drawings = replica.properties().flatMap(({ id }) => replica.drawingsOf(id));
-    await images
-      .removeAllBut(new Set(drawings.map(({ imageRef }) => imageRef)))
-      .catch(reportStorage);
+  // On a slow line, an opened property's plots come before its images.
+  const images: ImageCache = new ImageCache(imageFolder, client, async () => {
+    if (replica.holdings.inUse().every((id) => replica.rows.isComplete(id))) return;
+    await schedule.now().catch(() => undefined);
+  });
+  const orphanedDrafts = createObservable<readonly KeptDraft[]>([]);
+  const listDrafts = () => void findOrphanedDrafts(replica, orphanedDrafts).catch(reportStorage);
+  let keptImages: string | undefined;
+  async function tidyImages() {
+    const imageRefs = replica.imageRefs();
+    const names = imageRefs && [...imageRefs].sort().join();
+    if (!imageRefs || names === keptImages) return;
+    keptImages = names;
+    await images.removeAllBut(imageRefs);
   }
 
   const uploadQueue = new UploadQueue({
@@ -56,9 +66,10 @@ export async function openWorkspace(
 
   const schedule = new SyncSchedule(
     async () => {
-      const result = await engine.sync();
+      const result = await engine.sync().finally(listDrafts);
       void uploadQueue.sendDue();
       void images.retryMissing();
+      tidyImages().catch(reportStorage);
       afterSync();
       return result;
     },
@@ -86,5 +97,5 @@ export async function openWorkspace(
     else if (disabled) await dropCompanyRows(storage);
   }
 
-  return { scope, store, replica, schedule, images, uploadQueue, close };
+  return { scope, store, replica, schedule, images, uploadQueue, orphanedDrafts, close };
 }

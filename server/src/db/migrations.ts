@@ -1,4 +1,4 @@
-import type { ColumnDefinitionBuilder, Kysely, Migration } from 'kysely';
+import { sql, type ColumnDefinitionBuilder, type Kysely, type Migration } from 'kysely';
 
 type Column = ColumnDefinitionBuilder;
 const required = (column: Column) => column.notNull();
@@ -104,9 +104,45 @@ async function createFiles({ schema }: Kysely<unknown>): Promise<void> {
     .execute();
 }
 
+async function addScopes(db: Kysely<unknown>): Promise<void> {
+  const records = db.schema.alterTable('records');
+  for (const name of ['scope', 'updated_at', 'written_by']) {
+    await records.addColumn(name, 'text', (column) => column.notNull().defaultTo('')).execute();
+  }
+  await records.addColumn('deleted_with', 'text').execute();
+  await records.addColumn('deleted_at', 'text').execute();
+  await db.schema.alterTable('applied_changes').addColumn('outcome', 'text').execute();
+  // Every body so far begins {"id":"<uuid>","updatedAt":". PostgreSQL's JSON refuses some notes.
+  await sql`
+    update records set
+      updated_at = substr(body, 59, 24),
+      scope = case entity
+        when 'plot' then
+          coalesce((select d.parent_id from records d where d.id = records.parent_id), '')
+        when 'settlementItem' then parent_id
+        else company_id
+      end`.execute(db);
+
+  const index = (name: string) => db.schema.createIndex(name).on('records');
+  await index('records_by_scope').columns(['company_id', 'scope', 'seq']).execute();
+  await index('records_for_summaries')
+    .columns(['company_id', 'scope', 'parent_id', 'lookup', 'updated_at'])
+    .execute();
+  await index('records_by_deletion')
+    .column('deleted_with')
+    .where(sql.ref('deleted_with'), 'is not', null)
+    .execute();
+}
+
+async function nameFailedDrawing({ schema }: Kysely<unknown>): Promise<void> {
+  await schema.alterTable('export_jobs').addColumn('drawing_name', 'text').execute();
+}
+
 /** A released migration is never edited: add the next number. */
 export const MIGRATIONS: Record<string, Migration> = {
   '0001-accounts': { up: createAccounts },
   '0002-records': { up: createRecords },
   '0003-files': { up: createFiles },
+  '0004-scopes': { up: addScopes },
+  '0005-export-drawing': { up: nameFailedDrawing },
 };

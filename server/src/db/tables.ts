@@ -39,13 +39,23 @@ export interface Tables {
     seq: number;
     /** A plot's drawing, a drawing's or item's property, or else the company. */
     parentId: string;
-    /** A live plot's type, a live drawing's image, or the hash of a feedback entry's text. */
+    /** What a device pulls it with: a plot's or item's property, or else the company. */
+    scope: string;
+    /** A live plot's type, a drawing's image, or the hash of a feedback entry's text. */
     lookup: string | null;
+    updatedAt: string;
+    /** The member who last changed it. */
+    writtenBy: string;
     deleted: Flag;
+    /** The property or drawing whose deletion took it along, and whose restoring returns it. */
+    deletedWith: string | null;
+    /** Set on that property or drawing, until it is restored or erased. */
+    deletedAt: string | null;
     bytes: number;
     body: string;
   };
-  appliedChanges: { key: string; companyId: string; rowId: string };
+  /** `outcome` is the JSON of an answer other than a plain `applied`, in case that was lost. */
+  appliedChanges: { key: string; companyId: string; rowId: string; outcome: string | null };
   files: {
     ref: string;
     companyId: string;

@@ -1,6 +1,8 @@
 import {
+  ENTITIES,
   idField,
   type Entity,
+  type Fields,
   type Member,
   type RejectionReason,
   type Row,
@@ -8,19 +10,16 @@ import {
 import * as v from 'valibot';
 import type { Database } from '../db/tables';
 import { describeIssue } from '../http/apiError';
-import type { StoredRow } from './records';
+import { readRow, type StoredRow } from './records';
 
 export const changeSchema = v.object({
+  entity: v.picklist(ENTITIES),
   payload: v.looseObject({ id: idField }),
+  base: v.optional(v.looseObject({})),
+  counted: v.optional(v.object({ plots: v.number(), cursor: v.optional(v.string(), '') })),
   resent: v.optional(v.boolean(), false),
 });
 export type IncomingChange = v.InferOutput<typeof changeSchema>;
-
-/** What a rule decides for a change that it does not refuse. */
-export interface Verdict<E extends Entity = Entity> {
-  status: 'applied' | 'superseded';
-  row: Row<E>;
-}
 
 /** Refuses one change. The others in the push go on. */
 export class Rejection extends Error {
@@ -41,20 +40,23 @@ export function parseOrReject<S extends v.GenericSchema>(
   return parsed.output;
 }
 
-const ID_FIELDS = ['id', 'propertyId', 'drawingId', 'repairTypeId'];
+/** A field that names another row is called after that row's entity. */
+const ID_FIELDS = ['id', ...ENTITIES.map((entity) => `${entity}Id`)];
 
 /** Consecutive changes to one entity, with the rows that they name read beforehand. */
 export class Batch {
   readonly now = Date.now();
   readonly written = new Map<string, StoredRow>();
   private readonly held = new Map<string, { entity: Entity; row: StoredRow }>();
+  private memberIds: Set<string> | undefined;
 
   constructor(
     readonly tx: Database,
     readonly member: Member,
+    readonly epoch: string,
   ) {}
 
-  async load(payloads: Record<string, unknown>[]): Promise<void> {
+  async load(payloads: Fields[]): Promise<void> {
     const named = new Set(payloads.flatMap((payload) => ID_FIELDS.map((field) => payload[field])));
     const ids = [...named]
       .filter((id) => v.is(idField, id))
@@ -66,7 +68,7 @@ export class Batch {
       .select(['entity', 'body'])
       .where('id', 'in', ids)
       .execute();
-    const found = records.map(({ entity, body }) => ({ entity, row: JSON.parse(body) }));
+    const found = records.map(({ entity, body }) => ({ entity, row: readRow(entity, body) }));
     for (const held of found) this.held.set(held.row.id, held);
     // A change need not repeat its row's parents.
     await this.load(found.map(({ row }) => row));
@@ -74,8 +76,12 @@ export class Batch {
 
   /** Refuses an id that another company, or another kind of row, has. */
   find<E extends Entity>(entity: E, id: string): StoredRow<E> | undefined {
+    const { companyId } = this.member;
     const held = this.held.get(id);
-    if (held && (held.entity !== entity || held.row.companyId !== this.member.companyId)) {
+    if (
+      id === companyId ||
+      (held && (held.entity !== entity || held.row.companyId !== companyId))
+    ) {
       throw new Rejection('not-found');
     }
     return held?.row as StoredRow<E> | undefined;
@@ -87,13 +93,17 @@ export class Batch {
     return row;
   }
 
+  async isColleague(memberId: string): Promise<boolean> {
+    if (!this.memberIds) {
+      const members = this.tx.selectFrom('members').select('id');
+      const found = await members.where('companyId', '=', this.member.companyId).execute();
+      this.memberIds = new Set(found.map(({ id }) => id));
+    }
+    return this.memberIds.has(memberId);
+  }
+
   write(entity: Entity, row: Row): StoredRow {
-    const { companyId, id: memberId } = this.member;
-    const stored = {
-      ...row,
-      companyId,
-      createdBy: this.find(entity, row.id)?.createdBy ?? memberId,
-    };
+    const stored = { ...row, companyId: this.member.companyId };
     this.held.set(row.id, { entity, row: stored });
     this.written.set(row.id, stored);
     return stored;

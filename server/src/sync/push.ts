@@ -1,45 +1,32 @@
-import { ENTITIES, type Entity, type Member, type PushResult } from '@repair-record/core';
+import {
+  hasChildren,
+  isDeleted,
+  type Entity,
+  type Member,
+  type PushResult,
+} from '@repair-record/core';
 import * as v from 'valibot';
 import type { AppContext } from '../context';
 import type { Database, Tables } from '../db/tables';
 import { writeAsCompany } from '../db/transactions';
 import { digest } from '../digest';
 import { ApiError, describeIssue } from '../http/apiError';
-import { Batch, changeSchema, Rejection, type IncomingChange, type Verdict } from './batch';
-import { cascade } from './cascade';
-import {
-  decideDrawing,
-  decideFeedback,
-  decideProperty,
-  decideRepairType,
-  decideSettlementItem,
-} from './fieldRules';
-import { decidePlot } from './plotRule';
-import { isDeleted, writeRows } from './records';
+import { Batch, changeSchema, Rejection, type IncomingChange } from './batch';
+import { decide, type Outcome } from './decide';
+import { returnFamily, takeFamily } from './deletion';
+import { writeRows } from './records';
 
-type Rule = (batch: Batch, change: IncomingChange) => Verdict | Promise<Verdict>;
-
-const RULES: Record<Entity, Rule> = {
-  repairType: decideRepairType,
-  property: decideProperty,
-  drawing: decideDrawing,
-  plot: decidePlot,
-  settlementItem: decideSettlementItem,
-  assignmentFeedback: decideFeedback,
-};
-
-/** Their rules query the entity's other rows, so each change is stored before the next. */
+/** Their checks query the entity's other rows, so each change is stored before the next. */
 const ONE_BY_ONE: Entity[] = ['repairType', 'assignmentFeedback'];
-
-const entityChangeSchema = v.object({ ...changeSchema.entries, entity: v.picklist(ENTITIES) });
 
 interface Pending extends IncomingChange {
   id: string;
-  entity: Entity;
   position: number;
   /** Marks the change as applied. With the row's id in it, two devices' "1" stay apart. */
   key: string;
 }
+
+type Applied = Tables['appliedChanges'];
 
 function splitIntoBatches(changes: Pending[]): Pending[][] {
   const batches: Pending[][] = [];
@@ -51,35 +38,44 @@ function splitIntoBatches(changes: Pending[]): Pending[][] {
   return batches;
 }
 
-/** The id of the row that each of these changes was applied to, if it was. */
-async function readApplied(tx: Database, changes: Pending[]): Promise<Map<string, string>> {
+async function readApplied(tx: Database, changes: Pending[]): Promise<Map<string, Applied>> {
   const keys = changes.map(({ key }) => key);
-  const rows = await tx
-    .selectFrom('appliedChanges')
-    .select(['key', 'rowId'])
-    .where('key', 'in', keys)
-    .execute();
-  return new Map(rows.map(({ key, rowId }) => [key, rowId]));
+  const rows = await tx.selectFrom('appliedChanges').selectAll().where('key', 'in', keys).execute();
+  return new Map(rows.map((row) => [row.key, row]));
 }
 
-async function applyBatch(tx: Database, member: Member, changes: Pending[], results: PushResult[]) {
+const isPlain = ({ status, lost, unseen }: Outcome) => status === 'applied' && !lost && !unseen;
+
+/** Returns the files to erase after the commit. */
+async function applyBatch(batch: Batch, changes: Pending[], results: PushResult[]) {
+  const { tx, member } = batch;
   const [{ entity }] = changes;
-  const { companyId } = member;
   const applied = await readApplied(tx, changes);
-  const batch = new Batch(tx, member);
-  const appliedRows = [...applied.values()].map((id) => ({ id }));
+  const appliedRows = [...applied.values()].map(({ rowId }) => ({ id: rowId }));
   await batch.load([...changes.map(({ payload }) => payload), ...appliedRows]);
-  const newlyApplied: Tables['appliedChanges'][] = [];
+  const newlyApplied: Applied[] = [];
+  const restored: string[] = [];
 
   async function settle(change: Pending): Promise<Omit<PushResult, 'id'>> {
-    const appliedTo = applied.get(change.key);
-    const earlier = appliedTo && batch.find(entity, appliedTo);
-    if (earlier) return { status: 'applied', row: earlier };
-    const { status, row } = await RULES[entity](batch, change);
-    if (status === 'superseded') return { status, row };
-    if (!appliedTo) newlyApplied.push({ key: change.key, companyId, rowId: row.id });
-    applied.set(change.key, row.id);
-    return { status, row: batch.write(entity, row) };
+    const earlier = applied.get(change.key);
+    const earlierRow = earlier && batch.find(entity, earlier.rowId);
+    if (earlierRow) {
+      return { status: 'applied', ...JSON.parse(earlier.outcome ?? '{}'), row: earlierRow };
+    }
+    const { row, ...outcome } = await decide(batch, change);
+    const stored = batch.find(entity, row.id);
+    // It may be sent again once the row is restored.
+    if (hasChildren(entity) && isDeleted(stored) && row === stored) return { ...outcome, row };
+    const record = {
+      key: change.key,
+      companyId: member.companyId,
+      rowId: row.id,
+      outcome: isPlain(outcome) ? null : JSON.stringify(outcome),
+    };
+    if (!earlier) newlyApplied.push(record);
+    applied.set(change.key, record);
+    if (hasChildren(entity) && isDeleted(stored)) restored.push(row.id);
+    return { ...outcome, row: row === stored ? row : batch.write(entity, row) };
   }
 
   for (const change of changes) {
@@ -91,11 +87,13 @@ async function applyBatch(tx: Database, member: Member, changes: Pending[], resu
   }
 
   const written = [...batch.written.values()];
-  await writeRows(tx, companyId, entity, written);
+  await writeRows(tx, member.companyId, entity, written, member.id);
   if (newlyApplied.length > 0) await tx.insertInto('appliedChanges').values(newlyApplied).execute();
+  for (const id of restored) await returnFamily(tx, member, id);
   const unusedFiles: string[] = [];
-  for (const row of written.filter(isDeleted))
-    unusedFiles.push(...(await cascade(tx, entity, row)));
+  for (const { id } of hasChildren(entity) ? written.filter(isDeleted) : []) {
+    unusedFiles.push(...(await takeFamily(tx, member, entity, id)));
+  }
   return unusedFiles;
 }
 
@@ -109,7 +107,7 @@ export async function push(
   const pending: Pending[] = [];
   changes.forEach((change, position) => {
     const { id } = change;
-    const { success, output, issues } = v.safeParse(entityChangeSchema, change);
+    const { success, output, issues } = v.safeParse(changeSchema, change);
     if (success) {
       const key = digest(member.companyId + output.payload.id + id);
       pending.push({ ...output, id, position, key });
@@ -125,8 +123,8 @@ export async function push(
     if (epoch && epoch !== company.epoch) {
       throw new ApiError(409, 'new-epoch', 'The server was restored from a backup. Pull first.');
     }
-    for (const batch of splitIntoBatches(pending)) {
-      unusedFiles.push(...(await applyBatch(tx, member, batch, results)));
+    for (const run of splitIntoBatches(pending)) {
+      unusedFiles.push(...(await applyBatch(new Batch(tx, member, company.epoch), run, results)));
     }
   });
   await files.erase(unusedFiles);

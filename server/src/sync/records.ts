@@ -1,27 +1,91 @@
-import type { Entity, Row } from '@repair-record/core';
+import {
+  ENTITY_TABLE,
+  fileOf,
+  hasChildren,
+  isDeleted,
+  parentIdOf,
+  withDefaults,
+  type Entity,
+  type Member,
+  type Row,
+} from '@repair-record/core';
 import { flag, ROWS_PER_STATEMENT, type Database, type Tables } from '../db/tables';
 import { digest } from '../digest';
+import { timestamp } from '../time';
 
-export type StoredRow<E extends Entity = Entity> = Row<E> & {
-  companyId: string;
-  createdBy: string;
-};
+export type StoredRow<E extends Entity = Entity> = Row<E> & { companyId: string };
 
-export const isDeleted = (row: Row): boolean => 'deleted' in row && row.deleted;
+export type Writer = Pick<Member, 'id' | 'companyId'>;
+
+export const readRow = <E extends Entity>(entity: E, body: string) =>
+  withDefaults(entity, JSON.parse(body)) as StoredRow<E>;
 
 export const feedbackLookup = (companyId: string, normalisedText: string): string =>
   digest(companyId + normalisedText);
 
-export function parentOf(row: StoredRow): string {
-  if ('drawingId' in row) return row.drawingId;
-  return 'propertyId' in row ? row.propertyId : row.companyId;
+const LOOKUPS: { [E in Entity]?: (row: StoredRow<E>) => string | undefined } = {
+  plot: (plot) => (plot.deleted ? undefined : plot.repairTypeId),
+  assignmentFeedback: (entry) => feedbackLookup(entry.companyId, entry.normalisedText),
+};
+
+const lookupOf = <E extends Entity>(entity: E, row: StoredRow<E>): string | null =>
+  fileOf(entity, row) ?? LOOKUPS[entity]?.(row) ?? null;
+
+/** The property that each of these parents is, or lies in. */
+async function propertiesOf(tx: Database, parentIds: string[]): Promise<Map<string, string>> {
+  const parents = await tx
+    .selectFrom('records')
+    .select(['id', 'entity', 'parentId'])
+    .where('id', 'in', [...new Set(parentIds)])
+    .execute();
+  return new Map(
+    parents.map(({ id, entity, parentId }) => [id, entity === 'property' ? id : parentId]),
+  );
 }
 
-function lookupOf(row: StoredRow): string | null {
-  if (isDeleted(row)) return null;
-  if ('drawingId' in row) return row.repairTypeId;
-  if ('imageRef' in row) return row.imageRef;
-  return 'normalisedText' in row ? feedbackLookup(row.companyId, row.normalisedText) : null;
+async function writePage(tx: Database, writer: Writer, entity: Entity, rows: StoredRow[]) {
+  const { companyId } = writer;
+  const { lastSeq } = await tx
+    .updateTable('companies')
+    .set((eb) => ({ lastSeq: eb('lastSeq', '+', rows.length) }))
+    .where('id', '=', companyId)
+    .returning('lastSeq')
+    .executeTakeFirstOrThrow();
+  const parentIds = rows.map((row) => parentIdOf(entity, row) ?? companyId);
+  const scopes = ENTITY_TABLE[entity].heldByProperty && (await propertiesOf(tx, parentIds));
+  const records = rows.map((row, index): Tables['records'] => {
+    const body = JSON.stringify(row);
+    const isRestorable = isDeleted(row) && hasChildren(entity) && !row.deletedWith;
+    return {
+      id: row.id,
+      companyId,
+      entity,
+      seq: lastSeq - rows.length + index + 1,
+      parentId: parentIds[index],
+      scope: scopes?.get(parentIds[index]) ?? companyId,
+      lookup: lookupOf(entity, row),
+      updatedAt: row.updatedAt,
+      writtenBy: writer.id,
+      deleted: flag(isDeleted(row)),
+      deletedWith: row.deletedWith ?? null,
+      deletedAt: isRestorable ? timestamp() : null,
+      bytes: Buffer.byteLength(body),
+      body,
+    };
+  });
+  const columns = Object.keys(records[0]) as (keyof Tables['records'])[];
+  await tx
+    .insertInto('records')
+    .values(records)
+    .onConflict((conflict) =>
+      conflict
+        .column('id')
+        .doUpdateSet(({ ref }) =>
+          Object.fromEntries(columns.map((column) => [column, ref(`excluded.${column}`)])),
+        )
+        .where('records.companyId', '=', companyId),
+    )
+    .execute();
 }
 
 /** Stores rows under new sequence numbers. Needs the company's write lock. */
@@ -30,47 +94,16 @@ export async function writeRows(
   companyId: string,
   entity: Entity,
   rows: StoredRow[],
+  memberId = '',
 ): Promise<void> {
-  if (rows.length === 0) return;
-  const { lastSeq } = await tx
-    .updateTable('companies')
-    .set((eb) => ({ lastSeq: eb('lastSeq', '+', rows.length) }))
-    .where('id', '=', companyId)
-    .returning('lastSeq')
-    .executeTakeFirstOrThrow();
-  const records = rows.map((row, index): Tables['records'] => {
-    const body = JSON.stringify(row);
-    return {
-      id: row.id,
-      companyId,
-      entity,
-      seq: lastSeq - rows.length + index + 1,
-      parentId: parentOf(row),
-      lookup: lookupOf(row),
-      deleted: flag(isDeleted(row)),
-      bytes: Buffer.byteLength(body),
-      body,
-    };
-  });
-  for (let from = 0; from < records.length; from += ROWS_PER_STATEMENT) {
-    await tx
-      .insertInto('records')
-      .values(records.slice(from, from + ROWS_PER_STATEMENT))
-      .onConflict((conflict) =>
-        conflict
-          .column('id')
-          .doUpdateSet(({ ref }) => ({
-            seq: ref('excluded.seq'),
-            lookup: ref('excluded.lookup'),
-            deleted: ref('excluded.deleted'),
-            bytes: ref('excluded.bytes'),
-            body: ref('excluded.body'),
-          }))
-          .where('records.companyId', '=', companyId),
-      )
-      .execute();
+  const writer = { id: memberId, companyId };
+  for (let from = 0; from < rows.length; from += ROWS_PER_STATEMENT) {
+    await writePage(tx, writer, entity, rows.slice(from, from + ROWS_PER_STATEMENT));
   }
 }
+
+export const childRecords = (db: Database, parentId: string, entity: Entity) =>
+  db.selectFrom('records').where('parentId', '=', parentId).where('entity', '=', entity);
 
 /** A company's types or properties, a property's drawings or items, or a drawing's plots. */
 export async function liveChildren<E extends Entity>(
@@ -78,13 +111,27 @@ export async function liveChildren<E extends Entity>(
   parentId: string,
   entity: E,
 ): Promise<StoredRow<E>[]> {
-  const records = await db
-    .selectFrom('records')
+  const records = await childRecords(db, parentId, entity)
     .select('body')
-    .where('parentId', '=', parentId)
-    .where('entity', '=', entity as Entity)
     .where('deleted', '=', 0)
     .orderBy('seq')
     .execute();
-  return records.map(({ body }) => JSON.parse(body));
+  return records.map(({ body }) => readRow(entity, body));
+}
+
+/** The company's row of that id, even if it is deleted. */
+export async function findRow<E extends Entity>(
+  db: Database,
+  companyId: string,
+  entity: E,
+  id: string,
+): Promise<StoredRow<E> | undefined> {
+  const record = await db
+    .selectFrom('records')
+    .select('body')
+    .where('id', '=', id)
+    .where('companyId', '=', companyId)
+    .where('entity', '=', entity as Entity)
+    .executeTakeFirst();
+  return record && readRow(entity, record.body);
 }

@@ -11,7 +11,7 @@ import type { AppContext } from '../context';
 import type { Database } from '../db/tables';
 import { readConsistently } from '../db/transactions';
 import { notFound } from '../http/apiError';
-import { liveChildren } from './records';
+import { findRow, liveChildren } from './records';
 
 /** Live rows only, in the order that the app lists them. Archived types are included. */
 export interface PropertySnapshot {
@@ -28,15 +28,9 @@ export async function readProperty(
   companyId: string,
   propertyId: string,
 ): Promise<Property> {
-  const { body } = await db
-    .selectFrom('records')
-    .select('body')
-    .where('id', '=', propertyId)
-    .where('companyId', '=', companyId)
-    .where('entity', '=', 'property')
-    .where('deleted', '=', 0)
-    .executeTakeFirstOrThrow(notFound);
-  return JSON.parse(body);
+  const property = await findRow(db, companyId, 'property', propertyId);
+  if (!property || property.deleted) throw notFound();
+  return property;
 }
 
 export function readPropertySnapshot(

@@ -16,5 +16,7 @@ export const rowFields = {
   createdBy: v.optional(idField),
   /** When each field was last written, for those that were written after `createdAt`. */
   fieldTimes: v.optional(v.record(v.string(), timeField)),
+  /** The property whose deletion took this row along. */
+  deletedWith: v.optional(idField),
 };
 export const deletableRowFields = { ...rowFields, deleted: v.optional(v.boolean(), false) };

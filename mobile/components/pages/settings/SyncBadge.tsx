@@ -6,14 +6,20 @@ import { Badge } from '@/components/common/Badge';
 import { toastProblem } from '@/components/common/overlays/toasts';
 import { Touchable } from '@/components/common/Touchable';
 import { describeProblem } from '@/services/describeError';
-import { useReplica } from '@/services/sync/hooks';
+import { useObservable } from '@/services/observable';
+import { currentWorkspace } from '@/services/sync/current';
+import { useReplica, useWaiting } from '@/services/sync/hooks';
+import { offersChoice } from '@/services/sync/refusals';
 
 /** For headers: what has not reached the server. A problem leads to Settings. */
 export function SyncBadge() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const waiting = useReplica((replica) => replica.waiting);
-  const refused = useReplica((replica) => replica.refused().length);
+  const waiting = useWaiting();
+  const drafts = useObservable(currentWorkspace().orphanedDrafts);
+  const refused = useReplica((replica) => replica.refused().length) + drafts.length;
+  const hasChoices = useReplica((replica) => replica.refused().some(offersChoice));
+  const problems = hasChoices || drafts.length > 0 ? 'sync.toCheck' : 'sync.refused';
   const writeFailed = useReplica((replica) => replica.writeFailed);
   useEffect(() => {
     if (writeFailed) toastProblem(describeProblem('device-storage-failed'));
@@ -27,7 +33,7 @@ export function SyncBadge() {
         >
           <Badge
             tone="danger"
-            label={writeFailed ? t('sync.notSaved') : t('sync.refused', { count: refused })}
+            label={writeFailed ? t('sync.notSaved') : t(problems, { count: refused })}
           />
         </Touchable>
       )}

@@ -1,9 +1,16 @@
-import type { Plot } from '@repair-record/core';
+import { knownQuantity, type Plot, type TypeTotal } from '@repair-record/core';
 import { Swatch } from '@/components/common/marks/Swatch';
 import { choose, type Choice } from '@/components/common/overlays/choose';
+import { confirm } from '@/components/common/overlays/confirm';
 import { toastProblem, toastSuccess } from '@/components/common/overlays/toasts';
 import { i18n } from '@/locales';
-import { plotsToPutBack, putBack, type RefusalGroup } from '@/services/sync/refusals';
+import { quantityText } from '@/services/quantityText';
+import {
+  plotsToPutBack,
+  putBack,
+  totalsBeforeAndAfter,
+  type RefusalGroup,
+} from '@/services/sync/refusals';
 import type { Replica } from '@/services/sync/replica/Replica';
 
 async function ask(title: string, options: Choice<string>[], whenNone: string) {
@@ -33,12 +40,22 @@ async function typeFor(replica: Replica, { repairTypeId, shape }: Plot) {
   return ask(i18n.t('sync.chooseType'), options, i18n.t('sync.noType'));
 }
 
-/** Asks only for what the plots have lost: their drawing, their type, or both. */
+/** Asks for what the plots have lost, drawing or type, and shows what that does to their quantity. */
 export async function askAndPutBack(replica: Replica, group: RefusalGroup): Promise<void> {
-  const [plot] = plotsToPutBack(group);
-  const drawingId = await drawingFor(replica, plot);
-  const repairTypeId = drawingId && (await typeFor(replica, plot));
-  if (!drawingId || !repairTypeId) return;
-  putBack(replica, group, { drawingId, repairTypeId });
-  toastSuccess(i18n.t('sync.wasPutBack', { count: group.length }));
+  const plots = plotsToPutBack(group);
+  const drawing = replica.drawing((await drawingFor(replica, plots[0])) ?? '');
+  const type = drawing && replica.latest('repairType', (await typeFor(replica, plots[0])) ?? '');
+  if (!drawing || !type) return;
+  const { before, after } = totalsBeforeAndAfter(replica, plots, { drawing, type });
+  const text = (total: TypeTotal | undefined) =>
+    total ? quantityText(knownQuantity(total), type.unit) : i18n.t('sync.unknown');
+  const count = plots.length;
+  const agreed = await confirm({
+    title: i18n.t('sync.putBackTitle', { count, name: drawing.name }),
+    message: `${type.name}: ${text(before)} → ${text(after)}`,
+    action: i18n.t('sync.putBack'),
+  });
+  if (!agreed) return;
+  await putBack(replica, group, { drawing, type });
+  toastSuccess(i18n.t('sync.wasPutBack', { count }));
 }

@@ -1,100 +1,106 @@
 import {
+  COMPANY,
   ENTITIES,
-  ENTITY_SCHEMAS,
-  mergeFields,
+  ENTITY_TABLE,
+  hasChildren,
+  isDeleted,
+  isEntity,
+  parentIdOf,
+  withDefaults,
   type Entity,
-  type Plot,
-  type PulledRow,
+  type Fields,
   type Row,
 } from '@repair-record/core';
 import * as v from 'valibot';
-import { isDeleted } from './lostRows';
-import { Outbox } from './Outbox';
-import { ServerRows } from './ServerRows';
-import type { Contents } from './storedFormat';
+import type { Outbox } from './Outbox';
+import type { RowLog } from './RowLog';
+import type { ServerRows } from './ServerRows';
+import type { Stored } from './types';
 import { View } from './View';
 
-/** Shows the server's rows with the outbox laid over them. */
-export class Overlay extends View {
-  protected readonly serverRows: ServerRows;
-  protected readonly outbox = new Outbox();
-  private readonly lastPlotEdits = new Map<string, string>();
+const madeAt = ({ payload }: Stored) => (payload as Row).createdAt ?? payload.updatedAt;
 
-  constructor({ chunks, outbox }: Contents) {
-    super();
-    this.serverRows = new ServerRows(chunks);
-    this.outbox.merge(outbox);
-    for (const entity of ENTITIES) {
-      for (const { id } of this.serverRows.all(entity)) this.refresh(entity, id);
-      for (const id of this.outbox.rowIds(entity)) this.refresh(entity, id);
-    }
-  }
+/** So that plots have the same order at every load. */
+const oldestFirst = (a: Stored, b: Stored) =>
+  (madeAt(a) === madeAt(b) ? a.payload.id < b.payload.id : madeAt(a) < madeAt(b)) ? -1 : 1;
 
-  /** The newest version that this device knows, also of a deleted row. */
+/** Keeps a view of the server's rows with the outbox laid over them. */
+export class Overlay {
+  readonly view = new View();
+
+  constructor(
+    private readonly rows: ServerRows,
+    private readonly outbox: Outbox,
+  ) {}
+
+  /** The newest version that this device has in memory, also of a deleted row. */
   latest<E extends Entity>(entity: E, id: string): Row<E> | undefined {
-    let row: Row | undefined = this.serverRows.get(entity, id);
-    for (const { payload } of this.outbox.changesTo(entity, id)) {
-      row = entity === 'plot' ? (payload as Plot) : mergeFields<Row>(row, payload);
+    const stored = this.rows.get(entity, id);
+    const changes = this.outbox.changesTo(entity, id);
+    if (changes.length === 0) return stored;
+    let fields: Fields = stored ?? {};
+    for (const { payload, resent } of changes) {
+      if (resent || !hasChildren(entity) || !isDeleted(fields)) fields = { ...fields, ...payload };
     }
-    return row as Row<E> | undefined;
+    const row = withDefaults(entity, fields);
+    // Changed fields alone are no row.
+    return stored || row.createdAt || v.is(ENTITY_TABLE[entity].schema, row) ? row : undefined;
   }
 
-  /** When a plot on the drawing was last added, changed or deleted. Empty if never. */
-  lastPlotEditOf = (drawingId: string): string => this.lastPlotEdits.get(drawingId) ?? '';
-
-  isWaiting(rowId: string): boolean {
-    return ENTITIES.some((entity) => this.outbox.changesTo(entity, rowId).length > 0);
+  /** Live, as are all its parents. */
+  liveRow<E extends Entity>(entity: E, id: string): Row<E> | undefined {
+    const row = this.view.row(entity, id);
+    return row && this.hasLiveParent(entity, row) ? row : undefined;
   }
 
-  protected refresh(entity: Entity, id: string): void {
-    if (entity === 'plot') return this.refreshPlot(id);
-    const shapeBefore = this.row('repairType', id)?.shape;
-    // The schema fills in the defaults of a row that the server has not seen yet.
-    const latest = v.safeParse(ENTITY_SCHEMAS[entity], this.latest(entity, id));
-    const row = latest.success ? latest.output : this.serverRows.get(entity, id);
-    this.showRow(entity, id, isDeleted(row) ? undefined : row);
-    if (shapeBefore && shapeBefore !== this.row('repairType', id)?.shape) {
-      for (const plotId of this.outbox.rowIds('plot')) this.refreshPlot(plotId);
-    }
+  hasLiveParent(entity: Entity, row: Fields): boolean {
+    const { parent } = ENTITY_TABLE[entity];
+    return !parent || this.liveRow(parent.entity, parentIdOf(entity, row) ?? '') !== undefined;
   }
 
-  protected takeRows(rows: readonly PulledRow[]): void {
-    let drawingDeleted = false;
-    for (const row of rows) {
-      const { entity, payload } = row;
-      this.serverRows.put(row);
-      this.refresh(entity, payload.id);
-      drawingDeleted ||= entity === 'drawing' && payload.deleted;
-    }
-    if (drawingDeleted) this.dropOrphans();
+  /** The property that a row is, or lies in. */
+  propertyOf(entity: Entity, row: Fields & { id: string }): string | undefined {
+    if (entity === 'property') return row.id;
+    const { parent } = ENTITY_TABLE[entity];
+    const id = parentIdOf(entity, row) ?? parentIdOf(entity, this.latest(entity, row.id) ?? {});
+    return parent && id ? this.propertyOf(parent.entity, { id }) : undefined;
   }
 
-  protected dropRow(entity: Entity, row: Row): void {
-    this.serverRows.remove(entity, row.id);
-    if ('drawingId' in row && !this.latest('plot', row.id)) this.hidePlot(row);
-    else this.refresh(entity, row.id);
+  scopeOf(entity: Entity, row: Fields & { id: string }): string | undefined {
+    return ENTITY_TABLE[entity].heldByProperty ? this.propertyOf(entity, row) : COMPANY;
   }
 
-  private refreshPlot(id: string): void {
-    const plot = this.latest('plot', id);
-    if (!plot) return;
-    if (plot.updatedAt > this.lastPlotEditOf(plot.drawingId))
-      this.lastPlotEdits.set(plot.drawingId, plot.updatedAt);
-    // An unsent line must not be counted as a point because its type has changed shape.
-    const misfit =
-      this.outbox.changesTo('plot', id).length > 0 &&
-      plot.shape !== this.row('repairType', plot.repairTypeId)?.shape;
-    if (plot.deleted || misfit) this.hidePlot(plot);
-    else this.showPlot(plot);
+  refresh(rows: readonly { entity: string; payload: { id: string } }[]): void {
+    const typesBefore = this.view.list('repairType');
+    for (const { entity, payload } of rows) if (isEntity(entity)) this.show(entity, payload.id);
+    if (this.view.list('repairType') === typesBefore) return;
+    for (const id of this.outbox.rowIds('plot')) this.show('plot', id);
   }
 
-  /**
-   * A deleted drawing's plots get no markers of their own. Unsent ones stay in the outbox, so that
-   * the server's refusal lets them be put back.
-   */
-  private dropOrphans(): void {
-    for (const plot of this.serverRows.all('plot')) {
-      if (this.serverRows.get('drawing', plot.drawingId)?.deleted) this.dropRow('plot', plot);
-    }
+  refreshUnsent(): void {
+    for (const entity of ENTITIES)
+      for (const id of this.outbox.rowIds(entity)) this.show(entity, id);
+  }
+
+  load(log: RowLog): Promise<void> {
+    return log.load(() => this.refresh(log.all().sort(oldestFirst)));
+  }
+
+  unload(log: RowLog): void {
+    const rows = log.all();
+    log.unload();
+    this.refresh(rows);
+  }
+
+  private show(entity: Entity, id: string): void {
+    const row = this.latest(entity, id);
+    const isHidden = isDeleted(row) || (entity === 'plot' && this.isMisfit(id));
+    this.view.show(entity, id, isHidden ? undefined : row);
+  }
+
+  /** An unsent line must not be counted as a point because its type has changed shape. */
+  private isMisfit(plotId: string): boolean {
+    const plot = this.outbox.changesTo('plot', plotId).length > 0 && this.latest('plot', plotId);
+    return !!plot && plot.shape !== this.latest('repairType', plot.repairTypeId)?.shape;
   }
 }

@@ -1,52 +1,70 @@
 import {
-  stampAfter,
-  type Change,
+  cursorOf,
+  ENTITIES,
+  fileOf,
+  hasChildren,
+  isDeleted,
+  type Counted,
   type Entity,
   type Plot,
-  type PulledRow,
   type PullReply,
-  type PushResult,
+  type Row,
 } from '@repair-record/core';
 import { StorageError } from '../../storage/StorageError';
-import type { KeyValueStore } from '../../storage/types';
-import { isDeleted, lostRows } from './lostRows';
+import type { Entry } from '../../storage/types';
+import { changeFor } from './changeFor';
+import { Holdings } from './Holdings';
+import { Intake } from './Intake';
+import { migrate, type Surroundings } from './migrations';
+import { Outbox } from './Outbox';
 import { Overlay } from './Overlay';
-import { KEYS, readContents, type Contents } from './storedFormat';
-import type { Draft, Position, Queued, Refusal, RefusalReason } from './types';
+import { Refusals } from './Refusals';
+import { ServerRows } from './ServerRows';
+import { KEYS, parsed } from './storedFormat';
+import type { Draft, Queued, Refusal } from './types';
 import { Writer } from './Writer';
 
-interface Surroundings {
-  store: KeyValueStore;
-  now: () => number;
-  newId: () => string;
+const NONE: readonly never[] = [];
+
+interface Contents {
+  rowKeys: string[];
+  refused: Entry[];
+  opened: Entry[];
+  single: Map<string, string | null>;
 }
-
-export interface Answer extends Pick<PushResult, 'status' | 'row'> {
-  change: Queued;
-  reason?: RefusalReason;
-}
-
-/** Of a row that travels whole, only the last refused version matters. */
-const refusalKey = ({ id, entity, payload, resent }: Change) =>
-  entity === 'plot' || resent ? payload.id : id;
-
-/** A deletion holds no work to give back, and a lost type is for an administrator to resend. */
-const isWorthListing = ({ change, reason }: Refusal) =>
-  !isDeleted(change.payload) && !(change.resent && reason === 'admin-only');
 
 /** One member's copy of the company's data: read and written in memory, and stored behind. */
-export class Replica extends Overlay {
-  position: Position;
+export class Replica {
+  readonly rows: ServerRows;
+  readonly holdings: Holdings;
+  readonly intake: Intake;
   lastSyncedAt: string | null;
-  readonly damagedCount: number;
-  private readonly refusals: Map<string, Refusal>;
-  private refusalList: readonly Refusal[] | undefined;
+  private authors: NonNullable<PullReply['authors']>;
   private readonly writer: Writer;
+  private readonly outbox: Outbox;
+  private readonly overlay: Overlay;
+  private readonly refusals: Refusals;
   private readonly listeners = new Set<() => void>();
 
   static async open(surroundings: Surroundings): Promise<Replica> {
+    const { store } = surroundings;
     try {
-      return new Replica(await readContents(surroundings.store), surroundings);
+      const format = await migrate(surroundings);
+      const [rowKeys, refused, opened, single] = await Promise.all([
+        store.keys(KEYS.rows),
+        store.readAll(KEYS.refused),
+        store.readAll(KEYS.opened),
+        store.read([KEYS.lastSyncedAt, KEYS.authors]),
+      ]);
+      const contents = { rowKeys, refused, opened, single: new Map(single) };
+      const replica = new Replica(contents, surroundings);
+      if (format) replica.writer.setText(...format);
+      // The outbox first: a change that another tab retires meanwhile is then among the rows.
+      await replica.outbox.adopt();
+      await replica.overlay.load(replica.rows.company);
+      await replica.holdings.loadInUse();
+      replica.overlay.refreshUnsent();
+      return replica;
     } catch (error) {
       throw error instanceof StorageError
         ? error
@@ -55,26 +73,62 @@ export class Replica extends Overlay {
   }
 
   private constructor(
-    contents: Contents,
-    private readonly surroundings: Surroundings,
+    { rowKeys, refused, opened, single }: Contents,
+    readonly surroundings: Surroundings,
   ) {
-    super(contents);
-    const { position } = contents;
-    // Rows that cannot be read are downloaded again.
-    const whole = position !== undefined && this.serverRows.count >= position.rowCount;
-    this.position = whole
-      ? position
-      : { cursor: '', epoch: position?.epoch ?? null, downloaded: false };
-    this.lastSyncedAt = contents.lastSyncedAt;
-    this.damagedCount = contents.damagedCount;
-    this.refusals = new Map(
-      contents.refused.map((refusal) => [refusalKey(refusal.change), refusal]),
-    );
-    this.writer = new Writer(surroundings.store, this.serverRows, contents, surroundings.newId);
+    const { store, now, newId } = surroundings;
+    const writer = (this.writer = new Writer(store));
+    const rows = (this.rows = new ServerRows(rowKeys, writer, newId));
+    const outbox = (this.outbox = new Outbox(store, writer));
+    const overlay = (this.overlay = new Overlay(rows, outbox));
+    const refusals = (this.refusals = new Refusals(refused, writer));
+    this.holdings = new Holdings(opened, { rows, outbox, overlay, writer, now });
+    this.intake = new Intake({ rows, outbox, overlay, refusals, now, newId });
+    this.lastSyncedAt = parsed<string>(single.get(KEYS.lastSyncedAt)) ?? null;
+    this.authors = parsed(single.get(KEYS.authors)) ?? {};
+  }
+
+  // Live rows only. Plots and items are those in memory: see `isReady`.
+  types = () => this.overlay.view.list('repairType');
+  properties = () => this.overlay.view.list('property');
+  feedback = () => this.overlay.view.list('assignmentFeedback');
+  property = (id: string) => this.overlay.liveRow('property', id);
+  drawing = (id: string) => this.overlay.liveRow('drawing', id);
+  drawingsOf = (id: string) => (this.property(id) ? this.overlay.view.list('drawing', id) : NONE);
+  settlementItemsOf = (id: string) =>
+    this.property(id) ? this.overlay.view.list('settlementItem', id) : NONE;
+  /** Unchanged plots keep their identity and place, and new ones come last. */
+  plotsOf = (id: string) => (this.drawing(id) ? this.overlay.view.list('plot', id) : NONE);
+  plotOn = (drawingId: string, id: string): Plot | undefined => {
+    const plot = this.overlay.view.row('plot', id);
+    return plot?.drawingId === drawingId ? plot : undefined;
+  };
+
+  /** The newest version that this device has in memory, also of a deleted row. */
+  latest = <E extends Entity>(entity: E, id: string) => this.overlay.latest(entity, id);
+  propertyOf = (entity: Entity, row: Partial<Row> & { id: string }) =>
+    this.overlay.propertyOf(entity, row);
+  authorOf = (memberId: string): string | undefined => this.authors[memberId];
+  refused = (): readonly Refusal[] => this.refusals.list();
+  unsent = (): IterableIterator<Queued> => this.outbox.changes();
+  isWaiting = (rowId: string) =>
+    ENTITIES.some((entity) => this.outbox.changesTo(entity, rowId).length > 0);
+
+  /** Whether all of a property's plots and items are in memory. */
+  isReady = (propertyId: string): boolean =>
+    this.rows.isComplete(propertyId) && !!this.rows.find(propertyId)?.isLoaded;
+
+  /** Whether the company's types, properties and drawings are all here. */
+  get downloaded(): boolean {
+    return this.rows.company.position.complete;
   }
 
   get waiting(): number {
     return this.outbox.rowCount;
+  }
+
+  get damagedCount(): number {
+    return this.outbox.damagedCount;
   }
 
   get writeFailed(): boolean {
@@ -86,115 +140,105 @@ export class Replica extends Overlay {
     return () => void this.listeners.delete(listener);
   };
 
-  refused(): readonly Refusal[] {
-    return (this.refusalList ??= [...this.refusals.values()]);
+  /** Keeps a property on the device, and in memory until it is released. */
+  open(propertyId: string): { loaded: Promise<void>; release: () => void } {
+    const release = this.holdings.use(propertyId);
+    if (this.isReady(propertyId)) return { loaded: Promise.resolve(), release };
+    this.holdings.markOpened(propertyId);
+    this.holdings.unloadUnused();
+    return { loaded: this.holdings.load(propertyId).then(this.publish), release };
   }
 
-  unsent(): IterableIterator<Queued> {
-    return this.outbox.changes();
+  /** By type. Right also for a property that is not on the device. */
+  plotCountsOf(drawingId: string): Record<string, number> {
+    const propertyId = this.latest('drawing', drawingId)?.propertyId ?? '';
+    const isWhole = this.isReady(propertyId) && this.drawing(drawingId);
+    const counts = { ...(!isWhole && this.rows.summaryOf(propertyId)?.plots[drawingId]) };
+    for (const { id, repairTypeId } of this.plotsOf(drawingId)) {
+      if (isWhole || !this.rows.get('plot', id)) {
+        counts[repairTypeId] = (counts[repairTypeId] ?? 0) + 1;
+      }
+    }
+    return counts;
   }
 
-  saveAll<E extends Entity>(entity: E, drafts: readonly Draft<E>[]): void {
+  plotCountOf = (drawingId: string): number =>
+    Object.values(this.plotCountsOf(drawingId)).reduce((sum, count) => sum + count, 0);
+
+  /** What this device knows of a property or drawing that is to be deleted. */
+  count(entity: Entity, id: string): Counted {
+    const propertyId = this.propertyOf(entity, { id }) ?? '';
+    const drawings = this.drawingsOf(propertyId).filter((row) => [row.id, propertyId].includes(id));
+    const { epoch, seq } = this.rows.company.position;
+    const lags = this.isReady(propertyId) && this.rows.isBehind(propertyId);
+    return {
+      plots: drawings.reduce((sum, drawing) => sum + this.plotCountOf(drawing.id), 0),
+      cursor: cursorOf(epoch, lags ? this.rows.logOf(propertyId).position.seq : seq),
+    };
+  }
+
+  /** The images that belong on this device. Undefined until that is known. */
+  imageRefs(): Set<string> | undefined {
+    if (!this.downloaded) return undefined;
+    const drawings = this.holdings.wanted().flatMap((id) => this.overlay.view.list('drawing', id));
+    const refs = [
+      ...drawings.map((drawing) => fileOf('drawing', drawing)),
+      ...this.refused().map(({ change }) => fileOf(change.entity, change.payload)),
+    ];
+    return new Set(refs.filter((ref) => ref !== undefined));
+  }
+
+  /** Only what differs from the known row is sent. */
+  saveAll<E extends Entity>(entity: E, drafts: readonly Draft<E>[], counted?: Counted): void {
     const { newId, now } = this.surroundings;
     for (const draft of drafts) {
-      const updatedAt = stampAfter(this.latest(entity, draft.id)?.updatedAt, now());
-      const payload = {
-        ...draft,
-        ...(entity === 'plot' && this.shapeOf(draft)),
-        updatedAt,
-      };
+      const latest = this.latest(entity, draft.id);
+      const drawn = entity === 'plot' && !latest && this.shapeOf(draft);
+      const content = changeFor(entity, { ...draft, ...drawn }, latest, now());
+      if (!content) continue;
       const change = {
         id: newId(),
         entity,
-        payload,
+        ...content,
         order: this.outbox.nextOrder(now()),
       } as Queued;
-      this.outbox.append(change);
-      this.writer.addChange(change);
-      this.refresh(entity, draft.id);
+      if (hasChildren(entity) && isDeleted(draft)) {
+        change.counted = counted ?? this.count(entity, draft.id);
+      }
+      this.outbox.add([change]);
+      this.overlay.refresh([change]);
+      for (const propertyId of this.holdings.markEdited([change])) {
+        // A failure to read shows in the next round of sync, which tries again.
+        if (this.rows.find(propertyId)?.isLoaded) continue;
+        this.holdings.load(propertyId).then(this.publish, () => undefined);
+      }
     }
     this.publish();
   }
 
   dismiss(refusals: readonly Refusal[]): void {
-    for (const { change } of refusals) this.setRefusal(change, undefined);
+    for (const refusal of refusals) this.refusals.dismiss(refusal);
     this.publish();
-  }
-
-  takeAnswers(answers: readonly Answer[]): void {
-    for (const { change, status, reason = 'invalid' } of answers) {
-      this.outbox.remove(change);
-      const refused = status === 'rejected' && isWorthListing({ change, reason });
-      this.setRefusal(change, refused ? { change, reason } : undefined);
-      if (status === 'rejected') this.writer.setRecord(KEYS.outbox + change.id, undefined);
-      else this.writer.retireChange(change);
-    }
-    this.takeRows(
-      answers.flatMap(({ change, row }) =>
-        row ? ({ entity: change.entity, payload: row } as PulledRow) : [],
-      ),
-    );
-    for (const { change } of answers) {
-      if (change.entity === 'plot' && !this.latest('plot', change.payload.id))
-        this.hidePlot(change.payload);
-      else this.refresh(change.entity, change.payload.id);
-    }
-    this.writer.setPosition(this.position);
-    this.publish();
-  }
-
-  takePage({ changes, cursor, epoch, more }: PullReply): void {
-    const downloaded = !more;
-    if (
-      changes.length === 0 &&
-      cursor === this.position.cursor &&
-      downloaded === this.position.downloaded
-    ) {
-      return;
-    }
-    this.takeRows(changes);
-    for (const { payload } of changes) {
-      // Another device has resent what this one could not.
-      const refused = this.refusals.get(payload.id)?.change;
-      if (refused?.resent && payload.updatedAt >= (refused.payload.updatedAt ?? '')) {
-        this.setRefusal(refused, undefined);
-      }
-    }
-    this.position = { cursor, epoch, downloaded };
-    this.writer.setPosition(this.position);
-    this.publish();
-  }
-
-  /** Takes all that a restored server holds, and queues what it lost ahead of other changes. */
-  takeRestored(everything: PullReply): void {
-    const lost = lostRows(this.serverRows, everything.changes);
-    const [first] = this.outbox.changes();
-    const start = (first?.order ?? 0) - lost.length;
-    const changes = lost.map((row, index): Queued => ({
-      ...row,
-      id: this.surroundings.newId(),
-      resent: true,
-      order: start + index,
-    }));
-    this.outbox.merge(changes);
-    for (const change of changes) this.writer.addChange(change);
-    for (const { entity, payload } of lost) this.dropRow(entity, payload);
-    this.takePage(everything);
   }
 
   /** Takes over what other browser tabs have left unsent, in case they are closed. */
   async adoptForeignChanges(): Promise<void> {
     // Storage that cannot be read must not keep this tab's own changes from the server.
-    const changes = await this.writer.foreignChanges().catch(() => []);
+    const changes = await this.outbox.adopt().catch(() => []);
     if (changes.length === 0) return;
-    this.outbox.merge(changes);
-    for (const { entity, payload } of changes) this.refresh(entity, payload.id);
+    this.overlay.refresh(changes);
     this.publish();
+  }
+
+  takeAuthors({ authors }: PullReply): void {
+    if (!authors || JSON.stringify(authors) === JSON.stringify(this.authors)) return;
+    this.authors = authors;
+    this.writer.set(KEYS.authors, authors);
   }
 
   markSynced(): void {
     this.lastSyncedAt = new Date(this.surroundings.now()).toISOString();
-    this.writer.setRecord(KEYS.lastSyncedAt, this.lastSyncedAt);
+    this.writer.set(KEYS.lastSyncedAt, this.lastSyncedAt);
   }
 
   /** Resolves once everything is stored, or `writeFailed` is set. */
@@ -204,20 +248,13 @@ export class Replica extends Overlay {
     if (this.writeFailed !== failedBefore) this.listeners.forEach((listener) => listener());
   }
 
-  private shapeOf({ shape, repairTypeId = '' }: Partial<Plot>): Pick<Plot, 'shape'> {
-    return { shape: shape ?? this.latest('repairType', repairTypeId)?.shape };
-  }
-
-  private setRefusal(change: Change, refusal: Refusal | undefined): void {
-    const key = refusalKey(change);
-    if (refusal) this.refusals.set(key, refusal);
-    else if (!this.refusals.delete(key)) return;
-    this.refusalList = undefined;
-    this.writer.setRecord(KEYS.refused + key, refusal);
-  }
-
-  private publish(): void {
+  /** Shows and stores what has changed. */
+  publish = (): void => {
     void this.flush();
     this.listeners.forEach((listener) => listener());
+  };
+
+  private shapeOf({ shape, repairTypeId = '' }: Partial<Plot>): Pick<Plot, 'shape'> {
+    return { shape: shape ?? this.latest('repairType', repairTypeId)?.shape };
   }
 }

@@ -1,81 +1,72 @@
-import type { Entity, PulledRow, Row } from '@repair-record/core';
-import { mapsByEntity } from './byEntity';
+import { COMPANY, ENTITY_TABLE, type Entity, type Row, type Summary } from '@repair-record/core';
+import { chunkOf, type Chunk } from './chunks';
+import { RowLog } from './RowLog';
+import { SUMMARY } from './storedFormat';
+import type { Writer } from './Writer';
 
-/** In characters of JSON, roughly. */
-const CHUNK_SIZE = 64_000;
-
-export interface Chunk {
-  number: number;
-  rows: PulledRow[];
-}
-
-interface SizedChunk extends Chunk {
-  size: number;
-}
-
-const sizeOf = (row: PulledRow): number =>
-  row.entity === 'plot'
-    ? 350 + 48 * row.payload.points.length + row.payload.note.length
-    : JSON.stringify(row).length;
-
-/** The rows as the server last gave them, packed in chunks so that a change rewrites only one. */
+/** The rows as the server last gave them: one log for the company, and one for each property held. */
 export class ServerRows {
-  readonly changedChunks = new Set<Chunk>();
-  count = 0;
-  private readonly places = mapsByEntity<{ row: PulledRow; chunk: SizedChunk }>();
-  private last: SizedChunk = { number: 0, rows: [], size: 0 };
+  readonly company: RowLog;
+  private readonly logs = new Map<string, RowLog>();
 
-  constructor(stored: readonly Chunk[]) {
-    for (const { number, rows } of [...stored].sort((a, b) => a.number - b.number)) {
-      this.last = { number, rows: [], size: 0 };
-      for (const row of rows) {
-        // A write that stopped halfway can leave a moved row in its older chunk too.
-        this.remove(row.entity, row.payload.id);
-        this.append(row, this.last);
-      }
+  constructor(
+    keys: readonly string[],
+    private readonly writer: Writer,
+    private readonly newId: () => string,
+  ) {
+    const chunks = new Map<string, Chunk[]>();
+    for (const chunk of keys.map(chunkOf)) {
+      if (!chunks.get(chunk.scope)?.push(chunk)) chunks.set(chunk.scope, [chunk]);
     }
+    for (const [scope, own] of chunks) this.logs.set(scope, new RowLog(scope, own, writer, newId));
+    this.company = this.logOf(COMPANY);
   }
 
+  find(scope: string): RowLog | undefined {
+    return this.logs.get(scope);
+  }
+
+  logOf(scope: string): RowLog {
+    const log = this.logs.get(scope) ?? new RowLog(scope, [], this.writer, this.newId);
+    this.logs.set(scope, log);
+    return log;
+  }
+
+  propertyLogs(): RowLog[] {
+    return [...this.logs.values()].filter((log) => log !== this.company);
+  }
+
+  remove(log: RowLog): void {
+    log.erase();
+    this.logs.delete(log.scope);
+  }
+
+  /** Finds only what is in memory. */
   get<E extends Entity>(entity: E, id: string): Row<E> | undefined {
-    return this.places[entity].get(id)?.row.payload as Row<E> | undefined;
-  }
-
-  all<E extends Entity>(entity: E): Row<E>[] {
-    return Array.from(this.places[entity].values(), ({ row }) => row.payload as Row<E>);
-  }
-
-  put(row: PulledRow): void {
-    const place = this.places[row.entity].get(row.payload.id);
-    if (place && JSON.stringify(place.row.payload) === JSON.stringify(row.payload)) return;
-    const growth = place ? sizeOf(row) - sizeOf(place.row) : 0;
-    if (place && place.chunk.size + growth <= 4 * CHUNK_SIZE) {
-      place.chunk.rows[place.chunk.rows.indexOf(place.row)] = row;
-      place.chunk.size += growth;
-      place.row = row;
-      this.changedChunks.add(place.chunk);
-      return;
+    if (!ENTITY_TABLE[entity].heldByProperty) return this.company.get(entity, id) as Row<E>;
+    for (const log of this.logs.values()) {
+      const row = log.get(entity, id);
+      if (row) return row as Row<E>;
     }
-    this.remove(row.entity, row.payload.id);
-    if (this.last.size >= CHUNK_SIZE)
-      this.last = { number: this.last.number + 1, rows: [], size: 0 };
-    this.append(row, this.last);
-    this.changedChunks.add(this.last);
+    return undefined;
   }
 
-  remove(entity: Entity, id: string): void {
-    const place = this.places[entity].get(id);
-    if (!place) return;
-    place.chunk.rows.splice(place.chunk.rows.indexOf(place.row), 1);
-    place.chunk.size -= sizeOf(place.row);
-    this.places[entity].delete(id);
-    this.count--;
-    this.changedChunks.add(place.chunk);
+  /** A property that has never had a plot or an item has none. */
+  summaryOf(propertyId: string): Summary | undefined {
+    return this.company.get(SUMMARY, propertyId) as Summary | undefined;
   }
 
-  private append(row: PulledRow, chunk: SizedChunk): void {
-    chunk.rows.push(row);
-    chunk.size += sizeOf(row);
-    this.places[row.entity].set(row.payload.id, { row, chunk });
-    this.count++;
+  isComplete(propertyId: string): boolean {
+    return this.find(propertyId)?.position.complete ?? false;
+  }
+
+  isBehind(propertyId: string): boolean {
+    const { seq = 0, complete = false } = this.find(propertyId)?.position ?? {};
+    return !complete || seq < (this.summaryOf(propertyId)?.seq ?? 0);
+  }
+
+  /** Whether some rows came from before a backup was restored. */
+  isFromAnotherEpoch(epoch: string): boolean {
+    return [...this.logs.values()].some(({ position }) => ![epoch, ''].includes(position.epoch));
   }
 }
