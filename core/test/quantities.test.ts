@@ -9,7 +9,6 @@ import {
   readUnit,
   sumTotals,
   totalsByType,
-  totalsOfDrawing,
 } from '../src';
 import measuredCases from './cases/measured.json';
 import totalsCases from './cases/totals.json';
@@ -60,28 +59,6 @@ describe('totals', () => {
       }),
       { seed: 2 },
     );
-  });
-
-  test('remembered totals follow every edit, deletion, new scale and new unit', () => {
-    let types = [{ id: 'area', shape: 'area', unit: 'm2' }];
-    let sheet = { ...drawing, id: 'wall' };
-    const plotOf = (points) => ({ drawingId: 'wall', repairTypeId: 'area', points, count: 1 });
-    let plots = fc.sample(outline, { seed: 3, numRuns: 1200 }).map(plotOf);
-    const changes = [
-      () => {},
-      () => (plots = [...plots, plotOf(plots[7].points)]),
-      () => (plots = plots.with(700, plotOf(plots[3].points))),
-      () => (plots = plots.toSpliced(20, 1)),
-      () => (sheet = { ...sheet, metresPerPixel: null }),
-      () => (types = [{ ...types[0], unit: 'count' }]),
-    ];
-    for (const change of changes) {
-      change();
-      const [total] = totalsByType(types, [sheet], plots);
-      expect(totalsOfDrawing(types, sheet, plots)).toEqual([
-        { ...total, quantity: expect.closeTo(total.quantity, 9) },
-      ]);
-    }
   });
 
   test('a negative that rounds to nothing has no sign', () => {

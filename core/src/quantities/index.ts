@@ -1,4 +1,3 @@
-export * from './drawingTotals';
 export * from './readNumber';
 export * from './rounding';
 export * from './settlement';
