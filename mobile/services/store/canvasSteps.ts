@@ -1,4 +1,5 @@
 import {
+  changesBetween,
   distinctVertices,
   geometryProblem,
   LIMITS,
@@ -67,7 +68,7 @@ export const finishDraft =
 
 /** Takes the draft's two vertices as opposite corners. */
 export const finishRectangle = () =>
-  finishDraft(([a, b]) => [a, { x: b.x, y: a.y }, b, { x: a.x, y: b.y }]);
+  finishDraft(([a, b = a]) => [a, { x: b.x, y: a.y }, b, { x: a.x, y: b.y }]);
 
 /** Choosing another type first finishes what is being drawn, so nothing is lost or retyped. */
 export const chooseType =
@@ -129,11 +130,3 @@ export const dropEmptyFocus = (): CanvasThunk => (dispatch, getState, world) => 
     dispatch(canvasActions.focusCleared());
   }
 };
-
-const EDITED = ['repairTypeId', 'count', 'measured', 'note', 'points', 'deleted'] as const;
-const changesBetween = (_: 'plot', from: Plot, to: Plot): Partial<Plot> =>
-  Object.fromEntries(
-    EDITED.filter(
-      (name) => JSON.stringify(from[name] ?? null) !== JSON.stringify(to[name] ?? null),
-    ).map((name) => [name, to[name]]),
-  );

@@ -28,7 +28,7 @@ function StoreProvider({ drawingId, children, ...kept }: Props & KeptState) {
         types: () => currentReplica().types(),
         plots: () => currentReplica().plotsOf(drawingId),
         plot: (id) => currentReplica().latest('plot', id),
-        savePlot: (plot) => save('plot', { ...currentReplica().latest('plot', plot.id)!, ...plot }),
+        savePlot: (plot) => save('plot', plot),
         newId,
         refuse: (problem) => toastProblem(describeProblem(problem)),
         hint: (hint) => toastHint(i18n.t(`canvas.${hint}`)),

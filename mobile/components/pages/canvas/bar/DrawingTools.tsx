@@ -1,4 +1,5 @@
 import { geometryProblem, plotQuantity, type Drawing, type RepairType } from '@repair-record/core';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
@@ -11,35 +12,31 @@ import {
   finishDraft,
   finishRectangle,
 } from '@/services/store/canvasSteps';
-import { useCanvas, useCanvasDispatch, useCanvasStore } from '@/services/store/canvasStore';
+import { useCanvas, useCanvasDispatch } from '@/services/store/canvasStore';
 import { usePlot } from '../canvasHooks';
 import { BarButton, BarRows, MainButton, shielded } from './BarRows';
 import { ModeLabel } from './ModeLabel';
 import { plotText } from './plotText';
 import { QuantityControl } from './QuantityControl';
 
-// Each part follows only what it shows, so that a tap renders little more than the label.
-
 interface Props {
   drawing: Drawing;
   type: RepairType;
 }
 
-const useHasDraft = () => useCanvas((state) => state.draft !== null);
-
-const madeIdOf = ({ draft, madeId }: CanvasState) => (draft ? null : madeId);
-
-function useMadePlot({ drawing, type }: Props) {
-  const plot = usePlot(drawing.id, useCanvas(madeIdOf));
-  // A colleague may have changed its type.
-  return plot?.repairTypeId === type.id ? plot : undefined;
-}
-
-function Label({ drawing, type }: Props) {
+const Tools = memo(function Tools({
+  drawing,
+  type,
+  draft,
+  madeId,
+}: Props & Pick<CanvasState, 'draft' | 'madeId'>) {
   const { t } = useTranslation();
-  const draft = useCanvas((state) => state.draft);
-  const tracing = useCanvas((state) => state.tracing) && type.shape !== 'point';
-  const made = useMadePlot({ drawing, type });
+  const dispatch = useCanvasDispatch();
+  const hasVertices = type.shape !== 'point';
+  const tracing = useCanvas((state) => state.tracing) && hasVertices;
+  const inHand = usePlot(drawing.id, draft ? null : madeId);
+  // A colleague may have changed its type.
+  const made = inHand?.repairTypeId === type.id ? inHand : undefined;
   const crosses = draft !== null && geometryProblem(draft.shape, draft.points) === 'edges-cross';
 
   function detail() {
@@ -52,84 +49,66 @@ function Label({ drawing, type }: Props) {
     return t('canvas.soFar', { count, quantity: quantityText(quantity, type.unit) });
   }
 
+  // The pencil stands where the selected plot's bar has no button for a second tap to press.
+  const start = (
+    <>
+      <Button
+        look="outlined"
+        label={t(draft ? 'common.cancel' : 'canvas.selectMode')}
+        onPress={shielded(() => dispatch(draft ? cancelDraft() : chooseType(null)))}
+      />
+      <IconButton
+        icon="pencil-outline"
+        tone="primary"
+        label={t('canvas.editPlot')}
+        disabled={!made}
+        onPress={() => dispatch(canvasActions.plotSelected(madeId))}
+      />
+    </>
+  );
   const title = t('canvas.mode', { shape: t(`common.${type.shape}`), name: type.name });
   return (
-    <ModeLabel drawingId={drawing.id} {...{ type, title }} detail={detail()} isProblem={crosses} />
-  );
-}
-
-function Leave() {
-  const { t } = useTranslation();
-  const dispatch = useCanvasDispatch();
-  const hasDraft = useHasDraft();
-  return (
-    <Button
-      look="outlined"
-      label={t(hasDraft ? 'common.cancel' : 'canvas.selectMode')}
-      onPress={shielded(() => dispatch(hasDraft ? cancelDraft() : chooseType(null)))}
-    />
-  );
-}
-
-/** It stands where the selected plot's bar has no button, so that a second tap presses nothing. */
-function EditMade() {
-  const { t } = useTranslation();
-  const { dispatch, getState } = useCanvasStore();
-  const hasMade = useCanvas((state) => madeIdOf(state) !== null);
-  return (
-    <IconButton
-      icon="pencil-outline"
-      tone="primary"
-      label={t('canvas.editPlot')}
-      disabled={!hasMade}
-      onPress={() => dispatch(canvasActions.plotSelected(getState().madeId))}
-    />
-  );
-}
-
-function Offers(props: Props) {
-  const { t } = useTranslation();
-  const dispatch = useCanvasDispatch();
-  const made = useMadePlot(props);
-  const twoCorners = useCanvas(({ draft }) => draft?.shape === 'area' && draft.points.length === 2);
-  if (twoCorners) {
-    const finish = shielded(() => dispatch(finishRectangle()));
-    return <BarButton icon="rectangle-outline" label={t('canvas.rectangle')} onPress={finish} />;
-  }
-  return <QuantityControl {...props} plot={made} />;
-}
-
-function TraceSwitch() {
-  const { t } = useTranslation();
-  const dispatch = useCanvasDispatch();
-  const tracing = useCanvas((state) => state.tracing);
-  const toggle = () => dispatch(canvasActions.traceToggled());
-  return <Button on={tracing} label={t('canvas.trace')} onPress={toggle} />;
-}
-
-function Done() {
-  const { t } = useTranslation();
-  const dispatch = useCanvasDispatch();
-  const finish = () => dispatch(finishDraft());
-  return <MainButton label={t('canvas.done')} disabled={!useHasDraft()} onPress={finish} />;
-}
-
-/** The mode bar while a type is chosen. */
-export function DrawingTools(props: Props) {
-  const hasVertices = props.type.shape !== 'point';
-  return (
     <BarRows
-      start={
-        <>
-          <Leave />
-          <EditMade />
-        </>
+      start={start}
+      label={
+        <ModeLabel
+          drawingId={drawing.id}
+          {...{ type, title }}
+          detail={detail()}
+          isProblem={crosses}
+        />
       }
-      label={<Label {...props} />}
     >
-      <Offers {...props} />
-      {hasVertices && <TraceSwitch />}
-      {hasVertices && <Done />}
+      {draft?.shape === 'area' && draft.points.length === 2 ? (
+        <BarButton
+          icon="rectangle-outline"
+          label={t('canvas.rectangle')}
+          onPress={shielded(() => dispatch(finishRectangle()))}
+        />
+      ) : (
+        <QuantityControl drawing={drawing} type={type} plot={made} />
+      )}
+      {hasVertices && (
+        <>
+          <Button
+            on={tracing}
+            label={t('canvas.trace')}
+            onPress={() => dispatch(canvasActions.traceToggled())}
+          />
+          <MainButton
+            label={t('canvas.done')}
+            disabled={!draft}
+            onPress={() => dispatch(finishDraft())}
+          />
+        </>
+      )}
     </BarRows>
   );
+});
+
+/** The mode bar while a type is chosen. It follows a tap once the mark and the total are painted. */
+export function DrawingTools(props: Props) {
+  const draft = useDeferredValue(useCanvas((state) => state.draft));
+  const madeId = useDeferredValue(useCanvas((state) => state.madeId));
+  return <Tools {...props} draft={draft} madeId={madeId} />;
 }

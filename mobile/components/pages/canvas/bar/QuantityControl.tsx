@@ -36,7 +36,7 @@ const typedCount = v.pipe(
   countField,
 );
 
-/** Finds its plot only when pressed, so that placing one point after another renders no button. */
+/** Finds its plot only when pressed, since the bar may be a frame behind the last tap. */
 const changeCount =
   (change: (count: number) => number | Promise<number | undefined>): CanvasThunk<Promise<void>> =>
   async (dispatch, getState, world) => {
