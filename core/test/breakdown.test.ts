@@ -50,6 +50,10 @@ describe('reading a paste', () => {
       'an amount and remarks',
       'Crack\tfine\t120\tm\t1500\t180,000\tnorth\nPin\tlong\t3\tnr\t90\t270\t',
     ],
+    [
+      'remarks first and the name last',
+      '備考\t単価\t数量\t単位\t規格\t名称\n北面\t1500\t120\tm\tfine\tCrack\n\t90\t3\tnr\tlong\tPin',
+    ],
     ['row numbers', '1\tCrack\tfine\tm\t120\t1500\n2\tPin\tlong\tnr\t3\t90'],
     ['an empty first column', '\tCrack\tfine\t120\tm\t1500\n\tPin\tlong\t3\tnr\t90'],
     [
@@ -164,6 +168,11 @@ describe('reading a paste', () => {
     ['8||10000', 'Crack||m|8|1250'],
     ['|500|10000', 'Crack||m|20|500'],
     ['8||0', 'Crack||m|8|'],
+    ['1|－|9,000', 'Crack||m|1|9000'],
+    ['一式||9,000', 'contractQty: not-a-number, unitPrice: amount-differs'],
+    ['120|1\u00a0500|180\u00a0000', 'Crack||m|120|1500'],
+    ['120|1.500|180.000', 'unitPrice: ambiguous-number'],
+    ['120|1.500|180', 'Crack||m|120|1.5'],
     ['8|500|別途', 'Crack||m|8|500'],
   ])('quantity, price and amount %s read as %s', (figures, row) => {
     const text = `Name|Unit|Qty|Price|Amount\nCrack|m|${figures}`.replaceAll('|', '\t');
@@ -185,12 +194,19 @@ describe('reading a paste', () => {
     expect(skippedRows).toEqual([['no name', 'm', '1', '1']]);
   });
 
+  test('a title and a total in a column of their own are no names of items', () => {
+    const text = 'Estimate\nBlock A\n\tCrack\t20\tm\t15\t300\n\tSeal\t2\tm\t8\t16\nTotal\t\t22';
+    expect(read(text).slice(2)).toEqual(['Crack||m|20|15', 'Seal||m|2|8', 'Total||||']);
+  });
+
   test('500 rows are read and more are refused', () => {
     const rows = (count) => `Name,Spec,Unit,Qty,Price\n${'Crack,fine,m,1,2\n\n'.repeat(count)}`;
     expect(read(rows(500))).toHaveLength(500);
     expect(() => read(rows(501))).toThrow('paste-too-many-rows');
     expect(() => read(rows(20_000))).toThrow('paste-too-many-rows');
     expect(() => read('"'.repeat(5_000_000))).toThrow('paste-too-large');
+    expect(() => read('Total\t'.repeat(101))).toThrow('paste-too-large');
+    expect(read(`Crack,fine,m,${'1'.repeat(400_000)}x,2`)).toEqual(['contractQty: not-a-number']);
   });
 
   test('any text is read without an error', () => {

@@ -118,6 +118,11 @@ describe('reviewing', () => {
     ]);
   });
 
+  test('figures that are retyped to give the amount need no other check', () => {
+    const [row] = review('Name,Unit,Qty,Price,Amount\nWide crack,m,120,1500,18000');
+    expect(needsAttention({ ...row, cells: { ...row.cells, contractQty: '12' } })).toBe(false);
+  });
+
   test('a guess waits for a choice, which is learnt whether it confirms or corrects', () => {
     const [row] = review('Scaffolding,Tube,m2,1,2');
     expect(finish(row)).toBeNull();

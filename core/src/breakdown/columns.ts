@@ -1,6 +1,6 @@
 import { numberIn } from './cells';
 import { PasteRefusal } from './refusal';
-import type { Cells } from './table';
+import { MAX_FILLED_COLUMNS, type Cells } from './table';
 import type { Column } from './titles';
 import { isReference, isUnit } from './words';
 
@@ -24,7 +24,6 @@ export interface FilledColumn {
   references: number;
 }
 
-const MAX_FILLED_COLUMNS = 100;
 /** A row with fewer cells is a title, a heading or a note. */
 const CELLS_IN_AN_ITEM = 3;
 

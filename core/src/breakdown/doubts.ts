@@ -55,13 +55,28 @@ export function columnsInDoubt(cells: Cells, sheet: Sheet): boolean {
   );
 }
 
-/** Tells which figures could be a thousand times off, given how the paste writes its decimals. */
+type Figures = Record<'contractQty' | 'unitPrice' | 'amount', string>;
+
+const POINT_GROUPS = /^\D*[1-9]\d{0,2}\.\d{3}$/;
+const COMMA_GROUPS = /^\D*[1-9]\d{0,2},\d{3}$/;
+
+/** Tells which figures could be a thousand times off, given how the paste writes its numbers. */
 export function separatorDoubt(
-  figures: readonly string[],
+  rows: readonly Figures[],
   delimiter: string,
-): (figure: string) => boolean {
-  const hasDecimalComma = figures.some((figure) => /\d,\d{1,2}$/.test(figure));
-  // Spreadsheets save with semicolons where the comma is the decimal mark.
-  const doubtful = hasDecimalComma ? /^\D*[1-9]\d{0,2}[.,]\d{3}$/ : /^\D*[1-9]\d{0,2}\.\d{3}$/;
-  return (figure) => (hasDecimalComma || delimiter === ';') && doubtful.test(figure);
+): (figure: string, row: Figures) => boolean {
+  const hasDecimalComma = rows.some(({ contractQty, unitPrice }) =>
+    [contractQty, unitPrice].some((figure) => /\d,\d{1,2}$/.test(figure)),
+  );
+  // Spreadsheets save with semicolons where the comma is the decimal mark, and money seldom has
+  // three decimals.
+  const mayGroupByPoints =
+    hasDecimalComma ||
+    delimiter === ';' ||
+    rows.some(({ unitPrice, amount }) => POINT_GROUPS.test(unitPrice) || POINT_GROUPS.test(amount));
+  const isDoubtful = (figure: string): boolean =>
+    (mayGroupByPoints && POINT_GROUPS.test(figure)) ||
+    (hasDecimalComma && COMMA_GROUPS.test(figure));
+  return (figure, { contractQty, unitPrice, amount }) =>
+    isDoubtful(figure) && (isDoubtful(amount) || !amountAgrees(contractQty, unitPrice, amount));
 }

@@ -95,19 +95,21 @@ function likeliestOrder(rows: readonly Cells[], item: number, later: number[]): 
   return orders[scores.indexOf(Math.max(...scores))];
 }
 
+/** The first column of words, passing over one that has only titles and headings. */
+function nameColumn(rows: readonly Cells[], filled: readonly FilledColumn[]): number {
+  const figured = [...rows.keys()].filter((at) => rows[at].slice(1).some(numberIn));
+  const firstUnit = likeliestUnits(filled)?.index ?? Infinity;
+  const worded = filled.filter((column) => holdsWords(column) && column.index < firstUnit);
+  const namesItems = ({ index }: FilledColumn): boolean =>
+    figured.some((at) => rows[at][index]) ||
+    (figured.length > 1 && figured.every((at) => rows[at - 1]?.[index]));
+  return (worded.find(namesItems) ?? worded[0] ?? filled[0])?.index ?? 0;
+}
+
 /** The columns of a paste that has no header. */
 export function inferredColumns(table: Table, filled: readonly FilledColumn[]): ColumnGuess {
   const { rows } = table;
-  // Titles and notes do not show where the names are.
-  const figured = rows.filter((cells) => cells.slice(1).some(numberIn));
-  const inUse = filled.filter(({ index }) => figured.some((cells) => cells[index]));
-  const first = filled.find((column) => holdsWords(column) && !isTitleColumn(column));
-  function isTitleColumn({ index, filled: count }: FilledColumn): boolean {
-    const isUsed = inUse.some((column) => column.index === index);
-    return !isUsed && count < figured.length && inUse.some(holdsWords);
-  }
-  const firstUnit = likeliestUnits(filled)?.index ?? Infinity;
-  const item = first && first.index < firstUnit ? first.index : (filled[0]?.index ?? 0);
+  const item = nameColumn(rows, filled);
   const afterName = filled.filter(({ index }) => index > item);
 
   const proven = provenColumns(table, afterName);

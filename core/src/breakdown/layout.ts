@@ -10,6 +10,7 @@ import type { Section } from './header';
 import { inferredColumns, isWholeItem } from './inferredColumns';
 import type { Cells, Table } from './table';
 import { alignHeader, titledColumns } from './titledColumns';
+import { isNote, isTotal, isUnit } from './words';
 
 /** How the rows under one header are read, for the estimator to see and change. */
 export interface Layout extends ColumnGuess {
@@ -37,12 +38,17 @@ function usualWidth(rows: readonly Cells[], columns: Columns): number {
 }
 
 export function layOut(section: Section, delimiter: string, chosen?: Columns): Sheet {
-  const filled = filledColumns(section.rows);
+  // Totals and notes stand in any column, so they say nothing of the others.
+  const items = section.rows.filter((cells) => {
+    const first = cells.find(Boolean) ?? '';
+    return !isTotal(first) && (!isNote(first) || cells.some(isUnit));
+  });
+  const filled = filledColumns(items);
   const header = section.header && alignHeader(section.header, filled);
   const guess = (): ColumnGuess =>
     header
-      ? titledColumns(header, section.rows, filled)
-      : inferredColumns({ rows: section.rows, delimiter }, filled);
+      ? titledColumns(header, items, filled)
+      : inferredColumns({ rows: items, delimiter }, filled);
   const { columns, unsure } = chosen ? { columns: chosen, unsure: false } : guess();
   // Titles above the first header are ignored, but not the end of the page before.
   const firstItem = section.above.findIndex((cells) => isWholeItem(cells, columns));
@@ -54,7 +60,7 @@ export function layOut(section: Section, delimiter: string, chosen?: Columns): S
     .map(({ index }) => index)
     .filter((index) => index < firstFigureColumn(columns) && index !== item && index !== spec);
   const indents = otherWords.filter(
-    (index) => index < (spec ?? Infinity) && areIndents(rows, item ?? -1, index),
+    (index) => index < (spec ?? Infinity) && areIndents(items, item ?? -1, index),
   );
   const runOn = otherWords.filter((index) => index > (spec ?? Infinity) && !header?.[index]);
   const examples = new Map(filled.map(({ index, example }) => [index, example]));

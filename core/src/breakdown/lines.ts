@@ -20,6 +20,8 @@ const PAIRED_SHARE = 0.9;
 
 export const NO_FIGURES = { contractQty: '', unitPrice: '', amount: '', inDoubt: false };
 
+const withoutDash = (figure: string): string => (/^[-－−–—―ー]$/.test(figure) ? '' : figure);
+
 const joined = (parts: readonly string[]): string => parts.filter(Boolean).join(' ');
 
 export function lineOf(cells: Cells, sheet: Sheet): Line {
@@ -36,8 +38,8 @@ export function lineOf(cells: Cells, sheet: Sheet): Line {
     item: nameColumns.map(at).find(Boolean) ?? '',
     spec: joined(specColumns.map(at)),
     unit: cellAt(cells, columns, 'unit'),
-    contractQty: cellAt(cells, columns, 'contractQty'),
-    unitPrice: price.filter(Boolean).join(delimiter === '\t' ? ' ' : delimiter),
+    contractQty: withoutDash(cellAt(cells, columns, 'contractQty')),
+    unitPrice: withoutDash(price.filter(Boolean).join(delimiter === '\t' ? ' | ' : delimiter)),
     amount: /[\d０-９]/.test(amount) ? amount : '',
     inDoubt: shifted,
     fromSheet: sheet.hasHeader || columns.amount !== undefined,

@@ -73,19 +73,22 @@ function contradictsAmount({ contractQty, unitPrice, amount }: Line): boolean {
   return !amountAgrees(contractQty, unitPrice, amount);
 }
 
-function readRow(line: Line, isAmbiguous: (figure: string) => boolean): BreakdownRow {
+function readRow(line: Line, isAmbiguous: ReturnType<typeof separatorDoubt>): BreakdownRow {
   const problemIn = (field: ItemField): string | undefined => {
     if (isDitto(line[field])) return 'nothing-above';
     if (isNumberField(field) && line.inDoubt) return 'columns-unclear';
-    if (isNumberField(field) && isAmbiguous(line[field])) return 'ambiguous-number';
+    if (isNumberField(field) && isAmbiguous(line[field], line)) return 'ambiguous-number';
     return cellProblem(field, line[field]);
   };
   const problems = ITEM_FIELDS.flatMap((field): CellProblem[] => {
     const code = problemIn(field);
     return code ? [{ field, code, text: line[field] }] : [];
   });
-  if (!problems.some(({ field }) => isNumberField(field)) && contradictsAmount(line)) {
+  if (contradictsAmount(line)) {
+    // Beside an unreadable figure, a blank one must still not lose the amount.
+    const isRead = !problems.some(({ field }) => isNumberField(field));
     for (const field of ITEM_FIELDS.filter(isNumberField)) {
+      if (!isRead && (line[field] !== '' || line.inDoubt)) continue;
       problems.push({ field, code: 'amount-differs', text: line[field], amount: line.amount });
     }
   }
@@ -117,8 +120,10 @@ export function parseBreakdown(
   const named = repeatDittos(items.filter(({ item }) => item !== ''));
   if (named.length > LIMITS.pasteRows) throw new PasteRefusal('paste-too-many-rows');
 
-  const figures = named.flatMap((line) => (line.inDoubt ? [] : [line.contractQty, line.unitPrice]));
-  const isAmbiguous = separatorDoubt(figures, delimiter);
+  const isAmbiguous = separatorDoubt(
+    named.filter((line) => !line.inDoubt),
+    delimiter,
+  );
   const subtotals = subtotalsIn(named);
   const read = (line: Line): BreakdownRow => {
     if (hasFigure(line) && !isTotalLine(line) && !subtotals.has(line)) {

@@ -9,6 +9,7 @@ import {
   type ItemCells,
   type ItemField,
 } from './cells';
+import { amountAgrees } from './doubts';
 import { matchExisting } from './existing';
 import type { BreakdownRow, CellProblem } from './parse';
 import { createProposer, type Advice } from './propose';
@@ -80,9 +81,12 @@ export function meetItems(
 
 const DOUBTS = ['columns-unclear', 'amount-differs'];
 
-/** A doubt about the row's figures as a whole, which stays until the estimator has checked them. */
-export const openDoubt = ({ problems, figuresChecked }: ReviewRow): CellProblem | undefined =>
-  figuresChecked ? undefined : problems.find(({ code }) => DOUBTS.includes(code));
+/** A doubt about the row's figures as a whole, until they are checked or give the amount. */
+export function openDoubt({ cells, problems, figuresChecked }: ReviewRow): CellProblem | undefined {
+  const doubt = problems.find(({ code }) => DOUBTS.includes(code));
+  if (!doubt || figuresChecked) return undefined;
+  return amountAgrees(cells.contractQty, cells.unitPrice, doubt.amount ?? '') ? undefined : doubt;
+}
 
 /** A cell's problem code as it now reads. What was pasted stays in doubt until it is retyped. */
 export function openProblem({ cells, problems }: ReviewRow, field: ItemField): string | undefined {

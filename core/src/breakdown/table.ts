@@ -10,6 +10,7 @@ const DELIMITERS_PER_ROW = ITEM_FIELDS.length - 1;
 // Far beyond what the most rows need, so that a wrong paste is refused before it is read.
 const MAX_CHARACTERS = LIMITS.pasteRows * 1000;
 const MAX_LINES = LIMITS.pasteRows * 10;
+export const MAX_FILLED_COLUMNS = 100;
 
 export type Cells = readonly string[];
 
@@ -78,5 +79,8 @@ export function readTable(text: string): Table {
     relax_column_count: true,
   });
   const rows = records.map((cells) => cells.map((cell) => cell.trim()));
+  if (rows.some((cells) => cells.filter(Boolean).length > MAX_FILLED_COLUMNS)) {
+    throw new PasteRefusal('paste-too-large');
+  }
   return { rows: rows.filter((cells) => cells.some(Boolean)), delimiter };
 }

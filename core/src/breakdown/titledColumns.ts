@@ -12,8 +12,8 @@ import type { Cells } from './table';
 import { isCodeTitle, names, RANK, rankOf, titleOf, type Column } from './titles';
 
 const FIGURES = ['contractQty', 'unitPrice', 'amount'] as const;
-/** Bounds the search among columns whose titles say nothing. */
-const MAX_UNTITLED = 16;
+/** Bounds the search for each figure's column. */
+const MAX_CANDIDATES = 16;
 
 /** A title over an empty column belongs to the untitled one that follows, as merged cells leave it. */
 export function alignHeader(header: Cells, filled: readonly FilledColumn[]): Cells {
@@ -55,9 +55,9 @@ function provenFigures({ rank, titled }: Titles, spare: number[], sample: Sample
     if (best === RANK.contract) return [all[0]];
     // Where there is an amount for the whole row, that of a part proves nothing.
     if (column === 'amount' && best < RANK.part) {
-      return all.filter((index) => rank(index, column) < RANK.part);
+      return all.filter((index) => rank(index, column) < RANK.part).slice(0, MAX_CANDIDATES);
     }
-    return [...all.slice(0, MAX_UNTITLED), ...spare];
+    return [...all, ...spare].slice(0, MAX_CANDIDATES);
   };
   const [quantities, prices, amounts] = FIGURES.map(candidates);
   const products = quantities.flatMap((contractQty) =>
@@ -88,7 +88,7 @@ function titledFigures({ rank, titled }: Titles, spare: number[], sample: Sample
     lowest(
       titled(column).filter((index) => !taken.includes(index)),
       (index) => rank(index, column),
-    ).slice(0, MAX_UNTITLED);
+    ).slice(0, MAX_CANDIDATES);
   const quantities = best('contractQty', [amount]);
   const prices = best('unitPrice', [amount, ...quantities]);
   const unread = [...spare];
@@ -120,20 +120,24 @@ export function titledColumns(
   const spare = untitled
     .filter(holdsFigures)
     .map(({ index }) => index)
-    .slice(-MAX_UNTITLED);
+    .slice(-MAX_CANDIDATES);
 
   const sample = sampleFigures(rows);
   const { reading, unsure } =
     provenFigures(titles, spare, sample) ?? titledFigures(titles, spare, sample);
   const columns: Columns = {
     ...reading,
-    unit: titled('unit')[0] ?? likeliestUnits(untitled)?.index,
+    unit:
+      titled('unit').find((index) => filled.some((column) => column.index === index)) ??
+      likeliestUnits(untitled)?.index,
   };
 
   const end = firstFigureColumn(columns);
   const leading = worded.map(({ index }) => index).filter((index) => index < end);
   // In a bill of quantities "Item" numbers the row, and after the figures 摘要 is a remark.
-  const nameTitles = titled('item').filter((index) => index < end || leading.length === 0);
+  const nameTitles = titled('item').filter(
+    (index) => index < end || leading.length === 0 || titles.rank(index, 'item') < RANK.lastResort,
+  );
   const unknown = leading.filter((index) => !known.has(index));
   const item = nameTitles.find(hasWords) ?? nameTitles[0] ?? unknown[0] ?? leading[0];
   const isSpec = (index: number): boolean =>

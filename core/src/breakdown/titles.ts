@@ -42,8 +42,8 @@ const TITLES: Record<Column, RegExp[]> = {
   spec: [/規格|仕様|寸法|^spec/, /^(摘要|内容|形状|工法|method|details?|size)$|description/],
 };
 
-/** Places in each figure's list above. */
-export const RANK = { contract: 0, whole: 3, part: 4, untitled: 5 } as const;
+/** Places in the lists above. `lastResort` is a name's, the others a figure's. */
+export const RANK = { contract: 0, whole: 3, lastResort: 3, part: 4, untitled: 5 } as const;
 
 const CODE = /code$|コード|番号|^(no|ref|#)$/;
 

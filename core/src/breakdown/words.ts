@@ -19,7 +19,7 @@ export const isReference = (cell: string): boolean =>
   );
 
 export const isNote = (cell: string): boolean =>
-  /^([※*]|\(?注(記|意)?[\d):.]|(notes?|nb)\d?[:.])/.test(normaliseText(cell));
+  /^(※|\*(?!\*)|\(?注(記|意)?[\d):.]|(notes?|nb)\d?[:.])/.test(normaliseText(cell));
 
 const withoutBrackets = (cell: string): string =>
   normaliseText(cell)

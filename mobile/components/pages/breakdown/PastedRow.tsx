@@ -144,7 +144,7 @@ export const PastedRow = memo(function PastedRow({ row, index, types, onChange }
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 8, gap: 8 },
-  item: { flexGrow: 3, flexShrink: 1, flexBasis: 380, gap: 4 },
+  item: { flexGrow: 3, flexShrink: 1, flexBasis: 380, gap: 8 },
   names: { flexGrow: 1, flexShrink: 1, flexBasis: 140, alignItems: 'flex-start' },
   proposal: { flexGrow: 2, flexShrink: 1, flexBasis: 350 },
   confidence: { minWidth: 112, alignItems: 'flex-start' },
