@@ -270,6 +270,22 @@ test('unclear columns are chosen first, and a second import updates its item', a
   await expect.poll(() => api.rows('settlementItem')).toMatchObject([{ unitPrice: '990' }]);
 });
 
+test('a row that was imported and deleted can be imported again', async ({ page, server, api }) => {
+  const property = await api.addProperty();
+  await signIn(page, server);
+  for (const deleted of [true, false]) {
+    await page.goto(server.url + at(property, 'breakdown').path);
+    await preview(page, 'Wide crack,U-cut,m,10,900');
+    await button(page, 'Save').tap();
+    await expect(page.getByText('1 item imported.')).toBeVisible();
+    const [item] = await api.rows('settlementItem');
+    expect(item.unitPrice).toBe('900');
+    if (!deleted) continue;
+    await api.save('settlementItem', { id: item.id, unitPrice: '5', deleted });
+    await expect(page.getByTestId('settlement-item')).toHaveCount(0, { timeout: 20_000 });
+  }
+});
+
 test('two people who save one paste get one set of items', async ({
   page,
   otherDevice,

@@ -199,6 +199,19 @@ describe('reading a paste', () => {
     expect(read(text).slice(2)).toEqual(['Crack||m|20|15', 'Seal||m|2|8', 'Total||||']);
   });
 
+  test.each([
+    ['Crack,fine,,120,1500', 'Crack|fine||120|1500'],
+    ['Crack,fine,,120,1500,180000', 'Crack|fine||120|1500'],
+    ['Crack,fine,m,,1500', 'Crack|fine|m||1500'],
+    ['Crack,0.3,m,120,1500', 'Crack|0.3|m|120|1500'],
+    ['Crack,fine,bags,120,', 'Crack|fine|bags|120|'],
+    ['Crack,fine,120,bags,1500', 'Crack|fine|bags|120|1500'],
+    ['Crack,fine,bags,120,1500,180000', 'Crack|fine|bags|120|1500'],
+    ['Crack,m,120,1500', 'Crack||m|120|1500'],
+    ['Crack,fine,120,1500', UNCLEAR],
+    ['Crack,120,1500', UNCLEAR],
+  ])('with no header, %s is %s', (text, row) => expect(read(text)).toEqual([row]));
+
   test('500 rows are read and more are refused', () => {
     const rows = (count) => `Name,Spec,Unit,Qty,Price\n${'Crack,fine,m,1,2\n\n'.repeat(count)}`;
     expect(read(rows(500))).toHaveLength(500);

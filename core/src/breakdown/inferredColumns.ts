@@ -19,18 +19,17 @@ const MAX_FIGURE_COLUMNS = 16;
 /** The columns of words that may come before the figures, the usual number first. */
 const WORD_COUNTS = [2, 1, 3, 4];
 
-/** Whether a row has its unit where these columns would have it. */
-function fits(cells: Cells, columns: Columns): boolean {
-  const unit = cellAt(cells, columns, 'unit');
-  if (isUnit(unit)) return true;
-  return unit !== '' && !numberIn(unit) && !!numberIn(cellAt(cells, columns, 'contractQty'));
-}
+const hasNumber = (cells: Cells, columns: Columns, column: 'contractQty' | 'unitPrice'): boolean =>
+  numberIn(cellAt(cells, columns, column)) !== null;
 
 export const isWholeItem = (cells: Cells, columns: Columns): boolean =>
-  fits(cells, columns) &&
-  (['contractQty', 'unitPrice'] as const).every((column) =>
-    numberIn(cellAt(cells, columns, column)),
-  );
+  !numberIn(cellAt(cells, columns, 'unit')) &&
+  hasNumber(cells, columns, 'contractQty') &&
+  hasNumber(cells, columns, 'unitPrice');
+
+/** How well a row suits these columns: by its unit, and by having both figures. */
+const fitOf = (cells: Cells, columns: Columns): number =>
+  Number(isUnit(cellAt(cells, columns, 'unit'))) + Number(isWholeItem(cells, columns));
 
 /** The columns in which quantity × price gives an amount. */
 function provenColumns(
@@ -66,33 +65,56 @@ function provenColumns(
   if (proven.length === 0) return undefined;
 
   const { reading, unsure } = wholeReading(sample, proven);
-  const beside = [1, -1].map((step) => afterName[place(reading.contractQty) + step]);
+  // The first words after the name are its specification, so an unknown unit comes later.
+  const beside = [1, -1].map((step) => afterName.slice(1)[place(reading.contractQty) + step - 1]);
   const unit = knownUnit ?? beside.find((column) => column && holdsWords(column))?.index;
   return { columns: { ...reading, unit }, unsure };
 }
 
 /** Unit, quantity and price after the words, unless the cells put the quantity first. */
-function likeliestOrder(rows: readonly Cells[], item: number, later: number[]): ColumnGuess {
-  const typed = [1, 2, 3, 4].map((step) => item + step);
-  const ordersIn = (places: number[], words: number): ColumnGuess[] => {
+function likeliestOrder(
+  rows: readonly Cells[],
+  item: number,
+  afterName: readonly FilledColumn[],
+): ColumnGuess {
+  const ordersIn = (places: number[], words: number): Columns[] => {
     const [first, second, unitPrice] = places.slice(words - 1);
     const spec = words > 1 ? places[0] : undefined;
     return [
-      { columns: { spec, unit: first, contractQty: second, unitPrice }, unsure: words > 2 },
-      {
-        columns: { spec, contractQty: first, unit: second, unitPrice },
-        // "Pin, 100, nr, 20" may as well be a pin of size 100, with no price.
-        unsure: words > 2 || (first === typed[0] && second === typed[1]),
-      },
+      { item, spec, unit: first, contractQty: second, unitPrice },
+      { item, spec, contractQty: first, unit: second, unitPrice },
     ];
   };
-  const orders = [...ordersIn(typed, 2), ...WORD_COUNTS.flatMap((words) => ordersIn(later, words))];
-  const scores = orders.map(
-    ({ columns }) =>
-      rows.filter((cells) => fits(cells, columns)).length +
-      rows.filter((cells) => isWholeItem(cells, columns)).length,
+  const typed = ordersIn(
+    [1, 2, 3, 4].map((step) => item + step),
+    2,
   );
-  return orders[scores.indexOf(Math.max(...scores))];
+  const filled = afterName.map(({ index }) => index);
+  const hasUnits = ({ unit }: Columns): boolean =>
+    afterName.some(({ index, units }) => index === unit && units > 0);
+  const guesses = [
+    ...typed.map((columns) => ({ columns, unsure: false })),
+    ...WORD_COUNTS.flatMap((words) =>
+      ordersIn(filled, words).map((columns) => ({
+        columns,
+        // "Pin, 100, nr, 20" may as well be a pin of size 100, with no price.
+        unsure:
+          words > 2 ||
+          !hasUnits(columns) ||
+          (columns.unit === item + 2 && columns.contractQty === item + 1),
+      })),
+    ),
+  ];
+  const scores = guesses.map(({ columns }) =>
+    rows.reduce((sum, cells) => sum + fitOf(cells, columns), 0),
+  );
+  const best = Math.max(...scores);
+  const figures = afterName.filter(holdsFigures).map(({ index }) => index);
+  if (best > 0 || figures.every((index) => index > item + 2)) return guesses[scores.indexOf(best)];
+  // Figures stand where the specification or the unit should.
+  const [first, second] = figures;
+  const columns = second ? { contractQty: first, unitPrice: second } : { amount: first };
+  return { columns: { item, ...columns }, unsure: true };
 }
 
 /** The first column of words, passing over one that has only titles and headings. */
@@ -113,14 +135,7 @@ export function inferredColumns(table: Table, filled: readonly FilledColumn[]): 
   const afterName = filled.filter(({ index }) => index > item);
 
   const proven = provenColumns(table, afterName);
-  if (!proven) {
-    const order = likeliestOrder(
-      rows,
-      item,
-      afterName.map(({ index }) => index),
-    );
-    return { ...order, columns: { ...order.columns, item } };
-  }
+  if (!proven) return likeliestOrder(rows, item, afterName);
   const end = firstFigureColumn(proven.columns);
   const words = afterName.filter(({ index }) => index < end);
   const spec =
