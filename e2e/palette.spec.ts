@@ -64,6 +64,7 @@ test('30 long names have labels that differ and keep their numbers whole', async
   await plotEach(api, drawing, await addTypes(api, LONG_NAMES));
   const canvas = await openCanvas(page, server, drawing);
   await expect(page.getByRole('listitem')).toHaveCount(30);
+  await expect(button(page, 'All types')).toBeVisible();
   for (const size of [LANDSCAPE, PORTRAIT]) {
     await page.setViewportSize(size);
     await canvas.sheetBox();
@@ -87,6 +88,7 @@ test('“All types” finds a type, and gives it a tile that no type in use had'
   await plotEach(api, drawing, added.slice(0, 5));
   await openCanvas(page, server, drawing);
   await expect(page.getByRole('listitem')).toHaveCount(5);
+  await expect(button(page, 'All types')).toBeVisible();
   const before = await readTiles(page);
   const { name } = added.at(-1);
 

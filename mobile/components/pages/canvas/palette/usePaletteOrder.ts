@@ -1,7 +1,7 @@
 import type { RepairType } from '@repair-record/core';
 import { useState } from 'react';
 import { currentReplica } from '@/services/sync/current';
-import { usePropertyState } from '@/services/sync/hooks';
+import { useDownloaded } from '@/services/sync/hooks';
 
 export interface PaletteOrder {
   /** A type that has been archived since keeps its place, so that no other tile moves. */
@@ -15,13 +15,11 @@ export interface PaletteOrder {
 
 function usedFirst(propertyId: string, types: readonly RepairType[], settled: boolean) {
   const replica = currentReplica();
-  const plotted = new Set<string>();
-  for (const { id } of replica.drawingsOf(propertyId)) {
-    for (const plot of replica.plotsOf(id)) plotted.add(plot.repairTypeId);
-  }
+  const counts = replica.drawingsOf(propertyId).map(({ id }) => replica.plotCountsOf(id));
+  const isUsed = (typeId: string) => counts.some((byType) => byType[typeId] > 0);
   const active = types.filter(({ archived }) => !archived).map(({ id }) => id);
-  const used = active.filter((id) => plotted.has(id));
-  const ids = [...used, ...active.filter((id) => !plotted.has(id))];
+  const used = active.filter(isUsed);
+  const ids = [...used, ...active.filter((id) => !isUsed(id))];
   return { ids, usedCount: used.length, wanted: new Set(used), settled };
 }
 
@@ -40,10 +38,10 @@ export function withChosen(order: PaletteOrder, chosenId: string, slots: number)
 
 /**
  * The types used on the property come first. That is decided once, on opening, or when the
- * property's plots arrive if no type has been chosen by then. New types join at the end.
+ * first download ends if no type has been chosen by then. New types join at the end.
  */
 export function usePaletteOrder(propertyId: string, types: readonly RepairType[]) {
-  const loaded = usePropertyState(propertyId) === 'ready';
+  const loaded = useDownloaded();
   const [order, setOrder] = useState<PaletteOrder>(() => usedFirst(propertyId, types, loaded));
   const added = types.filter(({ id, archived }) => !archived && !order.ids.includes(id));
   if (loaded && !order.settled) setOrder(usedFirst(propertyId, types, true));
