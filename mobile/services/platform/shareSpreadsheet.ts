@@ -5,16 +5,12 @@ import { downloadToFile } from '../api/downloadToFile';
 import type { RemoteFile } from '../api/files';
 
 /** Opens the share sheet. The file stays until the next export, as another app may read it late. */
-export async function shareSpreadsheet(
-  name: string,
-  remote: RemoteFile | ArrayBuffer,
-): Promise<void> {
+export async function shareSpreadsheet(name: string, remote: RemoteFile): Promise<void> {
   const folder = new Directory(Paths.cache, 'export');
   if (folder.exists) folder.delete();
   folder.create();
   const file = new File(folder, name);
-  if ('ref' in remote) await downloadToFile(remote, file);
-  else file.write(new Uint8Array(remote));
+  await downloadToFile(remote, file);
   await shareAsync(file.uri, {
     mimeType: XLSX_TYPE,
     UTI: 'org.openxmlformats.spreadsheetml.sheet',
