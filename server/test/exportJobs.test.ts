@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { renameSync } from 'node:fs';
+import { renameSync, writeFileSync } from 'node:fs';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { connect } from '../../e2e/support/api';
 import {
@@ -56,12 +56,23 @@ test("refuses a file with no sheet, and another property's drawing", async () =>
   await expect(startExport(api, property, others)).rejects.toThrow('not-found');
 });
 
-test('a job that fails says so, and the next one runs', async () => {
+test('a job that fails for a missing image names its drawing, and the next one runs', async () => {
   const [property, drawings] = await propertyWith(api, 1);
   const path = server.context.files.pathOf(drawings[0].imageRef);
   const run = async () => awaitJob(api, await startExport(api, property, drawings));
   renameSync(path, `${path}.away`);
-  expect(await run()).toMatchObject({ status: 'failed', error: 'export-failed', fileRef: null });
+  expect(await run()).toMatchObject({
+    status: 'failed',
+    error: 'export-image-missing',
+    drawingName: 'South elevation',
+    fileRef: null,
+  });
+  writeFileSync(path, 'damaged');
+  expect(await run()).toMatchObject({
+    status: 'failed',
+    error: 'export-failed',
+    drawingName: null,
+  });
   renameSync(`${path}.away`, path);
   expect(await run()).toMatchObject({ status: 'done', error: null });
 });

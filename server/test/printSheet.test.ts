@@ -1,17 +1,17 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { legendEntries, starterTypes, totalsByType } from '@repair-record/core';
-import { Resvg } from '@resvg/resvg-js';
+import { starterTypes, wholePlacement } from '@repair-record/core';
 import sharp from 'sharp';
 import { afterAll, describe, expect, test } from 'vitest';
-import { seededRandom, seedPlots } from '../../bench/seedData';
-import { paperWords, PRINT_FONT_PATH, renderPrintSheet } from '../src/print';
-import { layOutSheet } from '../src/print/layout';
+import { ELEVATION } from '../src/demo/elevation';
+import { surveyWall } from '../src/demo/survey';
+import { pageCountOf, paperWords, planSheet, printSheet } from '../src/print';
+import { tagsAddedUp } from '../src/print/legend';
+import { Paper, PX_PER_MM } from '../src/print/Paper';
 import { scaleBar } from '../src/print/scaleBar';
-import { svgDocument } from '../src/print/svg';
+import { textWidth, wrapText } from '../src/print/text';
 import { setTitle } from '../src/print/title';
-import { textMarkup, textWidth, wrapText } from '../src/print/typeset';
 
 const folder = mkdtempSync(join(tmpdir(), 'repair-record-print-'));
 afterAll(() => rmSync(folder, { recursive: true }));
@@ -25,184 +25,201 @@ const drawingOf = (widthPx, heightPx, metresPerPixel = 0.01) => ({
   heightPx,
   metresPerPixel,
 });
-const plotOf = (type, points, more = {}) => ({
-  id: 'p',
-  drawingId: 'd',
+const plotOf = (type, ...points) => ({
   repairTypeId: type.id,
-  points,
+  points: points.map(([x, y]) => ({ x, y })),
   count: 1,
-  ...more,
 });
 
-async function print(drawing, plots, { background = '#FFFFFF', channels = 3, ...more } = {}) {
-  const imagePath = join(folder, `${drawing.widthPx}-${channels}-${background.slice(1)}.png`);
-  const size = { width: drawing.widthPx, height: drawing.heightPx };
-  await sharp({ create: { ...size, channels, background } }).toFile(imagePath);
-  const input = { propertyName: 'Block A', dateText: '1 May', language: 'en', types: TYPES };
-  const sheet = await renderPrintSheet({ ...input, drawing, imagePath, plots, ...more });
-  const pxPerMm = sheet.widthPx / sheet.widthMm;
-  const greyIn = (region) => sharp(sheet.image).extract(region).greyscale().raw().toBuffer();
-  return { ...sheet, pxPerMm, greyIn };
+const planOf = (drawing, plots, { language = 'en', ...more } = {}) =>
+  planSheet({
+    propertyName: 'Block A',
+    dateText: '1 May',
+    words: paperWords(language),
+    types: TYPES,
+    drawing,
+    plots: plots.map((plot, index) => ({ id: `p${index}`, drawingId: 'd', ...plot })),
+    ...more,
+  });
+
+async function print(plan, { background = '#FFFFFF', channels = 3 } = {}) {
+  const { widthPx: width, heightPx: height } = plan.drawing;
+  const imagePath = join(folder, `${width}-${channels}-${background.slice(1)}.png`);
+  await sharp({ create: { width, height, channels, background } }).toFile(imagePath);
+  const pages = [];
+  for await (const { picture } of printSheet(plan, imagePath)) pages.push(await picture);
+  return pages;
 }
 
-const darkCount = (pixels) => pixels.filter((level) => level < 140).length;
+/** The grey levels in a box, given in millimetres from `origin`. */
+function greyIn({ image }, origin, { left, top, width, height }) {
+  const px = (mm) => Math.round(mm * PX_PER_MM);
+  const region = {
+    left: px(origin.left + left),
+    top: px(origin.top + top),
+    width: px(width),
+    height: Math.max(1, px(height)),
+  };
+  return sharp(image).extract(region).greyscale().raw().toBuffer();
+}
 
-describe('a print sheet', { timeout: 30_000 }, () => {
+const isDark = (level) => level < 140;
+const darkSpanMm = (row) => (row.findLastIndex(isDark) - row.findIndex(isDark) + 1) / PX_PER_MM;
+
+describe('a print sheet', () => {
   test.each([
     [32, 32],
     [2400, 1700],
     [5000, 400],
     [900, 2400],
-  ])('of a %i×%i drawing fits A3, keeps its proportions and has 3 mm symbols', async (w, h) => {
-    const sheet = await print(drawingOf(w, h), [plotOf(POINT, [{ x: 0.5, y: 0.5 }])]);
-    expect([sheet.widthMm, sheet.heightMm]).toEqual(h > w ? [277, 400] : [400, 277]);
-    expect(sheet.pxPerMm).toBeGreaterThan(6.9);
-    expect(sheet.placement.width / sheet.placement.height / (w / h)).toBeCloseTo(1, 2);
-    const diameter = 2 * Math.sqrt(darkCount(await sheet.greyIn(sheet.placement)) / Math.PI);
-    expect(Math.abs(diameter / sheet.pxPerMm - 3)).toBeLessThan(0.15);
+  ])('of a sparse %i×%i drawing is one A3 page, with its mark in place', async (w, h) => {
+    const plan = planOf(drawingOf(w, h), [plotOf(POINT, [0.25, 0.5])]);
+    const [page, ...others] = await print(plan);
+    expect(others).toEqual([]);
+    expect([page.widthMm, page.heightMm]).toEqual(h > w ? [277, 400] : [400, 277]);
+    const { left, top, width, height } = wholePlacement(plan.drawing, plan.room);
+    expect(width / height).toBeCloseTo(w / h, 6);
+    const across = { left: left + width / 4 - 1.4, top: top + height / 2, width: 2.8, height: 0 };
+    expect(darkSpanMm(await greyIn(page, plan.room, across))).toBeGreaterThan(2);
   });
 
-  test('shows a transparent drawing as white, and no deleted plot', async () => {
-    const plots = [plotOf(POINT, [{ x: 0.5, y: 0.5 }], { deleted: true })];
-    const sheet = await print(drawingOf(300, 200), plots, { background: '#00000000', channels: 4 });
-    expect(darkCount(await sheet.greyIn(sheet.placement))).toBe(0);
-  });
-
-  test('has a scale bar that is true to the drawing', async () => {
-    const sheet = await print(drawingOf(1000, 700), []);
-    const top = Math.round(sheet.heightPx - 1.8 * sheet.pxPerMm);
-    const row = await sheet.greyIn({ left: 0, top, width: sheet.widthPx, height: 1 });
-    const barPx = row.findLastIndex((level) => level < 140) - row.findIndex((level) => level < 140);
-    // The drawing is 10 m wide, and the bar 2 m.
-    expect(barPx / sheet.placement.width).toBeCloseTo(0.2, 2);
+  test('shows a transparent drawing as white', async () => {
+    const plan = planOf(drawingOf(300, 200), []);
+    const [page] = await print(plan, { background: '#00000000', channels: 4 });
+    const levels = await greyIn(page, plan.room, wholePlacement(plan.drawing, plan.room));
+    expect(levels.some(isDark)).toBe(false);
   });
 
   test('prints whatever is in a name', async () => {
     const name = '</text><A&B> "\u0000\ud800\uffff 👷 外壁';
-    const { image } = await print(
-      { ...drawingOf(300, 200), name },
-      [plotOf(POINT, [{ x: 0, y: 1 }])],
-      {
-        propertyName: name,
-        types: [{ ...POINT, name }],
-        language: 'ja',
-      },
-    );
+    const more = { propertyName: name, types: [{ ...POINT, name }], language: 'ja' };
+    const plan = planOf({ ...drawingOf(300, 200), name }, [plotOf(POINT, [0, 1])], more);
+    const [{ image }] = await print(plan);
     expect((await sharp(image).metadata()).width).toBe(3200);
   });
 });
 
-describe('the legend on paper', () => {
-  function layoutOf(
-    types,
-    drawing,
-    language = 'en',
-    plots = seedPlots({ drawingId: 'd', types, count: 2000, random: seededRandom(1) }),
-  ) {
-    const entries = legendEntries(types, totalsByType(types, [drawing], plots));
-    return layOutSheet(
-      { propertyName: 'Block A', dateText: '1 May', drawing },
-      entries,
-      paperWords(language),
-    );
-  }
-  const many = (count, name) =>
-    Array.from({ length: count }, (_, n) => ({ ...TYPES[n % 10], id: `t${n}`, name }));
+describe('a ten-storey wall', () => {
+  const plan = planOf({ ...drawingOf(), ...ELEVATION }, surveyWall(TYPES));
 
+  test('has each tag printed where it was planned, under a scale bar that is true', async () => {
+    const pages = await print(plan);
+    expect(pages).toHaveLength(pageCountOf(plan));
+    const [{ frame, ratio, tags }] = plan.pages[1].views;
+    for (const { box } of tags.slice(0, 10))
+      expect((await greyIn(pages[1], plan.room, box)).filter(isDark).length).toBeGreaterThan(100);
+
+    const { metres } = scaleBar(ratio / 1000, 70);
+    const line = {
+      left: frame.left + frame.width - 90,
+      top: frame.top - 2.8,
+      width: 90,
+      height: 0,
+    };
+    const row = [...(await greyIn(pages[1], plan.room, line))].map((level) => +isDark(level));
+    // From the first black block to the last, of five.
+    const [bar] = /1{40,}.*1{40,}/.exec(row.join(''));
+    expect(Math.abs(bar.length / PX_PER_MM - (metres * 1000) / ratio)).toBeLessThan(0.5);
+  });
+
+  test('has page sums that are exactly those of the figures printed on the tags', () => {
+    const printed = ({ label }) => Math.round(100 * Number(/[\d.]+/.exec(label.figure)?.[0] ?? 1));
+    for (const type of TYPES) {
+      for (const tags of [
+        ...plan.pages.map(({ tags }) => tags),
+        plan.pages.flatMap((p) => p.tags),
+      ]) {
+        const own = tags.filter(({ repairTypeId }) => repairTypeId === type.id);
+        const hundredths = own.reduce((sum, tag) => sum + printed(tag), 0);
+        const shown = tagsAddedUp(type, tags);
+        expect(own.length > 0 ? Number(shown) : shown).toBe(
+          own.length > 0 ? hundredths / 100 : '—',
+        );
+      }
+    }
+  });
+});
+
+describe('the legend on paper', () => {
   test('gives quantities, and says where the scale is not set', () => {
+    const crack = (type) => plotOf(type, [0, 0], [0.3, 0.4]);
     const plots = [
-      plotOf(TYPES[0], [
-        { x: 0, y: 0 },
-        { x: 0.3, y: 0.4 },
-      ]),
-      plotOf(TYPES[8], [{ x: 0, y: 0 }], { count: 4 }),
+      crack(TYPES[0]),
+      crack(TYPES[1]),
+      { ...crack(TYPES[1]), measured: { length: 0.5 } },
+      { ...plotOf(TYPES[8], [0, 0]), count: 4 },
     ];
-    const quantities = (scale, language) =>
-      layoutOf(TYPES, drawingOf(1000, 1000, scale), language, plots).legend[0].map(
-        (row) => row.quantity,
-      );
-    expect(quantities(0.01, 'en')).toEqual(['5.00 m', '4 sheets']);
-    expect(quantities(null, 'en')).toEqual(['scale not set', '4 sheets']);
-    expect(quantities(null, 'ja')).toEqual(['縮尺未設定', '4 枚']);
+    const rows = (scale, language) =>
+      planOf(drawingOf(1000, 1000, scale), plots, { language }).legend[0];
+    const totals = (...args) => rows(...args).map(({ total }) => total);
+    expect(totals(0.01, 'en')).toEqual(['5.00 m', '5.50 m', '4 sheets']);
+    expect(totals(null, 'en')).toEqual(['scale not set', '0.50 m', '4 sheets']);
+    expect(totals(null, 'ja')).toEqual(['縮尺未設定', '0.50 m', '4 枚']);
+    expect(rows(null, 'en')[1].lines).toContain('(taped only: scale not set)');
   });
 
   test.each([
-    ['short', 'Crack'],
-    ['60-character English', 'Anchor pinning with epoxy injection to hollow render on tile'],
-    ['60-character Japanese', '外壁補修工事'.repeat(10)],
-  ])('flows 40 %s names into columns beside the drawing, at full size', (_, name) => {
-    const layout = layoutOf(many(40, name), drawingOf(2400, 1700));
-    const { legend, legendOriginMm, placement, pxPerMm, pageMm, printScale } = layout;
-    expect(printScale).toBe(1);
-    expect(legend.length).toBeGreaterThan(1);
+    [40, 'Crack', 0],
+    [30, 'ひび割れ補修 自動式低圧エポキシ樹脂注入工法（幅0.2mm以上1.0mm未満）', 0],
+    [150, 'Anchor pinning with epoxy injection to hollow render on tile', 3],
+  ])('holds %i types named %s whole and at full size', (count, name, pagesOfItsOwn) => {
+    const types = Array.from({ length: count }, (_, n) => ({
+      ...TYPES[6 + (n % 4)],
+      id: `t${n}`,
+      name,
+    }));
+    const plots = types.map((type, n) => plotOf(type, [(n % 13) / 13, n / count]));
+    const { legend, legendPages, room, side } = planOf(drawingOf(2400, 1700), plots, { types });
+    expect(legendPages.length).toBeLessThanOrEqual(pagesOfItsOwn);
+    const columns = [...legend, ...legendPages.flat()];
     const bare = (text) => text.replaceAll(' ', '');
-    expect(legend.flat().map(({ lines }) => bare(lines.join('')))).toEqual(
-      Array(40).fill(bare(name)),
+    expect(columns.flat().map(({ lines }) => bare(lines.join('')))).toEqual(
+      Array(count).fill(bare(name)),
     );
-    expect((placement.left + placement.width) / pxPerMm).toBeLessThan(legendOriginMm.left);
-    for (const rows of legend) {
-      const height = rows.reduce((sum, row) => sum + row.height, 0);
-      expect(legendOriginMm.top + height).toBeLessThan(pageMm.height);
-    }
-  });
-
-  test('shrinks the page rather than lose a type', () => {
-    const { legend, pageMm, printScale } = layoutOf(many(150, 'Crack'), drawingOf(2400, 1700));
-    expect(legend.flat()).toHaveLength(150);
-    expect(pageMm.width * printScale).toBeCloseTo(400);
+    expect(room.left + room.width).toBeLessThan(side.left);
+    for (const rows of columns)
+      expect(rows.reduce((sum, row) => sum + row.height, 0)).toBeLessThan(side.height);
   });
 });
 
 describe('text on paper', () => {
-  const page = { width: 900, height: 80 };
-  const font = { loadSystemFonts: false, fontFiles: [PRINT_FONT_PATH] };
-  const alpha = (content) =>
-    new Resvg(svgDocument(page, content), { font }).render().pixels.filter((_, i) => i % 4 === 3);
+  function inkOf(text) {
+    const paper = new Paper({ width: 12, height: 12 });
+    paper.write(text, 1, 9, { size: 8 });
+    return paper.canvas.data().toString('base64');
+  }
 
-  test.each([
-    ['<A&B> 2 m²', '&lt;A&amp;B&gt; 2 m²'],
-    ['鉄筋爆裂補修', '鉄筋爆裂補修'],
-  ])('%s prints as typed, in the bundled font', (typed, escaped) => {
-    const ours = alpha(textMarkup(typed, 10, 60, { size: 50 }));
-    const set = alpha(`<text x="10" y="60" font-size="50">${escaped}</text>`);
-    expect(ours.filter((level) => level > 128).length).toBeGreaterThan(1500);
-    expect(ours.filter((level, index) => Math.abs(level - set[index]) > 128)).toHaveLength(0);
+  test('each letter of 𠮷田 and Việt has a shape of its own, and none is the missing-glyph box', () => {
+    const letters = [...'𠮷吉田ệêeễ鉄筋', '\u{10FFFD}', ' '];
+    expect(new Set(letters.map(inkOf)).size).toBe(letters.length);
+    expect(inkOf('ệ'.normalize('NFD'))).toBe(inkOf('ệ'));
   });
 
   test.each(['W', '壁'])('a title of 200 × %s prints whole, at 8 points or more', (character) => {
     const name = character.repeat(200);
-    const { lines, height } = setTitle(
-      { propertyName: name, drawing: { name }, dateText: '1 May' },
-      277,
-    );
+    const title = { propertyName: name, drawingName: name, dateText: '1 May' };
+    const { lines, height } = setTitle(title, 277);
     expect(lines.map(({ text }) => text).join('')).toBe(name + name);
-    for (const { text, size, baseline } of lines) {
-      expect((size / 25.4) * 72).toBeGreaterThanOrEqual(8);
-      expect(textWidth(text, size)).toBeLessThan(277);
-      expect(baseline).toBeLessThan(height);
+    for (const line of lines) {
+      expect((line.size / 25.4) * 72).toBeGreaterThanOrEqual(8);
+      expect(textWidth(line.text, line)).toBeLessThan(277);
+      expect(line.baseline).toBeLessThan(height);
     }
   });
 
-  test('Japanese characters are not all one missing-glyph box', () => {
-    const shapes = [...'鉄筋爆裂補修'].map((character) =>
-      textMarkup(character, 0, 0, { size: 10 }),
-    );
-    expect(new Set(shapes).size).toBe(6);
-  });
-
-  test('wraps between words, and ends with an ellipsis when out of lines', () => {
-    const width = textWidth('Anchor pinning', 3) + 1;
-    expect(wrapText('Anchor pinning with epoxy', 3, width, 4)).toEqual([
+  test('wraps between words, and never inside a size', () => {
+    const wrap = (text, like) => wrapText(text, { size: 3 }, textWidth(like, { size: 3 }) + 1);
+    expect(wrap('Anchor pinning with epoxy', 'Anchor pinning')).toEqual([
       'Anchor pinning',
       'with epoxy',
     ]);
-    const lines = wrapText('W'.repeat(200), 3, width, 2);
-    expect(lines).toEqual([expect.stringMatching(/^W+$/), expect.stringMatching(/^W+…$/)]);
-    for (const line of lines) expect(textWidth(line, 3)).toBeLessThanOrEqual(width);
+    expect(wrap('ひび割れ1.0mm以上', 'ひび割れ1.0')).toEqual(['ひび割れ', '1.0mm以上']);
   });
 });
 
 test('a scale bar is a round length at any scale', () => {
-  const metres = [0.0004, 0.03, 0.07, 0.2, 30].map((metresPerMm) => scaleBar(metresPerMm).metres);
+  const metres = [0.0004, 0.03, 0.07, 0.2, 30].map(
+    (metresPerMm) => scaleBar(metresPerMm, 80).metres,
+  );
   expect(metres).toEqual([0.02, 2, 5, 10, 2000]);
 });

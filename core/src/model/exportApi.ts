@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { idField, labelField } from './fields';
 import { LANGUAGES } from './language';
 
-export const EXPORT_SHEETS = ['drawings', 'totals', 'settlement'] as const;
+export const EXPORT_SHEETS = ['drawings', 'totals', 'settlement', 'plots'] as const;
 export type ExportSheet = (typeof EXPORT_SHEETS)[number];
 
 export const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
@@ -28,7 +28,8 @@ export const exportRequestSchema = v.pipe(
 );
 export type ExportRequest = v.InferOutput<typeof exportRequestSchema>;
 
-export type ExportProblem = 'export-failed' | 'export-too-large' | 'storage-full' | 'not-found';
+export type ExportProblem =
+  'export-failed' | 'export-too-large' | 'export-image-missing' | 'storage-full' | 'not-found';
 
 export interface ExportJob {
   id: string;
@@ -38,6 +39,8 @@ export interface ExportJob {
   progress: number;
   fileRef: string | null;
   error: ExportProblem | null;
+  /** With `export-image-missing`, the drawing whose image it is. */
+  drawingName: string | null;
   createdAt: string;
 }
 

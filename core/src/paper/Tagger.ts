@@ -5,12 +5,13 @@ import { markMetrics } from '../marks/metrics';
 import { placeTags } from '../marks/tags/paperTags';
 import type { Tag } from '../marks/tags/tag';
 import type { Placement } from '../model/points';
-import { boundsAround, inReadingOrder, type Spot } from './spots';
+import { inReadingOrder, type Spot } from './spots';
 
 /** 7.1 points. */
 export const PAPER_TYPE_MM = 2.5;
 const METRICS = markMetrics(PAPER_TYPE_MM);
 const READING_BAND_MM = 100;
+const CROWD = 20;
 
 export type NumberedTag = Tag & { readonly number: number };
 
@@ -22,7 +23,7 @@ export interface PaperView {
   readonly ratio: number | null;
   readonly frame: Box;
   readonly placement: Placement;
-  /** Around the plots that it tags, in the drawing's pixels. */
+  /** Around the plots that it was cut for, in the drawing's pixels. */
   readonly covers: Bounds;
   /** In the order of their numbers. */
   readonly tags: readonly NumberedTag[];
@@ -30,7 +31,7 @@ export interface PaperView {
   readonly neighbours: readonly ScenePlot[];
 }
 
-export type Setting = Pick<PaperView, 'ratio' | 'frame' | 'placement'>;
+export type Setting = Pick<PaperView, 'ratio' | 'frame' | 'placement' | 'covers'>;
 
 class SpotIndex extends RBush<Spot> {
   toBBox({ left, top, right, bottom }: Spot) {
@@ -66,7 +67,7 @@ export class Tagger {
   }
 
   /** The next view, were it to hold these plots. It lacks the tags that found no room. */
-  attempt(spots: readonly Spot[], setting: Setting, { overNeighbours = false } = {}): PaperView {
+  attempt(spots: readonly Spot[], setting: Setting): PaperView {
     const { frame, placement } = setting;
     const mmPerPixel = placement.width / this.marks.drawing.widthPx;
     const own = inReadingOrder(spots, READING_BAND_MM / mmPerPixel).map(({ plot }) => plot);
@@ -78,7 +79,8 @@ export class Tagger {
       .flatMap(({ plot }) => (numbers.has(plot.id) ? [] : plot));
     const placed = placeTags({
       ...this.marks,
-      plots: overNeighbours ? own : [...own, ...neighbours],
+      // A lone tag must find room, even if that is over its neighbours.
+      plots: own.length === 1 && neighbours.length > CROWD ? own : [...own, ...neighbours],
       placement,
       metrics: METRICS,
       bounds: { left: 0.5, top: 0.5, width: frame.width - 1, height: frame.height - 1 },
@@ -87,7 +89,7 @@ export class Tagger {
     const tags = placed.tags
       .map((tag) => ({ ...tag, number: numbers.get(tag.plotId) ?? 0 }))
       .sort((a, b) => a.number - b.number);
-    return { ...setting, letter: null, covers: boundsAround(spots), tags, neighbours };
+    return { ...setting, letter: null, tags, neighbours };
   }
 
   keep(view: PaperView): void {

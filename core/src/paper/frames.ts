@@ -1,6 +1,6 @@
 import type { Bounds, Box, Viewport } from '../marks/bounds';
 import type { ImageSize, Placement } from '../model/points';
-import { boundsAround, middleX, middleY, type Spot } from './spots';
+import { middleX, middleY } from './spots';
 
 // All in millimetres.
 /** Above each detail, for its letter and scale. */
@@ -11,7 +11,7 @@ const EDGE_ROOM = 6;
 /** Around a detail's plots: at least enough for their tags, and if it can, enough to know the place. */
 const LEAST_MARGIN = { width: 12, height: 7 };
 const USUAL_MARGIN = { width: 24, height: 26 };
-const NARROWEST_DETAIL = 96;
+const SMALLEST_DETAIL = { width: 96, height: 50 };
 /** The paper that a tag needs if its leader is to stay clear of the others. */
 export const ROOM_PER_TAG = 220;
 
@@ -44,13 +44,24 @@ function share(room: number, least: number, wanted: number): number {
   return Math.min(wanted, (room + GUTTER_MM) / count - GUTTER_MM);
 }
 
-export function frameFor(spots: readonly Spot[], mmPerPixel: number, room: Viewport): Box {
-  const { left, top, right, bottom } = boundsAround(spots);
+export function frameFor(
+  covers: Bounds,
+  tagCount: number,
+  mmPerPixel: number,
+  room: Viewport,
+): Box {
+  const { left, top, right, bottom } = covers;
   const [width, height] = [(right - left) * mmPerPixel, (bottom - top) * mmPerPixel];
-  const forTags = spots.length * ROOM_PER_TAG;
-  const leastWidth = Math.max(width + 2 * LEAST_MARGIN.width, Math.sqrt(forTags), NARROWEST_DETAIL);
+  const forTags = tagCount * ROOM_PER_TAG;
+  const leastWidth = Math.max(
+    width + 2 * LEAST_MARGIN.width,
+    Math.sqrt(forTags),
+    SMALLEST_DETAIL.width,
+  );
   const across = share(room.width, leastWidth, leastWidth + 2 * USUAL_MARGIN.width);
-  const leastHeight = Math.max(height + 2 * LEAST_MARGIN.height, forTags / across) + CAPTION_MM;
+  const leastHeight =
+    Math.max(height + 2 * LEAST_MARGIN.height, forTags / across, SMALLEST_DETAIL.height) +
+    CAPTION_MM;
   const down = share(room.height, leastHeight, leastHeight + 2 * USUAL_MARGIN.height);
   return { left: 0, top: 0, width: across, height: down - CAPTION_MM };
 }

@@ -27,10 +27,12 @@ function cutAlong(axis: Axis, spots: readonly Spot[], mmPerPixel: number, span: 
     const even = (ends[to - 1] - starts[from]) / piecesFrom(from);
     let best = { cut: from + 1, merit: -Infinity };
     for (let cut = from + 1; cut < to && ends[cut - 1] - starts[from] <= longest; cut++) {
-      const merit =
-        Math.min(clearBefore(cut), CLEAR_MM) -
-        Math.abs(ends[cut - 1] - starts[from] - even) * EVENNESS -
-        Math.max(1, piecesFrom(cut)) * longest;
+      const length = ends[cut - 1] - starts[from];
+      // A cut that leaves as many pieces as before must at least take a good part.
+      const waste =
+        piecesFrom(cut) < piecesFrom(from) ? 0 : longest + Math.max(0, even / 2 - length);
+      const clear = Math.max(-CLEAR_MM, Math.min(clearBefore(cut), CLEAR_MM));
+      const merit = clear - Math.abs(length - even) * EVENNESS - waste;
       if (merit > best.merit) best = { cut, merit };
     }
     return best.cut;

@@ -10,34 +10,25 @@ import {
   ROOM_PER_TAG,
   wholePlacement,
 } from './frames';
+import { knotsAmong } from './knots';
 import { fillPages, pageOf, type PaperPage } from './pages';
 import { partition } from './partition';
 import { roomyScale, roundScales, scaleBetween, type Scale } from './scales';
-import { apart, boundsAround, type Spot } from './spots';
-import { Tagger, type PaperView } from './Tagger';
+import { boundsAround, type Spot } from './spots';
+import { Tagger } from './Tagger';
 
-/** The eye loses a longer leader in a crowd. */
-const LONG_LEADER_MM = 20;
-/** Plots this near to one whose tag has strayed are enlarged with it. */
-const KNOT_MM = 16;
-/** More plots than this can be a muddle even where their tags fit. */
+/** More plots than this can be a muddle on the whole drawing, even where their tags fit. */
 const FEW = 60;
+const LONGEST_LEADER_MM = 25;
 const LEAST_ENLARGEMENT = 1.4;
+const KNOT_ENLARGEMENT = 2;
 /** Plots that take more of a detail than this leave nowhere to cut. */
 const LARGEST_SHARE = 0.6;
 
-function leaderLength({ leaderFrom, box }: Tag): number {
-  if (!leaderFrom) return 0;
+function isNearItsPlot({ leaderFrom, box }: Tag): boolean {
+  if (!leaderFrom) return true;
   const { x, y } = leaderEnd(leaderFrom, box);
-  return Math.hypot(x - leaderFrom.x, y - leaderFrom.y);
-}
-
-/** The plots whose tag is missing from the view, or far away in it. */
-function strays(spots: readonly Spot[], { tags }: PaperView): Spot[] {
-  const near = new Set(
-    tags.flatMap((tag) => (leaderLength(tag) > LONG_LEADER_MM ? [] : tag.plotId)),
-  );
-  return spots.filter(({ plot }) => !near.has(plot.id));
+  return Math.hypot(x - leaderFrom.x, y - leaderFrom.y) <= LONGEST_LEADER_MM;
 }
 
 function split<Item>(items: readonly Item[], test: (item: Item, index: number) => boolean) {
@@ -76,72 +67,61 @@ export function planDetails(
 
   function tagOnWhole(spots: readonly Spot[]): boolean {
     if (spots.length > mostTags) return false;
-    if (spots.length > FEW && (roomyScale(spots, spots, scales) ?? 0) > fitted) return false;
-    const view = tagger.attempt(spots, whole);
-    if (strays(spots, view).length > 0) return false;
+    if (spots.length > FEW && (roomyScale(spots, scales) ?? 0) > fitted) return false;
+    const view = tagger.attempt(spots, { ...whole, covers: boundsAround(spots) });
+    if (view.tags.length < spots.length || !view.tags.every(isNearItsPlot)) return false;
     tagger.keep(view);
     return true;
   }
 
+  /** Tags that overflow their frame get a whole page, and failing that share several. */
+  function tagInDetail(spots: readonly Spot[], shown: readonly Spot[], scale: Scale): void {
+    if (spots.length === 0) return;
+    const { mmPerPixel, ratio } = scale;
+    const covers = boundsAround(shown);
+    const frames = [frameFor(covers, spots.length, mmPerPixel, room), largestFrame(room)];
+    for (const frame of spots.length > mostTags ? [] : frames) {
+      const placement = placementIn(frame, covers, drawing, mmPerPixel);
+      const view = tagger.attempt(spots, { ratio, frame, placement, covers });
+      if (view.tags.length === spots.length) return tagger.keep(view);
+    }
+    if (spots.length === 1) throw new RangeError('The room is too small for a tag.');
+    for (const half of split(spots, (_, index) => index < spots.length / 2))
+      tagInDetail(half, half, scale);
+  }
+
+  /** Knots are left to larger details, which follow the others. */
+  function tagInDetails(spots: readonly Spot[], scale: Scale): void {
+    const { mmPerPixel } = scale;
+    const knots = partition(spots, mmPerPixel, span).flatMap((piece) => {
+      const small = piece.filter((spot) => largestScaleFor(spot) >= mmPerPixel * KNOT_ENLARGEMENT);
+      const found = knotsAmong(small, mmPerPixel);
+      const knotted = new Set(found.flat());
+      const rest = piece.filter((spot) => !knotted.has(spot));
+      tagInDetail(rest, piece, scale);
+      return found;
+    });
+    for (const knot of knots) {
+      const least = Math.max(roomyScale(knot, scales) ?? 0, mmPerPixel * KNOT_ENLARGEMENT);
+      const most = knot.reduce((limit, spot) => Math.min(limit, largestScaleFor(spot)), Infinity);
+      const larger = scaleBetween(scales, least, most);
+      for (const piece of partition(knot, larger.mmPerPixel, span))
+        tagInDetail(piece, piece, larger);
+    }
+  }
+
   /** Plots too large for the scale that the rest need are dealt with first, by the same rule. */
-  function cover(spots: readonly Spot[]): void {
+  function tagAll(spots: readonly Spot[]): void {
     if (spots.length === 0 || tagOnWhole(spots)) return;
     const limits = spots.map(largestScaleFor).sort((a, b) => a - b);
-    const least = Math.max(roomyScale(spots, spots, scales) ?? 0, fitted * LEAST_ENLARGEMENT);
+    const least = Math.max(roomyScale(spots, scales) ?? 0, fitted * LEAST_ENLARGEMENT);
     const scale = scaleBetween(scales, least, limits[Math.floor(limits.length / 2)]);
     const [small, large] = split(spots, (spot) => largestScaleFor(spot) >= scale.mmPerPixel);
-    if (small.length === 0) return detail(large, scale);
-    cover(large);
-    detail(small, scale);
+    if (small.length > 0) tagAll(large);
+    tagInDetails(small.length > 0 ? small : large, scale);
   }
 
-  function detail(spots: readonly Spot[], scale: Scale): void {
-    if (spots.length === 0) return;
-    for (const piece of partition(spots, scale.mmPerPixel, span)) tagPiece(piece, scale);
-  }
-
-  /** A knot too crowded for the piece's scale is left to a larger detail of its own. */
-  function tagPiece(spots: readonly Spot[], { mmPerPixel, ratio }: Scale): void {
-    const framedBy = (frame: PaperView['frame']) => ({
-      ratio,
-      frame,
-      placement: placementIn(frame, boundsAround(spots), drawing, mmPerPixel),
-    });
-    const view =
-      spots.length <= mostTags &&
-      tagger.attempt(spots, framedBy(frameFor(spots, mmPerPixel, room)));
-    const crowded = view ? strays(spots, view) : spots;
-    const roomy = crowded.length > 0 ? roomyScale(crowded, spots, scales) : null;
-    if (roomy !== null) {
-      const larger = scaleBetween(
-        scales,
-        Math.max(roomy, mmPerPixel * LEAST_ENLARGEMENT),
-        Infinity,
-      );
-      const [knot, rest] = split(
-        spots,
-        (spot) =>
-          largestScaleFor(spot) >= larger.mmPerPixel &&
-          (!view || crowded.some((stray) => apart(stray, spot) * mmPerPixel <= KNOT_MM)),
-      );
-      if (larger.mmPerPixel > mmPerPixel && knot.length > 0) {
-        detail(rest, { mmPerPixel, ratio });
-        return detail(knot, larger);
-      }
-    }
-    if (view && view.tags.length === spots.length) return tagger.keep(view);
-
-    // No scale helps, so the tags get a whole page, and failing that share several.
-    const lone = spots.length === 1;
-    const paged =
-      view && tagger.attempt(spots, framedBy(largestFrame(room)), { overNeighbours: lone });
-    if (paged && paged.tags.length === spots.length) return tagger.keep(paged);
-    if (lone) throw new RangeError('The room is too small for a tag.');
-    for (const half of split(spots, (_, index) => index < spots.length / 2))
-      tagPiece(half, { mmPerPixel, ratio });
-  }
-
-  cover(tagger.spots);
+  tagAll(tagger.spots);
   const [wholes, details] = split(tagger.views, ({ placement }) => placement === whole.placement);
   return [...wholes.map((view) => pageOf([view])), ...fillPages(details, room)];
 }

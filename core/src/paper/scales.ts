@@ -23,35 +23,27 @@ export function roundScales(metresPerPixel: number | null, fitted: number): Scal
     .filter(({ mmPerPixel: mm }) => mm * MOST_REDUCED >= fitted && mm <= fitted * MOST_ENLARGED);
 }
 
-/** Tags find room nearby where a plot has no more than this many others within this reach. */
-const NEIGHBOURS = 6;
-const REACH_MM = 11;
+/** Tags find room nearby where a plot has no more than so many others within each reach. */
+const ROOMY = [
+  { others: 6, reachMm: 11 },
+  { others: 30, reachMm: 38 },
+];
 const SAMPLE_SIZE = 150;
 const SHARE_SERVED = 0.75;
 
 function roomyScaleAt(spot: Spot, spots: readonly Spot[]): number {
-  const nearest = Array<number>(NEIGHBOURS + 1).fill(Infinity);
-  for (const other of spots) {
-    const distance = apart(spot, other);
-    if (distance >= nearest[NEIGHBOURS]) continue;
-    nearest[NEIGHBOURS] = distance;
-    nearest.sort((a, b) => a - b);
-  }
-  return REACH_MM / nearest[NEIGHBOURS];
+  const distances = new Float64Array(spots.map((other) => apart(spot, other))).sort();
+  return Math.max(...ROOMY.map(({ others, reachMm }) => reachMm / (distances[others] ?? Infinity)));
 }
 
 /**
- * The millimetres a pixel at which most of `crowded` have room among `spots`. Plots stacked so
- * closely that no scale would part them have no say, and with only those the answer is null.
+ * The millimetres a pixel at which most of these plots have room. Plots stacked so closely that no
+ * scale would part them have no say, and with only those the answer is null.
  */
-export function roomyScale(
-  crowded: readonly Spot[],
-  spots: readonly Spot[],
-  scales: readonly Scale[],
-): number | null {
-  const step = Math.ceil(crowded.length / SAMPLE_SIZE);
+export function roomyScale(spots: readonly Spot[], scales: readonly Scale[]): number | null {
+  const step = Math.ceil(spots.length / SAMPLE_SIZE);
   const hopeless = 2 * scales[scales.length - 1].mmPerPixel;
-  const wanted = crowded
+  const wanted = spots
     .filter((_, index) => index % step === 0)
     .map((spot) => roomyScaleAt(spot, spots))
     .filter((mmPerPixel) => mmPerPixel < hopeless)

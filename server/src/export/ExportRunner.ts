@@ -1,4 +1,5 @@
-import { exportFileName, XLSX_TYPE, type ExportProblem } from '@repair-record/core';
+import { existsSync } from 'node:fs';
+import { exportFileName, XLSX_TYPE, type Drawing, type ExportProblem } from '@repair-record/core';
 import type { AppContext } from '../context';
 import { ApiError, isDiskFull, notFound } from '../http/apiError';
 import { logError } from '../log';
@@ -14,9 +15,16 @@ const HEARTBEAT_MS = ABANDONED_AFTER_MS / 4;
 /** A job that brings its server down must not do so for ever. */
 const MAX_ATTEMPTS = 5;
 
+class MissingImageError extends Error {
+  constructor(readonly drawing: Drawing) {
+    super(`The image file ${drawing.imageRef} is missing.`);
+  }
+}
+
 function problemOf(error: unknown): ExportProblem {
   if (error instanceof ApiError && error.code === 'not-found') return 'not-found';
   logError('Exporting', error);
+  if (error instanceof MissingImageError) return 'export-image-missing';
   if (error instanceof OverLimitError) return 'export-too-large';
   return isDiskFull(error) ? 'storage-full' : 'export-failed';
 }
@@ -74,8 +82,9 @@ export class ExportRunner {
       const recorded = await updateJob(db, job, { status: 'done', progress: 1, fileRef });
       if (!recorded) await files.remove(fileRef);
     } catch (error) {
+      const drawingName = error instanceof MissingImageError ? error.drawing.name : null;
       if (this.stopped) await updateJob(db, job, { status: 'queued', progress: 0 });
-      else await updateJob(db, job, { status: 'failed', error: problemOf(error) });
+      else await updateJob(db, job, { status: 'failed', error: problemOf(error), drawingName });
     } finally {
       clearInterval(heartbeat);
     }
@@ -89,12 +98,13 @@ export class ExportRunner {
     const snapshot = await readPropertySnapshot(this.context, companyId, propertyId);
 
     const wanted = new Set(request.sheets.includes('drawings') ? request.drawingIds : []);
-    const printed = snapshot.drawings
-      .filter(({ id }) => wanted.has(id))
-      .map((drawing) => ({ drawing, imagePath: files.pathOf(drawing.imageRef) }));
+    const printed = snapshot.drawings.filter(({ id }) => wanted.has(id));
     if (printed.length < wanted.size) throw notFound();
+    const imagePaths = new Map(printed.map(({ id, imageRef }) => [id, files.pathOf(imageRef)]));
+    const lost = printed.find(({ imageRef }) => !existsSync(files.pathOf(imageRef)));
+    if (lost) throw new MissingImageError(lost);
 
-    const bytes = await this.worker.run({ request, snapshot, takenAt, printed }, onProgress);
+    const bytes = await this.worker.run({ request, snapshot, takenAt, imagePaths }, onProgress);
     const name = exportFileName(snapshot.property.name);
     return (await files.save({ companyId, kind: 'export', contentType: XLSX_TYPE, name }, bytes))
       .ref;

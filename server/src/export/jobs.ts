@@ -14,6 +14,7 @@ const PUBLIC_COLUMNS = [
   'progress',
   'fileRef',
   'error',
+  'drawingName',
   'createdAt',
 ] as const;
 
@@ -36,6 +37,7 @@ export function queueJob(
       attempts: 0,
       fileRef: null,
       error: null,
+      drawingName: null,
       heartbeatAt: null,
       createdAt: timestamp(),
     })
@@ -85,7 +87,7 @@ export async function claimJob(db: Database): Promise<JobRow | undefined> {
 export async function updateJob(
   db: Database,
   job: JobRow,
-  changes: Partial<Pick<JobRow, 'status' | 'progress' | 'fileRef' | 'error'>>,
+  changes: Partial<Pick<JobRow, 'status' | 'progress' | 'fileRef' | 'error' | 'drawingName'>>,
 ): Promise<boolean> {
   const { numUpdatedRows } = await sameAttempt(db, job)
     .set({ ...changes, heartbeatAt: timestamp() })

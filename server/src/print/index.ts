@@ -1,3 +1,5 @@
-export { renderPrintSheet, renderSwatch, type PrintedImage, type PrintSheetInput } from './sheet';
-export { PRINT_FONT_PATH } from './typeset';
+export { pageCountOf, planSheet, type SheetPlan } from './layout';
+export type { PrintedImage } from './Paper';
+export { printSheet } from './sheet';
+export { renderSwatch } from './swatch';
 export { paperWords, type PaperWords } from './words';

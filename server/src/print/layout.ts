@@ -1,81 +1,90 @@
-import type { LegendEntry, Placement, Viewport } from '@repair-record/core';
-import { flowLegend, legendRow, legendWidth, type LegendColumns } from './legend';
-import { setTitle, TRIM, type SheetTitle, type TitleBlock } from './title';
+import {
+  legendEntries,
+  planDetails,
+  totalsByType,
+  wholePlacement,
+  type Box,
+  type Drawing,
+  type LegendEntry,
+  type PaperPage,
+  type Plot,
+  type RepairType,
+  type Viewport,
+} from '@repair-record/core';
+import { columnsWithin, flowLegend, legendRow, legendWidth, type LegendColumns } from './legend';
+import { setTitle, TRIM, type TitleBlock } from './title';
 import type { PaperWords } from './words';
 
 // In millimetres: A3 inside 10 mm margins.
-const LONG_EDGE = 400;
-const SHORT_EDGE = 277;
-const FOOTER_HEIGHT = 9;
-/** Room for the marks of plots on the drawing's very edge. */
-const EDGE_ROOM = 6;
-const LEGEND_GAP = 2;
-const MIN_DRAWING_WIDTH = 120;
+const LANDSCAPE = { width: 400, height: 277 };
+const PORTRAIT = { width: 277, height: 400 };
+const GAP = 4;
+/** Under the legend, for the notes and the scale bar. */
+const NOTES_HEIGHT = 50;
+/** A longer legend goes on over pages of its own, so that the drawing keeps its room. */
+const MOST_COLUMNS = 2;
 
-export const USUAL_PX_PER_MM = 8;
-/** Between these, the sheet takes on the drawing's own density, so its lines are not resampled. */
-const MIN_PX_PER_MM = 7;
-const MAX_PX_PER_MM = 10;
+export interface SheetInput {
+  readonly propertyName: string;
+  readonly dateText: string;
+  readonly drawing: Drawing;
+  /** All of the company's types, since key letters depend on them. */
+  readonly types: readonly RepairType[];
+  /** The drawing's own, and none that is deleted. */
+  readonly plots: readonly Plot[];
+  readonly words: PaperWords;
+}
 
-export interface SheetLayout {
-  readonly pxPerMm: number;
-  readonly pageMm: Viewport;
-  readonly pagePx: Viewport;
-  /** Under 1 only where a legend too long for A3 has widened the page. */
-  readonly printScale: number;
-  /** The drawing, in whole pixels. */
-  readonly placement: Placement;
+interface PageLayout {
+  readonly size: Viewport;
   readonly title: TitleBlock;
+  /** Where the drawing and its details go. */
+  readonly room: Box;
+  /** Where the legend and its notes go. */
+  readonly side: Box;
   readonly legend: LegendColumns;
-  readonly legendOriginMm: { readonly left: number; readonly top: number };
+  readonly legendPages: readonly LegendColumns[];
+}
+
+/** A drawing's pages: its overview, its details, and what is left of a very long legend. */
+export interface SheetPlan extends SheetInput, PageLayout {
+  readonly entries: readonly LegendEntry[];
+  /** The overview first. It has no view if it has no tags. */
+  readonly pages: readonly PaperPage[];
+}
+
+function layOutPage(size: Viewport, input: SheetInput, entries: LegendEntry[]): PageLayout {
+  const title = setTitle({ ...input, drawingName: input.drawing.name }, size.width);
+  const top = Math.ceil(title.height) + 1;
+  const height = size.height - top - TRIM;
+  const rows = entries.map((entry) => legendRow(entry, input.words));
+  const columns = [...flowLegend(rows, height - NOTES_HEIGHT)];
+  const legend = columns.splice(0, MOST_COLUMNS);
+  const legendPages = [];
+  while (columns.length > 0) legendPages.push(columns.splice(0, columnsWithin(size.width)));
+  const width = legendWidth(legend.length);
+  const side = { left: size.width - TRIM - width, top, width, height };
+  const room = { left: TRIM, top, width: side.left - GAP - TRIM, height };
+  return { size, title, room, side, legend, legendPages };
 }
 
 /** Landscape, or portrait where that shows the drawing clearly larger. */
-export function layOutSheet(
-  sheetTitle: SheetTitle,
-  entries: readonly LegendEntry[],
-  words: PaperWords,
-): SheetLayout {
-  const image = sheetTitle.drawing;
-  const rows = entries.map((entry) => legendRow(entry, words));
-  const [landscape, portrait] = [
-    [LONG_EDGE, SHORT_EDGE],
-    [SHORT_EDGE, LONG_EDGE],
-  ].map(([paperWidth, height]) => {
-    const title = setTitle(sheetTitle, paperWidth);
-    const legend = flowLegend(rows, height - title.height - LEGEND_GAP);
-    const taken = legendWidth(legend) + LEGEND_GAP + 2 * EDGE_ROOM;
-    const width = Math.max(paperWidth, taken + MIN_DRAWING_WIDTH);
-    const room = {
-      width: width - taken,
-      height: height - title.height - FOOTER_HEIGHT - 2 * EDGE_ROOM,
-    };
-    const density = Math.max(image.widthPx / room.width, image.heightPx / room.height);
-    return { title, legend, width, height, room, density, printScale: paperWidth / width };
-  });
-  const isPortrait = portrait.printScale === 1 && portrait.density * 1.1 < landscape.density;
-  const { title, legend, width, height, room, density, printScale } = isPortrait
-    ? portrait
-    : landscape;
+export function planSheet(input: SheetInput): SheetPlan {
+  const { drawing, types, plots } = input;
+  const entries = legendEntries(types, totalsByType(types, [drawing], plots));
+  const [landscape, portrait] = [LANDSCAPE, PORTRAIT].map((size) =>
+    layOutPage(size, input, entries),
+  );
+  const drawnWidth = ({ room }: PageLayout) => wholePlacement(drawing, room).width;
+  const isPortrait =
+    portrait.legend.length === 1 && drawnWidth(portrait) > 1.1 * drawnWidth(landscape);
+  const layout = isPortrait ? portrait : landscape;
 
-  const keepsPixels = density >= MIN_PX_PER_MM && density <= MAX_PX_PER_MM;
-  const pxPerMm = keepsPixels ? density : USUAL_PX_PER_MM * printScale;
-  const px = (mm: number) => Math.round(mm * pxPerMm);
-  const drawnWidth = Math.max(1, px(image.widthPx / density));
-  const drawnHeight = Math.max(1, px(image.heightPx / density));
-  return {
-    pxPerMm,
-    pageMm: { width, height },
-    pagePx: { width: px(width), height: px(height) },
-    printScale,
-    placement: {
-      left: px(EDGE_ROOM + room.width / 2) - Math.round(drawnWidth / 2),
-      top: px(title.height + EDGE_ROOM + room.height / 2) - Math.round(drawnHeight / 2),
-      width: drawnWidth,
-      height: drawnHeight,
-    },
-    title,
-    legend,
-    legendOriginMm: { left: width - legendWidth(legend) - TRIM, top: title.height + LEGEND_GAP },
-  };
+  const { width, height } = layout.room;
+  const pages = planDetails(types, drawing, plots, { width, height });
+  if (pages[0].views[0]?.letter) pages.unshift({ views: [], tags: [] });
+  return { ...input, ...layout, entries, pages };
 }
+
+export const pageCountOf = ({ pages, legendPages }: SheetPlan): number =>
+  pages.length + legendPages.length;

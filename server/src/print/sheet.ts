@@ -1,99 +1,108 @@
-import {
-  buildScene,
-  keyLettersOf,
-  legendEntries,
-  markMetrics,
-  swatchScene,
-  swatchSize,
-  totalsByType,
-  type Language,
-  type MarkLook,
-  type Placement,
-  type Plot,
-  type RepairType,
-} from '@repair-record/core';
-import { composePage, rasterise } from './compose';
-import { USUAL_PX_PER_MM, layOutSheet } from './layout';
-import { SYMBOL_MM, legendMarkup } from './legend';
-import { scaleBarMarkup } from './scaleBar';
-import { element, sceneMarkup, svgDocument } from './svg';
-import { titleMarkup, type SheetTitle } from './title';
-import { paperWords } from './words';
+import { readFile } from 'node:fs/promises';
+import { loadImage, type Image } from '@napi-rs/canvas';
+import { wholePlacement, type PaperPage } from '@repair-record/core';
+import { paintKeyFrames } from './detailFrames';
+import { pageCountOf, type SheetPlan } from './layout';
+import { COLUMN_WIDTH, paintLegend } from './legend';
+import { Paper, type PrintedImage } from './Paper';
+import { paintScaleBar } from './scaleBar';
+import { POINT_MM, wrapText } from './text';
+import { paintTitle } from './title';
+import { metresPerMm, paintDetail, paintOverview } from './views';
 
-export interface PrintSheetInput extends SheetTitle {
-  readonly imagePath: string;
-  /** All of the company's types, since key letters depend on them. */
-  readonly types: readonly RepairType[];
-  readonly plots: readonly Plot[];
-  readonly language: Language;
+// All in millimetres.
+const NOTE = { size: 7.1 * POINT_MM };
+const NOTE_LINE = 3.4;
+const NOTE_GAP = 1.2;
+const KEY_PLAN = { width: COLUMN_WIDTH, height: 90 };
+
+function notesOn(page: PaperPage, plan: SheetPlan): string[] {
+  const { words, pages, legendPages, plots } = plan;
+  if (plots.length === 0) return [words.noPlots];
+  const isOverview = page === pages[0];
+  return [
+    ...(legendPages.length > 0 ? [words.legendGoesOn(pages.length + 1)] : []),
+    ...(isOverview && pages.length > 1 ? [words.framesNote] : []),
+    words.tagNote,
+    ...(page.tags.some(({ label }) => label.taped) ? [words.tapedNote] : []),
+    ...(!isOverview && page.views.some(({ neighbours }) => neighbours.length > 0)
+      ? [words.neighboursNote]
+      : []),
+    words.roundingNote,
+  ];
 }
 
-export interface PrintedImage {
-  readonly image: Buffer;
-  readonly contentType: 'image/jpeg' | 'image/png';
-  readonly widthPx: number;
-  readonly heightPx: number;
-  readonly widthMm: number;
-  readonly heightMm: number;
+/** Gives where they end. */
+function paintNotes(paper: Paper, notes: string[], top: number): number {
+  let baseline = top + NOTE_GAP;
+  for (const note of notes) {
+    for (const line of wrapText(note, NOTE, COLUMN_WIDTH))
+      paper.write(line, 0, (baseline += NOTE_LINE), NOTE);
+    baseline += NOTE_GAP;
+  }
+  return baseline;
 }
 
-/** A drawing with its marks, title, scale bar and legend, for A3. `placement` locates the drawing. */
-export async function renderPrintSheet(
-  input: PrintSheetInput,
-): Promise<PrintedImage & { placement: Placement }> {
-  const { drawing, imagePath, language } = input;
-  const words = paperWords(language);
-  const plots = input.plots.filter((plot) => !plot.deleted && plot.drawingId === drawing.id);
-  const entries = legendEntries(input.types, totalsByType(input.types, [drawing], plots));
-  const layout = layOutSheet(input, entries, words);
-  const { pxPerMm, pageMm, pagePx, printScale, placement } = layout;
-  const scene = buildScene({
-    types: entries.map(({ type }) => type),
-    plots,
-    placement,
-    viewport: pagePx,
-    metrics: markMetrics(SYMBOL_MM * pxPerMm),
-    keyLetters: keyLettersOf(entries),
+const allTags = ({ words, pages }: SheetPlan) => ({
+  heading: words.allTags,
+  tags: pages.flatMap(({ tags }) => tags),
+});
+
+function paintOverviewPage(paper: Paper, plan: SheetPlan, image: Image): void {
+  const { room, side, words } = plan;
+  paper.from(room, () => paintOverview(paper, plan, image));
+  paper.from(side, () => {
+    const legendEnd = paintLegend(paper, plan.legend, allTags(plan), words);
+    paintNotes(paper, notesOn(plan.pages[0], plan), legendEnd);
+    const bar = { right: side.width, baseline: side.height - 1, longestMm: 60 };
+    paintScaleBar(paper, metresPerMm(plan, wholePlacement(plan.drawing, room)), bar, words);
   });
-  const pixelsPerMm = (drawing.widthPx / placement.width) * pxPerMm;
-  const metresPerMm = drawing.metresPerPixel === null ? null : drawing.metresPerPixel * pixelsPerMm;
-  const margins =
-    titleMarkup(layout.title, pageMm.width) + scaleBarMarkup(metresPerMm, pageMm.height, words);
-  const svg = svgDocument(
-    pagePx,
-    sceneMarkup(scene, 'drawing') +
-      legendMarkup(layout.legend, words, layout.legendOriginMm, pxPerMm) +
-      element('g', { transform: `scale(${pxPerMm})` }, margins),
-  );
-  const page = await composePage(imagePath, placement, svg);
-  return {
-    // Full colour resolution keeps thin coloured strokes clean.
-    image: await page
-      .jpeg({ quality: 90, chromaSubsampling: '4:4:4', optimiseCoding: false })
-      .toBuffer(),
-    contentType: 'image/jpeg',
-    widthPx: pagePx.width,
-    heightPx: pagePx.height,
-    widthMm: pageMm.width * printScale,
-    heightMm: pageMm.height * printScale,
-    placement,
-  };
 }
 
-/** A type's mark at print size, on a clear ground. */
-export async function renderSwatch(
-  look: MarkLook,
-  keyLetter?: string | null,
-): Promise<PrintedImage> {
-  const metrics = markMetrics(SYMBOL_MM * USUAL_PX_PER_MM);
-  const { width, height } = swatchSize(metrics);
-  const markup = sceneMarkup(swatchScene(look, metrics, keyLetter), 'swatch');
-  return {
-    image: (await rasterise(svgDocument({ width, height }, markup))).asPng(),
-    contentType: 'image/png',
-    widthPx: width,
-    heightPx: height,
-    widthMm: width / USUAL_PX_PER_MM,
-    heightMm: height / USUAL_PX_PER_MM,
-  };
+function paintDetailPage(paper: Paper, plan: SheetPlan, page: PaperPage, image: Image): void {
+  const { room, side, words } = plan;
+  paper.from(room, () => page.views.forEach((view) => paintDetail(paper, plan, view, image)));
+  paper.from(side, () => {
+    const sums = { heading: words.tagsOnPage, tags: page.tags };
+    const legendEnd = paintLegend(paper, plan.legend, sums, words);
+    const notesEnd = paintNotes(paper, notesOn(page, plan), legendEnd);
+    const height = Math.min(KEY_PLAN.height, side.height - notesEnd);
+    if (height < KEY_PLAN.height / 2) return;
+    const small = wholePlacement(plan.drawing, { ...KEY_PLAN, height });
+    paper.from({ left: 0, top: side.height - height }, () => {
+      paper.picture(image, small);
+      paper.outline(small, 0.15, '#888888');
+      paintKeyFrames(paper, plan, page.views, small);
+    });
+  });
+}
+
+/** Paints a drawing's pages in turn. Each is given as soon as it has begun to be encoded. */
+export async function* printSheet(
+  plan: SheetPlan,
+  imagePath: string,
+): AsyncGenerator<{ picture: Promise<PrintedImage> }> {
+  const { words, pages, legendPages } = plan;
+  const image = await loadImage(await readFile(imagePath));
+  const paper = new Paper(plan.size);
+  const count = pageCountOf(plan);
+  let number = 0;
+  function print(kind: string, paint: () => void) {
+    paper.wipe();
+    paintTitle(paper, plan.title, count > 1 ? `${kind}    ${++number} / ${count}` : '');
+    paint();
+    return { picture: paper.toJpeg() };
+  }
+
+  yield print(words.overview, () => paintOverviewPage(paper, plan, image));
+  for (const page of pages.slice(1)) {
+    const letters = new Set([page.views[0].letter, page.views.at(-1)?.letter]);
+    const kind = `${words.detail} ${[...letters].join('–')}`;
+    yield print(kind, () => paintDetailPage(paper, plan, page, image));
+  }
+  for (const columns of legendPages) {
+    yield print(words.legend, () =>
+      paper.from(plan.room, () => paintLegend(paper, columns, allTags(plan), words)),
+    );
+  }
 }

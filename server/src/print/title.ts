@@ -1,59 +1,57 @@
-import type { Drawing } from '@repair-record/core';
-import { element } from './svg';
-import { POINT_MM, TEXT_INK, textMarkup, textWidth, wrapText } from './typeset';
+import type { Paper } from './Paper';
+import { POINT_MM, textWidth, wrapText } from './text';
 
 // All in millimetres.
-/** Keeps text off the picture's very edge. */
+/** Keeps ink off the picture's very edge. */
 export const TRIM = 0.4;
 const SMALLEST = 8.1 * POINT_MM;
-const PROPERTY_SIZE = 10 * POINT_MM;
-const DRAWING_SIZE = 15 * POINT_MM;
+const PROPERTY = { size: 10 * POINT_MM };
+const DRAWING = { size: 15 * POINT_MM, bold: true };
+const PAGE_LABEL = { size: 11 * POINT_MM, bold: true };
+const PAGE_LABEL_WIDTH = 80;
 const LINE_SPACING = 1.2;
 const DATE_GAP = 8;
 const RULE = 0.4;
 
 export interface SheetTitle {
   readonly propertyName: string;
-  readonly drawing: Drawing;
+  readonly drawingName: string;
   readonly dateText: string;
 }
 
 export interface TitleBlock {
   readonly dateText: string;
-  readonly lines: readonly { text: string; size: number; baseline: number; bold: boolean }[];
+  readonly lines: readonly { text: string; baseline: number; size: number; bold?: boolean }[];
+  readonly width: number;
   readonly height: number;
 }
 
 /** A long name shrinks and then wraps, since two names may differ only at their ends. */
-export function setTitle(
-  { propertyName, drawing, dateText }: SheetTitle,
-  width: number,
-): TitleBlock {
-  let baseline = -TRIM;
-  const set = (name: string, largest: number, room: number, bold: boolean) => {
-    const size = Math.max(SMALLEST, Math.min(largest, (room - 1) / textWidth(name, 1)));
-    const lines = wrapText(name, size, room).map((text) => {
-      baseline += size * LINE_SPACING;
-      return { text, size, baseline, bold };
+export function setTitle(title: SheetTitle, width: number): TitleBlock {
+  const { propertyName, drawingName, dateText } = title;
+  let baseline = 0;
+  const set = (name: string, largest: { size: number; bold?: boolean }, room: number) => {
+    const shrunk = largest.size * Math.min(1, (room - 1) / textWidth(name, largest));
+    const style = { ...largest, size: Math.max(SMALLEST, shrunk) };
+    const lines = wrapText(name, style, room).map((text) => {
+      baseline += style.size * LINE_SPACING;
+      return { text, baseline, ...style };
     });
-    baseline += 1.4;
+    baseline += 1.2;
     return lines;
   };
   const lines = [
-    ...set(
-      propertyName,
-      PROPERTY_SIZE,
-      width - textWidth(dateText, PROPERTY_SIZE) - DATE_GAP,
-      false,
-    ),
-    ...set(drawing.name, DRAWING_SIZE, width - 2 * TRIM, true),
+    ...set(propertyName, PROPERTY, width - textWidth(dateText, PROPERTY) - DATE_GAP),
+    ...set(drawingName, DRAWING, width - PAGE_LABEL_WIDTH),
   ];
-  return { dateText, lines, height: baseline + 2 };
+  return { dateText, lines, width, height: baseline + 1.4 };
 }
 
-export const titleMarkup = ({ dateText, lines, height }: TitleBlock, width: number): string =>
-  lines
-    .map(({ text, baseline, ...setting }) => textMarkup(text, TRIM, baseline, setting))
-    .join('') +
-  textMarkup(dateText, width - TRIM, lines[0].baseline, { size: PROPERTY_SIZE, align: 'right' }) +
-  element('rect', { y: height - RULE, width, height: RULE, fill: TEXT_INK });
+export function paintTitle(paper: Paper, title: TitleBlock, pageLabel: string): void {
+  const { dateText, lines, width, height } = title;
+  for (const { text, baseline, ...style } of lines) paper.write(text, TRIM, baseline, style);
+  const [first, last] = [lines[0], lines[lines.length - 1]];
+  paper.write(dateText, width - TRIM, first.baseline, { ...PROPERTY, align: 'right' });
+  paper.write(pageLabel, width - TRIM, last.baseline, { ...PAGE_LABEL, align: 'right' });
+  paper.fill({ left: 0, top: height - RULE, width, height: RULE });
+}

@@ -1,6 +1,7 @@
 import {
   exactQuantity,
   formatQuantity,
+  type Language,
   type RepairType,
   type TypeTotal,
   type Unit,
@@ -11,15 +12,16 @@ import type { PropertySnapshot } from '../../sync/snapshot';
 import type { WorkbookWords } from '../words';
 import { numberCell, textCell } from '../xlsx/cells';
 
-/** What the totals and settlement sheets are made from. */
+/** What the tables are made from. */
 export interface Report extends PropertySnapshot {
+  language: Language;
   words: WorkbookWords;
   /** The lines under a sheet's title. */
   head: string[];
   /** In the order of `drawings`. */
   drawingTotals: TypeTotal[][];
   totals: TypeTotal[];
-  /** By type id. */
+  /** By type id, each with its key letter. */
   swatches: Map<string, PrintedImage>;
 }
 
@@ -32,6 +34,9 @@ export const flagCell = (flags: string[], style?: CellObject): CellObject =>
 
 export const quantityCell = (quantity: number, unit: Unit): CellObject =>
   numberCell(formatQuantity(quantity, unit), exactQuantity(quantity).toFixed());
+
+export const unscaledCell = (words: WorkbookWords): CellObject =>
+  flagCell([words.unscaled], { align: 'center' });
 
 export const typeCell = ({ name, archived }: RepairType, words: WorkbookWords): CellObject =>
   textCell(archived ? `${name} (${words.archived})` : name);

@@ -1,3 +1,4 @@
+import { knownQuantity, type TypeTotal } from '@repair-record/core';
 import type { CellObject } from 'write-excel-file/node';
 import { textCell } from '../xlsx/cells';
 import type { PrintedSheet } from '../xlsx/printedSheet';
@@ -10,6 +11,7 @@ import {
   scaleFlags,
   SWATCH_COLUMN_WIDTH,
   typeCell,
+  unscaledCell,
   type Report,
 } from './report';
 
@@ -25,20 +27,24 @@ export function totalsSheet(report: Report): PrintedSheet {
     const ofType = ({ repairTypeId }: { repairTypeId: string }) => repairTypeId === type.id;
     const total = totals.find(ofType);
     if (!total) return [];
-    const perDrawing = drawingTotals.map((all): CellObject => {
-      const part = all.find(ofType);
+    const figureCell = (part?: TypeTotal): CellObject => {
       if (!part) return dashCell();
-      if (part.unscaledDrawingIds.length > 0)
-        return flagCell([words.unscaled], { align: 'center' });
-      return quantityCell(part.quantity, type.unit);
-    });
+      const quantity = knownQuantity(part);
+      return quantity === null ? unscaledCell(words) : quantityCell(quantity, type.unit);
+    };
+    const parts = drawingTotals.map((all) => all.find(ofType));
+    const tapedOnly = drawings
+      .filter((_, at) => parts[at]?.unscaledDrawingIds.length && knownQuantity(parts[at]) !== null)
+      .map(({ name }) => `${name} (${words.tapedOnly})`);
     const cells = [
       {},
       typeCell(type, words),
       textCell(words.unit[type.unit], { align: 'center' }),
-      ...perDrawing,
-      { ...quantityCell(total.quantity, type.unit), fontWeight: 'bold' as const },
-      ...(partial ? [flagCell(scaleFlags(total.unscaledDrawingIds, words))] : []),
+      ...parts.map(figureCell),
+      { ...figureCell(total), fontWeight: 'bold' as const },
+      ...(partial
+        ? [flagCell([...scaleFlags(total.unscaledDrawingIds, words), ...tapedOnly])]
+        : []),
     ];
     return [{ cells, swatch: swatches.get(type.id) }];
   });

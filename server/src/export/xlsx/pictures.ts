@@ -1,3 +1,4 @@
+import type { Zippable } from 'fflate';
 import type { Feature } from 'write-excel-file/node';
 import { getSelfClosingTagMarkup as tag } from 'write-excel-file/utility';
 import type { FileContent, PlacedPicture, PrintedSheet } from './printedSheet';
@@ -63,6 +64,9 @@ export function pictures(sheets: readonly PrintedSheet[]) {
       },
     },
   };
-  const files = Object.fromEntries([...paths].map(([{ image }, path]) => [`xl/${path}`, image]));
+  // Pictures are compressed already.
+  const files: Zippable = Object.fromEntries(
+    [...paths].map(([{ image }, path]) => [`xl/${path}`, [image, { level: 0 }]]),
+  );
   return { feature, files };
 }

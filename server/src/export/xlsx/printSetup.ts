@@ -17,9 +17,16 @@ import {
 } from './printedSheet';
 
 const TABLE_MARGIN_MM = 15;
+const LAST_COLUMN = 16_383;
 const PAPER_CODES = { A3: 8, A4: 9 };
 
-function setupElements({ paper, orientation, table }: PrintSetup): string[] {
+function rowBreaks(rows: number[]): string {
+  const breaks = rows.map((id) => tag('brk', { id, max: LAST_COLUMN, man: 1 })).join('');
+  return `<rowBreaks count="${rows.length}" manualBreakCount="${rows.length}">${breaks}</rowBreaks>`;
+}
+
+/** Fitting to the width alone never enlarges, and unlike fitting to the height it keeps page breaks. */
+function setupElements({ paper, orientation, table, breaksBefore = [] }: PrintSetup): string[] {
   const side = MARGIN_MM / MM_PER_INCH;
   const end = table ? TABLE_MARGIN_MM / MM_PER_INCH : side;
   return [
@@ -37,9 +44,10 @@ function setupElements({ paper, orientation, table }: PrintSetup): string[] {
       paperSize: PAPER_CODES[paper],
       orientation,
       fitToWidth: table?.pagesWide ?? 1,
-      fitToHeight: table ? 0 : 1,
+      fitToHeight: 0,
     }),
     ...(table ? ['<headerFooter><oddFooter>&amp;C&amp;P / &amp;N</oddFooter></headerFooter>'] : []),
+    ...(breaksBefore.length > 0 ? [rowBreaks(breaksBefore)] : []),
   ];
 }
 

@@ -9,8 +9,10 @@ export const MARGIN_MM = 8;
 export interface PrintSetup {
   paper: 'A3' | 'A4';
   orientation: 'landscape' | 'portrait';
-  /** A table runs over numbered pages and repeats its head. Anything else fits one page. */
+  /** A table runs over numbered pages and repeats its head. */
   table?: { pagesWide: number; headRows: number; headColumns: number };
+  /** Rows that begin a page, counted from 0. */
+  breaksBefore?: number[];
 }
 
 export interface PlacedPicture {

@@ -11,9 +11,12 @@ const TITLE_SIZE = 14;
 const DIGIT_MM = 1.9;
 const POINT_MM = MM_PER_INCH / 72;
 const LINE_HEIGHT = 1.45;
-const ROW_PADDING_PT = 8;
 const MAX_ROW_PT = 409;
-const LANDSCAPE_WIDTH_MM = { A4: 297, A3: 420 };
+const FORMS = {
+  table: { orientation: 'landscape', widthMm: { A4: 297, A3: 420 }, rowPaddingPt: 8 },
+  list: { orientation: 'portrait', widthMm: { A4: 210, A3: 297 }, rowPaddingPt: 2 },
+} as const;
+type Form = (typeof FORMS)[keyof typeof FORMS];
 /** Keeps printed text at 8 pt or more. */
 const SMALLEST_SCALE = 0.85;
 
@@ -34,10 +37,12 @@ export interface TableRow {
 
 export interface Table {
   name: string;
+  /** A list has hundreds of rows, so it is upright and close-set. */
+  form?: keyof typeof FORMS;
   /** The lines above the table. The first is its title. */
   head: string[];
   columns: Column[];
-  swatchColumn: number;
+  swatchColumn?: number;
   /** How many columns stay in view, and repeat on a table wider than a page. */
   headColumns: number;
   rows: TableRow[];
@@ -46,7 +51,7 @@ export interface Table {
 
 const sum = (numbers: number[]) => numbers.reduce((total, number) => total + number, 0);
 
-function rowHeight(cells: CellObject[], widths: number[]): number {
+function rowHeight(cells: CellObject[], widths: number[], { rowPaddingPt }: Form): number {
   const heights = cells.map(
     ({ value, fontSize = FONT.fontSize, fontWeight, columnSpan = 1, indent = 0 }, at) => {
       const room = sum(widths.slice(at, at + columnSpan)) - 1 - indent;
@@ -55,7 +60,7 @@ function rowHeight(cells: CellObject[], widths: number[]): number {
       return lines * fontSize * LINE_HEIGHT;
     },
   );
-  return Math.min(MAX_ROW_PT, Math.ceil(Math.max(...heights)) + ROW_PADDING_PT);
+  return Math.min(MAX_ROW_PT, Math.ceil(Math.max(...heights)) + rowPaddingPt);
 }
 
 /** A number that does not fit would print as ####. */
@@ -65,9 +70,8 @@ function numberWidth({ value, format }: CellObject = {}): number {
   return Math.round(value).toLocaleString('en').length + decimals + 3;
 }
 
-function choosePaper(widths: number[], headColumns: number) {
-  const room = (paper: 'A4' | 'A3') =>
-    (LANDSCAPE_WIDTH_MM[paper] - 2 * MARGIN_MM) / DIGIT_MM / SMALLEST_SCALE;
+function choosePaper(widths: number[], headColumns: number, { widthMm }: Form) {
+  const room = (paper: 'A4' | 'A3') => (widthMm[paper] - 2 * MARGIN_MM) / DIGIT_MM / SMALLEST_SCALE;
   const repeated = sum(widths.slice(0, headColumns));
   return {
     paper: sum(widths) <= room('A4') ? ('A4' as const) : ('A3' as const),
@@ -77,11 +81,12 @@ function choosePaper(widths: number[], headColumns: number) {
 
 /** Lays a table out for both the screen and paper. */
 export function tableSheet(table: Table): PrintedSheet {
-  const { head, columns, rows, notes, swatchColumn, headColumns } = table;
+  const { head, columns, rows, notes, swatchColumn = 0, headColumns } = table;
+  const form = FORMS[table.form ?? 'table'];
   const widths = columns.map(({ width }, at) =>
     rows.reduce((widest, row) => Math.max(widest, numberWidth(row.cells[at])), width),
   );
-  const { paper, pagesWide } = choosePaper(widths, headColumns);
+  const { paper, pagesWide } = choosePaper(widths, headColumns, form);
 
   const columnSpan = pagesWide > 1 ? headColumns : columns.length;
   const line = (text: string, style?: CellObject) => [
@@ -99,7 +104,7 @@ export function tableSheet(table: Table): PrintedSheet {
     ruled(columns.map(({ heading }) => textCell(heading, { ...HEADING, align: 'center' }))),
   ];
   const all = [...headRows, ...rows.map((row) => ruled(row.cells)), ...notes.map((n) => line(n))];
-  const heights = all.map((cells) => rowHeight(cells, widths));
+  const heights = all.map((cells) => rowHeight(cells, widths, form));
 
   const pictures = rows.flatMap(({ swatch: picture }, index) => {
     if (!picture) return [];
@@ -128,7 +133,7 @@ export function tableSheet(table: Table): PrintedSheet {
     stickyColumnsCount: pagesWide > 1 ? headColumns : 0,
     print: {
       paper,
-      orientation: 'landscape',
+      orientation: form.orientation,
       table: { pagesWide, headRows: headRows.length, headColumns },
     },
   };

@@ -9,5 +9,6 @@ import { FONT } from './table';
 export async function writeWorkbook(sheets: PrintedSheet[]): Promise<Uint8Array> {
   const { feature, files } = pictures(sheets);
   const options = { ...FONT, features: [feature, printSetup(sheets)] };
-  return zipSync({ ...unzipSync(await writeExcelFile(sheets, options).toBuffer()), ...files });
+  const parts = unzipSync(await writeExcelFile(sheets, options).toBuffer());
+  return zipSync({ ...parts, ...files });
 }
