@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -24,7 +24,8 @@ const OPENING = { duration: 160 };
 function Sheet({ sheet }: { sheet: OpenSheet }) {
   const { key, title, content, pinned, typed, dismiss } = sheet;
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const [room, setRoom] = useState(height);
   const insets = useSafeAreaInsets();
   const dialog = useRef<View>(null);
   useSheetFocus(dialog);
@@ -41,6 +42,7 @@ function Sheet({ sheet }: { sheet: OpenSheet }) {
         tabIndex={-1}
         aria-modal
         aria-label={title}
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
         style={styles.frame}
       >
         {holdsNothing(sheet) && (
@@ -57,7 +59,8 @@ function Sheet({ sheet }: { sheet: OpenSheet }) {
           enablePanDownToClose={holdsNothing(sheet)}
           enableContentPanningGesture={false}
           onClose={dismiss}
-          topInset={insets.top + sizes.header}
+          // Not a top inset: when its room shrinks, the library ignores a move to position 0.
+          maxDynamicContentSize={room - insets.top - sizes.header}
           style={{ marginHorizontal: Math.max(0, (width - sizes.formWidth) / 2) }}
           backgroundStyle={styles.sheet}
           handleIndicatorStyle={styles.handle}
