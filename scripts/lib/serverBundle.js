@@ -15,7 +15,6 @@ const UNBUNDLED = [
   '@embedpdf/pdfium',
   '@napi-rs/canvas',
   '@node-rs/argon2',
-  '@resvg/resvg-js',
   'better-sqlite3',
   'sharp',
 ];
