@@ -149,6 +149,7 @@ describe('on paper', () => {
 describe('on screen', () => {
   const viewport = { width: 1000, height: 650 };
   const screen = boundsOf({ left: 0, top: 0, ...viewport });
+  const controls = { left: 940, top: 200, width: 52, height: 150 };
   /** Zoomed in on the upper wall's most crowded stretch. */
   const zoomed = (zoom, dx = 0, dy = 0) => ({
     left: Math.min(0, 500 - 440 * zoom) + dx,
@@ -158,7 +159,13 @@ describe('on screen', () => {
   });
   const open = (first) => {
     const marksOf = createCanvasMarks();
-    const usual = { types: TYPES, drawing: DRAWING, viewport, metrics: MARK_SIZES.medium };
+    const usual = {
+      types: TYPES,
+      drawing: DRAWING,
+      viewport,
+      controls,
+      metrics: MARK_SIZES.medium,
+    };
     return (more = {}) => marksOf({ ...usual, placement: ACTUAL_SIZE, ...first, ...more });
   };
   const offsetOf = (tag) => ({ x: tag.box.left - rootOf(tag).x, y: tag.box.top - rootOf(tag).y });
@@ -190,7 +197,7 @@ describe('on screen', () => {
         expect(tags.length).toBeGreaterThan(5);
         expect(new Set(idsOf(tags)).size).toBe(tags.length);
         expect(tags.filter(({ box }) => !holdsBox(screen, box))).toEqual([]);
-        expect(touching(tags)).toEqual([]);
+        expect(touching([...tags, { box: controls }])).toEqual([]);
         expect(hiding(tags, plots, placement)).toEqual([]);
         expect(astray(tags, plots, placement)).toEqual([]);
         expect(jumped(before, tags)).toEqual([]);

@@ -1,4 +1,3 @@
-import { holdsBox } from './bounds';
 import { sceneOf, type Scene } from './scene';
 import { layOut, type Layout, type LayoutInput } from './tags/screenLayout';
 import type { Tag } from './tags/tag';
@@ -21,7 +20,7 @@ export interface CanvasMarks {
 const MOST_FRESH = 60;
 
 const wholeTags = ({ tags, field }: Layout, first = 0): Tag[] =>
-  tags.slice(first).filter(({ box }) => holdsBox(field.bounds, box));
+  tags.slice(first).filter((tag) => field.shows(tag));
 
 function canLieOver(base: Layout, { field, figures, input }: Layout): boolean {
   const added = figures.slice(base.figures.length);

@@ -10,7 +10,7 @@ import { moveTo } from './pathText';
 import type { Pen } from './pen';
 
 /** In hatch spacings. Across fewer, a hatch would not be recognised. */
-const SMALLEST_HATCHED = 2.5;
+const SMALLEST_HATCHED = 3;
 
 /** Each plot's true geometry: a dot, a stroke or an outline. */
 export function drawFigures(

@@ -33,7 +33,7 @@ export interface Figure {
   readonly type: SceneType;
   readonly pen: Pen;
   readonly bounds: Bounds;
-  /** A line long enough to carry symbols, or an area that a tag would not hide. */
+  /** A line long enough to carry symbols, or an area that other plots' tags may stand in. */
   readonly isLarge: boolean;
   /** Tells it from the other figures of one picture. */
   readonly serial: number;
@@ -41,7 +41,7 @@ export interface Figure {
 
 /** In symbol sizes, and their squares. */
 const LONG_LINE = 10;
-const LARGE_AREA = 36;
+const LARGE_AREA = 70;
 
 /** The plots of these types that reach into `view`. */
 export function figuresIn(view: Bounds, input: FiguresInput, firstSerial = 0): Figure[] {

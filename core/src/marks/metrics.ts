@@ -25,7 +25,7 @@ export const markMetrics = (symbolSize: number): MarkMetrics => ({
   outlineWidth: symbolSize * 0.12,
   leaderWidth: symbolSize * 0.06,
   haloWidth: symbolSize * 0.08,
-  hatchSpacing: symbolSize * 0.6,
+  hatchSpacing: symbolSize * 0.5,
   labelHeight: symbolSize * 0.72,
   tagHeight: symbolSize * 1.3,
   repeatEvery: symbolSize * 12,

@@ -1,8 +1,16 @@
 import { toScreen, type ScreenPoint } from '../../model/points';
 import { symbolPlaces } from '../anchors';
-import { boundsOf, clipSegment, type Bounds, type Box } from '../bounds';
+import {
+  boundsOf,
+  clipSegment,
+  holdsBox,
+  holdsPoint,
+  meet,
+  type Bounds,
+  type Box,
+} from '../bounds';
 import type { Figure, Framing } from '../figures';
-import { leaderEnd, type Tag } from './tag';
+import { leaderEnd, rootOf, type Tag } from './tag';
 
 // What a cell holds. Above these bits is the serial of the first plot drawn through it.
 export const TAG = 1;
@@ -25,7 +33,7 @@ export class Field {
   readonly bounds: Bounds;
   /** The least room around a tag. */
   readonly gap: number;
-  private readonly covered: Bounds;
+  private readonly gridded: Bounds;
   private readonly perCell: number;
   private readonly columns: number;
   private readonly rows: number;
@@ -34,15 +42,23 @@ export class Field {
   constructor(
     room: Box,
     readonly framing: Framing,
+    private readonly controls?: Box,
   ) {
     const { symbolSize } = framing.metrics;
     this.bounds = boundsOf(room);
     this.gap = symbolSize * GAP;
-    this.covered = boundsOf(room, symbolSize);
+    this.gridded = boundsOf(room, symbolSize);
     this.perCell = 1 / (symbolSize * CELL);
     this.columns = Math.ceil((room.width + 2 * symbolSize) * this.perCell) + 1;
     this.rows = Math.ceil((room.height + 2 * symbolSize) * this.perCell) + 1;
     this.cells = new Int32Array(this.columns * this.rows);
+    if (controls) this.fill(boundsOf(controls), 0, TAG);
+  }
+
+  /** Whether all of a tag and its leader would be seen. Half of "×12" reads as "×1". */
+  shows(tag: Tag): boolean {
+    const isCovered = this.controls && meet(boundsOf(tag.box, this.gap), boundsOf(this.controls));
+    return !isCovered && holdsBox(this.bounds, tag.box) && holdsPoint(this.bounds, rootOf(tag));
   }
 
   addFigure(figure: Figure): void {
@@ -115,12 +131,12 @@ export class Field {
   }
 
   private column(x: number): number {
-    const column = ((x - this.covered.left) * this.perCell) | 0;
+    const column = ((x - this.gridded.left) * this.perCell) | 0;
     return column < 0 ? 0 : column < this.columns ? column : this.columns - 1;
   }
 
   private row(y: number): number {
-    const row = ((y - this.covered.top) * this.perCell) | 0;
+    const row = ((y - this.gridded.top) * this.perCell) | 0;
     return row < 0 ? 0 : row < this.rows ? row : this.rows - 1;
   }
 
@@ -140,7 +156,7 @@ export class Field {
   }
 
   private trace(start: ScreenPoint, end: ScreenPoint, mark: number): void {
-    const within = clipSegment(start, end, this.covered);
+    const within = clipSegment(start, end, this.gridded);
     if (!within) return;
     const from = within[0];
     const dx = within[1].x - from.x;

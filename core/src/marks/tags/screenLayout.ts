@@ -1,5 +1,5 @@
 import { sameItems } from '../../model/sameItems';
-import { boundsOf, holdsBox, meet } from '../bounds';
+import { boundsOf, meet } from '../bounds';
 import { figuresIn, type Figure, type ScenePlot } from '../figures';
 import { viewOf, type SceneInput } from '../scene';
 import { Field } from './field';
@@ -63,8 +63,7 @@ function extend(last: Layout, input: LayoutInput): Layout | null {
     return isNear && !canStay(tag, figureOf(tag.plotId), field);
   };
   const activeTag = last.tags.find(({ plotId }) => plotId === input.activePlotId);
-  if (last.tags.some(isCovered) || (activeTag && !holdsBox(field.bounds, activeTag.box)))
-    return null;
+  if (last.tags.some(isCovered) || (activeTag && !field.shows(activeTag))) return null;
 
   const figures = last.figures.concat(added);
   const active = !activeTag && figureOf(input.activePlotId);
@@ -74,15 +73,25 @@ function extend(last: Layout, input: LayoutInput): Layout | null {
   return { ...last, input, figures, tags };
 }
 
-/** The last tags, moved with the drawing, less those that would now read differently. */
-function carried(last: Layout, figures: readonly Figure[], input: LayoutInput): Tag[] {
+/**
+ * The last tags, moved with the drawing. Left out are those that would now read differently, and
+ * those unseen both before and after, which can take a new place without seeming to jump.
+ */
+function carried(
+  last: Layout,
+  figures: readonly Figure[],
+  field: Field,
+  input: LayoutInput,
+): Tag[] {
   const before = new Set(last.figures.map(({ plot }) => plot));
   const unchanged = new Set(figures.flatMap(({ plot }) => (before.has(plot) ? plot.id : [])));
   const tags = last.tags.filter(
     ({ plotId, repairTypeId, label }) =>
       unchanged.has(plotId) && label.keyLetter === (input.keyLetters?.get(repairTypeId) ?? ''),
   );
-  return moveTags(tags, last.input.placement, input.placement, 1);
+  return moveTags(tags, last.input.placement, input.placement, 1).filter(
+    (tag, index) => field.shows(tag) || last.field.shows(tags[index]),
+  );
 }
 
 export function layOut(input: LayoutInput, last?: Layout): Layout {
@@ -95,9 +104,11 @@ export function layOut(input: LayoutInput, last?: Layout): Layout {
   if (extended) return extended;
 
   const figures = figuresIn(viewOf(input), input);
-  const field = new Field({ left: 0, top: 0, ...input.viewport }, input);
+  const field = new Field({ left: 0, top: 0, ...input.viewport }, input, input.controls);
   for (let i = 0; i < figures.length; i++) field.addFigure(figures[i]);
-  const kept = continues ? keepTags(carried(last, figures, input), figures, field, input) : [];
+  const kept = continues
+    ? keepTags(carried(last, figures, field, input), figures, field, input)
+    : [];
   const tagged = new Set(kept.map(({ plotId }) => plotId));
   const wanted = figures.filter(({ plot }) => !tagged.has(plot.id));
   const tags = [...kept, ...addTags(wanted, figures, field, input)];

@@ -1,4 +1,4 @@
-import { boundsOf, holdsBox, meet } from '../bounds';
+import { boundsOf, meet, type Box } from '../bounds';
 import type { Figure, MarksInput } from '../figures';
 import { crowdedFirst, crowdingAmong } from './crowding';
 import { PLOT, TAG, type Field } from './field';
@@ -6,6 +6,8 @@ import { EFFORTS, findPlaces } from './search';
 import { looseTag, type Tag } from './tag';
 
 export interface ScreenTagsInput extends MarksInput {
+  /** Where buttons float over the drawing. */
+  readonly controls?: Box;
   readonly focusTypeId?: string | null;
   /** The plot that is selected or was just made. It always has its tag. */
   readonly activePlotId?: string | null;
@@ -30,15 +32,12 @@ export function keepTags(
 ): Tag[] {
   const figureOf = new Map(figures.map((figure) => [figure.plot.id, figure]));
   return earlier.filter((tag) => {
-    const { box, plotId } = tag;
-    const figure = figureOf.get(plotId);
-    // One that the edge cuts is not shown, but keeps its place for when the view moves on. A large
-    // plot whose tag has left the view gets another.
-    const isLeftBehind = figure?.isLarge && !meet(boundsOf(box), field.bounds);
-    const stays = holdsBox(field.bounds, box)
-      ? field.isClear(box, 0, TAG) &&
-        (plotId === activePlotId || canStay(tag, figure, field))
-      : !isLeftBehind && plotId !== activePlotId;
+    const isActive = tag.plotId === activePlotId;
+    const figure = figureOf.get(tag.plotId);
+    // One that a pan has cut keeps its place, unseen. A large plot gets another where it still shows.
+    const stays = field.shows(tag)
+      ? field.isClear(tag.box, 0, TAG) && (isActive || canStay(tag, figure, field))
+      : !isActive && !(figure?.isLarge && !meet(boundsOf(tag.box), field.bounds));
     if (stays) field.addTag(tag);
     return stays;
   });

@@ -3,7 +3,7 @@ import {
   createCanvasMarks,
   type CanvasMarksInput,
   type MarkSize,
-  type TouchableTag,
+  type Tag,
 } from '@repair-record/core';
 import { memo, useLayoutEffect, useState, type RefObject } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -12,7 +12,7 @@ import { SceneView } from './SceneView';
 interface Props extends Omit<CanvasMarksInput, 'metrics'> {
   markSize: MarkSize;
   /** Holds the tags that were last drawn. */
-  shownTags?: RefObject<readonly TouchableTag[]>;
+  shownTags?: RefObject<readonly Tag[]>;
 }
 
 /** The marks of a drawing. It stays the size of the viewport, which Android backs with a bitmap. */

@@ -1,7 +1,8 @@
-import type { MarkSize, TouchableTag } from '@repair-record/core';
+import type { MarkSize, Tag } from '@repair-record/core';
 import { useSyncExternalStore, type RefObject } from 'react';
 import { MarksLayer } from '@/components/common/marks/MarksLayer';
 import type { Frame } from '@/components/pages/viewer/Viewer';
+import { zoomButtonsBox } from '@/components/pages/viewer/ZoomButtons';
 import type { Observable } from '@/services/observable';
 import { activePlotId } from '@/services/store/canvasSlice';
 import { useCanvas } from '@/services/store/canvasStore';
@@ -20,7 +21,7 @@ export interface LayerProps extends Frame {
 const GONE = { widthPx: 1, heightPx: 1, metresPerPixel: null };
 
 interface Props extends LayerProps {
-  shownTags?: RefObject<readonly TouchableTag[]>;
+  shownTags?: RefObject<readonly Tag[]>;
 }
 
 export function PlotsLayer({ drawingId, preview, ...frame }: Props) {
@@ -29,6 +30,7 @@ export function PlotsLayer({ drawingId, preview, ...frame }: Props) {
   return (
     <MarksLayer
       drawing={drawing}
+      controls={zoomButtonsBox(frame.viewport)}
       quantitiesShown={useCanvasPreferences().quantitiesShown}
       activePlotId={useCanvas(activePlotId)}
       types={useRepairTypes()}
