@@ -26,7 +26,7 @@ const plot = (type, at, count = 1) => ({
   points: sheet(at),
   count,
 });
-const sceneOf = (plots, more = {}) => buildScene({ ...framing, types, plots, ...more });
+const sceneOf = (plots, more = {}) => buildScene({ ...framing, types, plots, tags: [], ...more });
 const anchors = (shape, at) =>
   shape === 'line'
     ? symbolPlaces(sheet(at), framing)
@@ -174,7 +174,7 @@ describe('a hatch', () => {
     [200, 200],
     [200, 400],
     [100, 400],
-  ];
+  ].map(([x, y]) => [x + 1, y + 3]);
 
   test('is different for each symbol', () => {
     expect(new Set(SYMBOLS.map((symbol) => hatchOf(symbol, ELL))).size).toBe(5);

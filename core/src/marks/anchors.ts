@@ -94,4 +94,3 @@ export function visualCentre(ring: readonly SheetPoint[], placement: Placement):
   visualCentres.set(ring, centre);
   return centre;
 }
-export { screenBounds } from './bounds';

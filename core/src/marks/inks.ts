@@ -13,8 +13,6 @@ export interface ScenePath {
   readonly fill?: string;
   readonly stroke?: string;
   readonly strokeWidth?: number;
-  readonly hatch?: undefined;
-  readonly opacity?: undefined;
 }
 
 const BOTTOM_TO_TOP = [
@@ -38,7 +36,7 @@ const BOTTOM_TO_TOP = [
 
 type Style = Omit<ScenePath, 'key' | 'd'>;
 
-/** One way of painting. All that is drawn in it merges into one path. */
+/** One way of painting. All that is drawn under one key merges into one path. */
 export interface Ink {
   readonly key: string;
   readonly depth: number;
@@ -58,12 +56,12 @@ export const inkOf = (layer: (typeof BOTTOM_TO_TOP)[number], owner: string, styl
 });
 
 export class Painting {
-  private readonly drawn = new Map<Ink, { d: string }>();
+  private readonly drawn = new Map<string, { ink: Ink; d: string }>();
 
   draw(ink: Ink, d: string): void {
-    const path = this.drawn.get(ink);
+    const path = this.drawn.get(ink.key);
     if (path) path.d += d;
-    else if (d) this.drawn.set(ink, { d });
+    else if (d) this.drawn.set(ink.key, { ink, d });
   }
 
   stamp(stamps: readonly Stamp[], move: string): void {
@@ -72,9 +70,9 @@ export class Painting {
 
   /** In an order that does not depend on what is in view. */
   paths(): ScenePath[] {
-    return [...this.drawn]
-      .sort(([a], [b]) => a.depth - b.depth || (a.key < b.key ? -1 : 1))
-      .map(([{ key, style }, { d }]) => ({ key, d, ...style }));
+    return [...this.drawn.values()]
+      .sort(({ ink: a }, { ink: b }) => a.depth - b.depth || (a.key < b.key ? -1 : 1))
+      .map(({ ink: { key, style }, d }) => ({ key, d, ...style }));
   }
 }
 

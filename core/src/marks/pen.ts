@@ -57,10 +57,11 @@ function newPen(look: MarkLook, metrics: MarkMetrics, owner: string): Pen {
   const strokeWidth = { point: 2 * dotRadius, line: metrics.strokeWidth, area: outlineWidth }[
     shape
   ];
+  const haloStroke = { stroke: halo, strokeWidth: strokeWidth + 2 * haloWidth };
   const size = symbolSize * SYMBOL_SIZES[shape];
   const symbolStamps = (layer: 'symbol' | 'swatch'): Stamp[] => [
     {
-      ink: inkOf(`${layer}Halo`, owner, { fill: halo }),
+      ink: inkOf(`${layer}Halo`, halo, { fill: halo }),
       d: symbolPath({ symbol, size, margin: haloWidth * (shape === 'point' ? 1.3 : 0.8) }),
     },
     { ink: inkOf(layer, owner, { fill: colour }), d: symbolInk(look, size) },
@@ -84,11 +85,10 @@ function newPen(look: MarkLook, metrics: MarkMetrics, owner: string): Pen {
     shape,
     colour,
     symbol,
-    halo: inkOf(shape === 'area' ? 'areaGround' : `${shape}Halo`, owner, {
-      ...(shape === 'area' && { fill: `${tint}8C` }),
-      stroke: halo,
-      strokeWidth: strokeWidth + 2 * haloWidth,
-    }),
+    halo:
+      shape === 'area'
+        ? inkOf('areaGround', owner, { ...haloStroke, fill: `${tint}8C` })
+        : inkOf(`${shape}Halo`, halo, haloStroke),
     ink: inkOf(shape, owner, { stroke: colour, strokeWidth }),
     hatch: inkOf('hatch', owner, {
       stroke: `${pale ? mix(colour, DARK_INK, 0.65) : colour}B3`,

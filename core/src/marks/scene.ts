@@ -14,7 +14,6 @@ export interface SceneInput extends FiguresInput {
 
 /** Paths in output pixels, in painting order. `faded` goes first, at `FADED_OPACITY`. */
 export interface Scene {
-  readonly hatches: readonly { key: string; size: number; paths: ScenePath[] }[];
   readonly faded: readonly ScenePath[];
   readonly paths: readonly ScenePath[];
 }
@@ -41,10 +40,9 @@ export function sceneOf(
     drawTags(painting, ownTags, input);
     return painting.paths();
   };
-  return { hatches: [], faded: focusTypeId ? paint(true) : [], paths: paint(false) };
+  return { faded: focusTypeId ? paint(true) : [], paths: paint(false) };
 }
 
 /** Each plot's true geometry, under the tags that were placed for it. */
-export const buildScene = (
-  input: SceneInput & { readonly tags?: readonly Tag[]; readonly keyLetters?: unknown },
-): Scene => sceneOf(figuresIn(viewOf(input), input), input.tags ?? [], input);
+export const buildScene = (input: SceneInput & { readonly tags: readonly Tag[] }): Scene =>
+  sceneOf(figuresIn(viewOf(input), input), input.tags, input);

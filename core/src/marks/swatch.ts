@@ -58,5 +58,5 @@ export function swatchScene(
     painting.draw(kit.plate, moveTo(left, y - metrics.tagHeight / 2) + kit.platePath(letterWidth));
     painting.draw(kit.bold, kit.letter(keyLetter, left, y));
   }
-  return { hatches: [], faded: [], paths: painting.paths() };
+  return { faded: [], paths: painting.paths() };
 }
