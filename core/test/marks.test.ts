@@ -26,7 +26,7 @@ const plot = (type, at, count = 1) => ({
   points: sheet(at),
   count,
 });
-const sceneOf = (plots, more = {}) => buildScene({ ...framing, types, plots, tags: [], ...more });
+const sceneOf = (plots, more = {}) => buildScene({ ...framing, types, plots, ...more });
 const anchors = (shape, at) =>
   shape === 'line'
     ? symbolPlaces(sheet(at), framing)

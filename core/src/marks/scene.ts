@@ -44,5 +44,5 @@ export function sceneOf(
 }
 
 /** Each plot's true geometry, under the tags that were placed for it. */
-export const buildScene = (input: SceneInput & { readonly tags: readonly Tag[] }): Scene =>
-  sceneOf(figuresIn(viewOf(input), input), input.tags, input);
+export const buildScene = (input: SceneInput & { readonly tags?: readonly Tag[] }): Scene =>
+  sceneOf(figuresIn(viewOf(input), input), input.tags ?? [], input);
