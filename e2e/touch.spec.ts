@@ -258,3 +258,28 @@ test('a rectangle is taped offline with no scale, and moved whole', async ({
     .poll(() => api.rows('plot'))
     .toMatchObject([{ measured: { width: 0.6, height: 0.3 }, points }]);
 });
+
+test('the bar and the size entry work at twice the size, and under a keyboard', async ({
+  page,
+  server,
+  api,
+}) => {
+  const canvas = await openCanvas(page, server, await api.addDrawing(await api.addProperty()));
+  await canvas.chooseType('Fine crack');
+  await canvas.tap([300, 300], [400, 300]);
+  const [width, height] = [LANDSCAPE.width / 2, LANDSCAPE.height / 2];
+  await page.setViewportSize({ width, height });
+  await expect(button(page, 'Done')).toBeInViewport({ ratio: 0.99 });
+  await expect(button(page, 'Fit the drawing')).toBeInViewport({ ratio: 0.99 });
+  await canvas.done();
+  await button(page, 'Size: 1.00 m').tap();
+  await page.setViewportSize({ width, height: height - 350 / 2 });
+  await expect(field(page, 'Length (m)')).toBeInViewport({ ratio: 0.99 });
+  await field(page, 'Length (m)').fill('1.2');
+  await button(sheet(page), 'Save').tap();
+  await page.setViewportSize({ width, height });
+  await button(page, 'Edit this plot').tap();
+  await button(page, 'Delete plot').tap();
+  await expect(canvas.mode).toContainText('1.20 m measured');
+  await expect(button(page, 'Undo delete')).toBeInViewport({ ratio: 0.99 });
+});

@@ -113,3 +113,15 @@ test('once a pen is in use, a resting hand is no tap, but a finger’s tap is', 
   await rest(400, 8000, 8100);
   expect(taps()).toEqual([100, 400]);
 });
+
+test('a touch calls only worklets, and what it hands over to the app', () => {
+  const plain = new Set();
+  const visit = (worklet) => {
+    for (const [name, used] of Object.entries(worklet.__closure)) {
+      if (used?.__workletHash) visit(used);
+      else if (typeof used === 'function') plain.add(name);
+    }
+  };
+  visit(open().controls.touch);
+  expect([...plain].sort()).toEqual(['rest', 'scheduleOnRN', 'tell']);
+});
