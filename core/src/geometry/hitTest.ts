@@ -9,8 +9,6 @@ export const FINGER_REACH = 22;
 /** The ink of a point that has no symbol on it. */
 const DOT_REACH = 4;
 
-export type TouchableTag = Tag;
-
 type Drawn = Pick<Plot, 'id' | 'repairTypeId' | 'points'>;
 
 /** What is on the screen. Plots of other types are hidden. */
