@@ -293,3 +293,19 @@ test('a long list shows that it scrolls, and a selected plot’s row comes into 
   await expect(last).toBeInViewport({ ratio: 0.9 });
   await expect(last).toHaveAccessibleName(/, key [A-Z]/);
 });
+
+test('quantities can be left off the drawing, and stay in the legend', async ({ page, canvas }) => {
+  const picture = async () => {
+    await canvas.sheetBox();
+    return page.getByTestId('marks').innerHTML();
+  };
+  const quantities = page.getByRole('checkbox', { name: 'Quantities on the drawing' });
+  await expect(rows(page)).toHaveCount(3);
+  await button(page, 'Legend options').tap();
+  await expect(quantities).toBeChecked();
+  const lettered = await picture();
+  await quantities.tap();
+  await expect.poll(async () => (await picture()).length).toBeLessThan(lettered.length);
+  await button(page, 'Legend options').tap();
+  await expect(canvas.total('Wide crack')).toHaveText('2.18 m');
+});
