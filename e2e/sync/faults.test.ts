@@ -216,3 +216,51 @@ test('plots that grow after they are stored never make a value too large for a t
   );
   expect(Math.max(...[...b.disk.values.values()].map((text) => text.length))).toBeLessThan(400_000);
 });
+
+test('a row of an unknown entity is passed over, and an unknown field does no harm', async () => {
+  const { a, b, drawing, tile } = site;
+  const plot = await a.plot(drawing, tile);
+  await a.sync();
+  b.network.pull = async (send) => {
+    const page = await send();
+    const photo = { entity: 'photo', payload: { id: plot.id, updatedAt: '2030' } };
+    for (const { payload } of page.changes) payload.severity = 3;
+    return { ...page, changes: [photo, ...page.changes] };
+  };
+  await b.sync();
+  await b.restart();
+  expect(b.plotIds(drawing)).toEqual([plot.id]);
+});
+
+test('an app too old for the data says so, and keeps its outbox', async () => {
+  const { b, drawing, tile } = site;
+  const plot = await b.plot(drawing, tile);
+  b.network.push = (_, request) => b.client.post('/sync/push', { ...request, format: 0 });
+  await expect(b.sync()).rejects.toMatchObject({ code: 'app-too-old' });
+  await b.restart();
+  expect([b.replica.waiting, b.plotIds(drawing), b.reasons()]).toEqual([1, [plot.id], []]);
+
+  const arc = { entity: 'repairType', payload: { ...tile, id: plot.id, shape: 'arc' } };
+  b.network = { pull: async (send) => ({ ...(await send()), changes: [arc] }) };
+  await expect(b.sync()).rejects.toMatchObject({ code: 'app-too-old' });
+  expect(b.replica.types().map(({ shape }) => shape)).not.toContain('arc');
+});
+
+test('many small steps are packed together, also for a property that is not open', async () => {
+  const { a, b, property, drawing, tile } = site;
+  b.close(property);
+  for (let step = 0; step < 110; step++) {
+    await a.plot(drawing, tile);
+    for (const device of [a, b]) await device.sync();
+  }
+  await b.open(property);
+  for (const device of [a, b]) {
+    await device.restart();
+    const keys = [...device.disk.values.keys()].filter((key) => key.includes(property.id));
+    expect(keys.length).toBeLessThan(50);
+    expect([device.plotIds(drawing).length, device.replica.isReady(property.id)]).toEqual([
+      110,
+      true,
+    ]);
+  }
+});

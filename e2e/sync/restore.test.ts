@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { ROOT } from '../../scripts/lib/run.js';
+import { newDatabaseUrl } from '../../server/test/support/database';
 import { addMember } from '../support/accounts';
 import { blankImage, connect } from '../support/api';
 import { idsOf } from './support/device';
@@ -54,6 +55,7 @@ test('after a disk is lost, devices send again what was done since the backup', 
 
   await server.stop();
   rmSync(server.dataDir, { recursive: true });
+  server.env.DATABASE_URL = await newDatabaseUrl();
   restore();
   await server.start();
   expect(await site.idsOnServer()).toEqual(idsOf([kept, edited, deleted]));
@@ -103,4 +105,56 @@ test('a device killed while it recovers loses nothing, and revives nothing delet
     expect(each.totals(property)).toMatchObject([{ quantity: 2 }]);
   }
   expect(await site.idsOnServer()).toEqual(idsOf(plots));
+});
+
+test('a deletion that a device resends can be restored, and no other device repeats it', async () => {
+  const { a, b, api, property, drawing, tile } = site;
+  const earlier = await api.addDrawing(property, { name: 'Deleted before' });
+  await a.plot(drawing, tile, { count: 4 });
+  await a.sync();
+  await a.plot(earlier, tile);
+  await a.sync();
+  const restore = backUp();
+  await a.save('drawing', { id: earlier.id, deleted: true });
+  await a.save('property', { id: property.id, deleted: true });
+  for (const device of [a, b]) await device.sync();
+  restore();
+
+  await a.sync();
+  const { deleted } = await api.call('GET', '/deleted');
+  expect(deleted.slice(0, 2)).toMatchObject([
+    { id: property.id, plotCount: 1 },
+    { id: earlier.id, plotCount: 1 },
+  ]);
+  await a.restore(property);
+  for (const device of [b, a]) {
+    await device.sync();
+    expect([device.totals(property), device.reasons()]).toMatchObject([[{ quantity: 4 }], []]);
+  }
+});
+
+test('what was restored or edited since the backup is so again, beside newer edits', async () => {
+  const { a, b, api, property, drawing, tile } = site;
+  const plot = await a.plot(drawing, tile);
+  await a.sync();
+  await a.save('property', { id: property.id, deleted: true });
+  await a.sync();
+  const restore = backUp();
+  await b.restore(property);
+  await b.sync();
+  await b.save('plot', { id: plot.id, count: 5 });
+  await b.plot(drawing, tile);
+  await b.save('repairType', { id: tile.id, name: 'Tile' });
+  await b.sync();
+  restore();
+
+  await api.save('repairType', { id: tile.id, colour: '#123456' });
+  for (const device of [b, a]) {
+    await device.sync();
+    expect([device.totals(property), device.reasons()]).toMatchObject([[{ quantity: 6 }], []]);
+    const type = device.replica.latest('repairType', tile.id);
+    expect(type).toMatchObject({ name: 'Tile', colour: '#123456' });
+  }
+  const authors = (await site.plotsOnServer()).map(({ createdBy }) => createdBy);
+  expect(new Set(authors).size).toBe(2);
 });

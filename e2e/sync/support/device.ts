@@ -8,6 +8,7 @@ import { httpTransport } from '@/services/sync/transport';
 import { memoryStore } from './memoryStore';
 
 export const MINUTE = 60_000;
+export const DAY = 24 * 60 * MINUTE;
 
 export const loseReply = async (send) => {
   await send();

@@ -1,4 +1,6 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { newDatabaseUrl } from '../../../server/test/support/database';
 import { addMember } from '../../support/accounts';
 import { connect } from '../../support/api';
 import { startServer } from '../../support/server';
@@ -13,12 +15,21 @@ export function useSite() {
       await device.sync();
       return device;
     },
+    /** Makes 20 other properties the last to be worked on. */
+    async workElsewhere() {
+      site.others ??= Array.from({ length: 20 }, () => ({ id: crypto.randomUUID() }));
+      await sleep(10);
+      await site.api.push(
+        'property',
+        site.others.map((other) => ({ ...other, name: `Job ${Date.now()}` })),
+      );
+    },
     plotsOnServer: async (drawing = site.drawing) =>
       (await site.api.rows('plot')).filter(({ drawingId }) => drawingId === drawing.id),
     idsOnServer: async (drawing) => idsOf(await site.plotsOnServer(drawing)),
   };
   beforeAll(async () => {
-    site.server = await startServer();
+    site.server = await startServer({ DATABASE_URL: await newDatabaseUrl() });
     site.api = await connect(site.server.url);
     const colleague = await addMember(site.server, site.api, {
       email: 'b@example.com',

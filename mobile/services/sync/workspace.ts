@@ -11,6 +11,7 @@ import { STORAGE_KEYS } from '../storage/keys';
 import { dropCompanyRows, emptyFolder, openMemberStorage } from '../storage/memberStorage';
 import { askToPersist } from '../storage/persistence';
 import { scoped } from '../storage/scoped';
+import { keptDrafts } from '../store/keptDrafts';
 import { ImageCache } from './ImageCache';
 import { findOrphanedDrafts, type KeptDraft } from './orphanedDrafts';
 import { Replica } from './replica/Replica';
@@ -45,7 +46,8 @@ export async function openWorkspace(
     await schedule.now().catch(() => undefined);
   });
   const orphanedDrafts = createObservable<readonly KeptDraft[]>([]);
-  const listDrafts = () => void findOrphanedDrafts(replica, orphanedDrafts).catch(reportStorage);
+  const listDrafts = () =>
+    keptDrafts().then((kept) => findOrphanedDrafts(replica, kept, orphanedDrafts), reportStorage);
   let keptImages: string | undefined;
   async function tidyImages() {
     const imageRefs = replica.imageRefs();
@@ -66,7 +68,7 @@ export async function openWorkspace(
 
   const schedule = new SyncSchedule(
     async () => {
-      const result = await engine.sync().finally(listDrafts);
+      const result = await engine.sync().finally(() => void listDrafts());
       void uploadQueue.sendDue();
       void images.retryMissing();
       tidyImages().catch(reportStorage);
@@ -97,5 +99,15 @@ export async function openWorkspace(
     else if (disabled) await dropCompanyRows(storage);
   }
 
-  return { scope, store, replica, schedule, images, uploadQueue, orphanedDrafts, close };
+  return {
+    scope,
+    store,
+    replica,
+    schedule,
+    images,
+    uploadQueue,
+    orphanedDrafts,
+    listDrafts,
+    close,
+  };
 }

@@ -10,7 +10,7 @@ import { i18n } from '@/locales';
 import { describeProblem } from '@/services/describeError';
 import { discardKeptDraft } from '@/services/store/keptDrafts';
 import { currentReplica, currentWorkspace } from '@/services/sync/current';
-import { findOrphanedDrafts, type KeptDraft } from '@/services/sync/orphanedDrafts';
+import type { KeptDraft } from '@/services/sync/orphanedDrafts';
 import {
   deletedAround,
   offersChoice,
@@ -111,14 +111,14 @@ export function RefusedCard({ group }: { group: RefusalGroup }) {
 
 export function DraftCard({ drawingId, draft }: KeptDraft) {
   const { t } = useTranslation();
-  const { replica, orphanedDrafts } = currentWorkspace();
+  const { replica, listDrafts } = currentWorkspace();
   const name = replica.latest('repairType', draft.repairTypeId)?.name ?? '';
   const title = `${t('sync.unfinished')} · ${name}`;
   const place = placeOf(replica, 'plot', { drawingId });
   async function dismiss() {
     if (!(await confirmDismissal(title))) return;
     await discardKeptDraft(drawingId);
-    await findOrphanedDrafts(replica, orphanedDrafts);
+    await listDrafts();
   }
   return (
     <Entry

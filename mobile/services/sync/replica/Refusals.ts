@@ -64,7 +64,7 @@ export class Refusals {
       base: base && { ...base, ...earlier?.base },
     } as Change;
     const refusal = { change: joined, reason, row };
-    this.set(payload.id, reason, isWorthListing(refusal) ? refusal : undefined);
+    if (isWorthListing(refusal)) this.set(payload.id, reason, refusal);
   }
 
   addMerged(answer: Answer): void {
