@@ -110,6 +110,11 @@ test('a property made offline is ready at once, and stays so as it is sent', asy
   );
   await b.sync();
   expect([[...states], b.totals(property)]).toMatchObject([[true], [{ quantity: 1 }]]);
+
+  b.close(property);
+  await site.workElsewhere();
+  await b.sync();
+  expect(holds(b, property)).toBe(true);
 });
 
 test('the open property comes first, and large downloads ahead of need wait a moment', async () => {

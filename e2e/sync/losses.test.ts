@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { changedFields } from '@/services/changedFields';
 import { findOrphanedDrafts } from '@/services/sync/orphanedDrafts';
 import { plotsToPutBack, takeOtherValue, totalsBeforeAndAfter } from '@/services/sync/refusals';
 import { createObservable } from '@/services/observable';
@@ -123,6 +124,16 @@ test.each([
     expect(await site.plotsOnServer()).toMatchObject([{ note: 'Edited' }]);
   },
 );
+
+test("a colleague's notes that arrive while the form is open are not replaced unannounced", async () => {
+  const { a, b, property } = site;
+  const opened = b.replica.property(property.id);
+  await a.save('property', { id: property.id, notes: 'Key at the gate' });
+  await syncInTurn(a, b);
+  await b.save('property', { id: property.id, ...changedFields(opened, { notes: 'No parking' }) });
+  await b.sync();
+  expect(listed(b)).toEqual([['replaced', { id: property.id, notes: 'Key at the gate' }]]);
+});
 
 test('an older scale never replaces a newer one, and its author is told', async () => {
   const { a, b, property, drawing, types } = site;

@@ -150,10 +150,15 @@ function simulation(random, devices) {
   }
 
   async function settle() {
-    for (const device of [...devices, ...devices]) {
-      Object.assign(device, { online: true, network: {} });
-      await device.sync();
-      readLists();
+    let pushes = 0;
+    const network = { push: (send) => send().finally(() => pushes++) };
+    for (let pass = 0, before = -1; pass < 5 && pushes > before; pass++) {
+      before = pushes;
+      for (const device of devices) {
+        Object.assign(device, { online: true, network });
+        await device.sync();
+        readLists();
+      }
     }
   }
 

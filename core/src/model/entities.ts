@@ -61,7 +61,7 @@ const TRAITS: { [E in Entity]: Traits<keyof Row<E>> } = {
   settlementItem: {
     parent: { entity: 'property', field: 'propertyId' },
     heldByProperty: true,
-    quiet: ['sortOrder', 'source'],
+    quiet: ['sortOrder', 'source', 'factorPer'],
   },
   assignmentFeedback: { quiet: ['repairTypeId', 'hits'], everySaveCounts: true },
 };

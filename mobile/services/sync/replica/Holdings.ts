@@ -43,11 +43,13 @@ export class Holdings {
     return () => count(-1);
   }
 
-  markOpened(propertyId: string): void {
+  /** Returns false if it has been marked within a day. */
+  markOpened(propertyId: string): boolean {
     const { writer, now } = this.parts;
-    if (now() - (this.openedAt.get(propertyId) ?? 0) < DAY) return;
+    if (now() - (this.openedAt.get(propertyId) ?? 0) < DAY) return false;
     this.openedAt.set(propertyId, now());
     writer.set(KEYS.opened + propertyId, now());
+    return true;
   }
 
   /** Returns the properties that the changes touch. */

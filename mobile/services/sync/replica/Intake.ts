@@ -56,23 +56,26 @@ export class Intake {
 
   takeAnswers(answers: readonly Answer[]): void {
     const { rows, outbox, overlay, refusals } = this.parts;
+    const answered = answers.flatMap(({ change: { entity }, row }) =>
+      row ? { entity, payload: row } : [],
+    );
+    // First, while the outbox still tells where a new drawing lies.
     const byLog = new Map<RowLog, Stored[]>();
-    for (const answer of answers) {
-      const { change, row } = answer;
-      const reason = reasonOf(answer);
-      if (!reason) refusals.addMerged(answer);
-      else if (outbox.has(change)) this.refuse(answer, reason);
-      const scope = row && overlay.scopeOf(change.entity, row);
-      outbox.remove(change);
-      if (!scope) continue;
-      refusals.dropMoot(row);
-      const [log, stored] = [rows.logOf(scope), { entity: change.entity, payload: row }];
-      if (scope === COMPANY) log.append([stored], rows.company.position.epoch, NO_STRETCH);
-      else if (!byLog.get(log)?.push(stored)) byLog.set(log, [stored]);
+    for (const row of answered) {
+      const scope = overlay.scopeOf(row.entity, row.payload);
+      const log = scope && rows.logOf(scope);
+      if (log && !byLog.get(log)?.push(row)) byLog.set(log, [row]);
     }
     for (const [log, own] of byLog) log.append(own, rows.company.position.epoch, NO_STRETCH);
-    overlay.refresh(answers.map(({ change }) => change));
-    overlay.refresh(answers.flatMap(({ change, row }) => (row ? { ...change, payload: row } : [])));
+
+    for (const answer of answers) {
+      const reason = reasonOf(answer);
+      if (!reason) refusals.addMerged(answer);
+      else if (outbox.has(answer.change)) this.refuse(answer, reason);
+      if (answer.row) refusals.dropMoot(answer.row);
+      outbox.remove(answer.change);
+    }
+    overlay.refresh([...answers.map(({ change }) => change), ...answered]);
   }
 
   /** Returns false if the page brought nothing. */

@@ -18,6 +18,8 @@ import type { ServerRows } from './ServerRows';
 import type { Stored } from './types';
 import { View } from './View';
 
+type Named = { entity: string; payload: { id: string } };
+
 const madeAt = ({ payload }: Stored) => (payload as Row).createdAt ?? payload.updatedAt;
 
 /** So that plots have the same order at every load. */
@@ -70,9 +72,9 @@ export class Overlay {
     return ENTITY_TABLE[entity].heldByProperty ? this.propertyOf(entity, row) : COMPANY;
   }
 
-  refresh(rows: readonly { entity: string; payload: { id: string } }[]): void {
+  refresh(rows: readonly Named[]): void {
     const typesBefore = this.view.list('repairType');
-    for (const { entity, payload } of rows) if (isEntity(entity)) this.show(entity, payload.id);
+    this.showAll(rows);
     if (this.view.list('repairType') === typesBefore) return;
     for (const id of this.outbox.rowIds('plot')) this.show('plot', id);
   }
@@ -83,13 +85,17 @@ export class Overlay {
   }
 
   load(log: RowLog): Promise<void> {
-    return log.load(() => this.refresh(log.all().sort(oldestFirst)));
+    return log.load(() => this.showAll(log.all().sort(oldestFirst)));
   }
 
   unload(log: RowLog): void {
     const rows = log.all();
     log.unload();
-    this.refresh(rows);
+    this.showAll(rows);
+  }
+
+  private showAll(rows: readonly Named[]): void {
+    for (const { entity, payload } of rows) if (isEntity(entity)) this.show(entity, payload.id);
   }
 
   private show(entity: Entity, id: string): void {

@@ -143,8 +143,8 @@ export class Replica {
   /** Keeps a property on the device, and in memory until it is released. */
   open(propertyId: string): { loaded: Promise<void>; release: () => void } {
     const release = this.holdings.use(propertyId);
+    if (this.holdings.markOpened(propertyId)) void this.flush();
     if (this.isReady(propertyId)) return { loaded: Promise.resolve(), release };
-    this.holdings.markOpened(propertyId);
     this.holdings.unloadUnused();
     return { loaded: this.holdings.load(propertyId).then(this.publish), release };
   }

@@ -11,11 +11,12 @@ import {
   type Row,
 } from '@repair-record/core';
 import * as v from 'valibot';
+import { SEEN } from '../../changedFields';
 
 /** What a draft changes in the row as this device knows it. Undefined if nothing. */
 export function changeFor(
   entity: Entity,
-  draft: Fields & { id: string },
+  draft: Fields & { id: string; [SEEN]?: Fields },
   latest: Row | undefined,
   now: number,
 ): Pick<Change, 'payload' | 'base'> | undefined {
@@ -41,5 +42,5 @@ export function changeFor(
   const relied = content.filter(
     (field) => isDeleted(row) || field === 'deleted' || sent.includes(field),
   );
-  return { payload, base: pickFields(latest, relied) };
+  return { payload, base: pickFields({ ...latest, ...draft[SEEN] }, relied) };
 }
