@@ -121,24 +121,29 @@ test('a settlement shows no amount until everything is downloaded', async ({
   const property = await api.addProperty();
   const type = (await api.typesByName())['Wide crack'];
   await api.addPlots(await api.addDrawing(property), [{ type, at: LINE }]);
-  await api.save('settlementItem', {
-    propertyId: property.id,
-    item: 'Sealing',
-    unitPrice: '10',
-    repairTypeId: type.id,
-  });
-  // The first page arrives, and says that there is more.
-  await page.route('**/api/sync/pull*', async (route) => {
-    if (new URL(route.request().url()).searchParams.get('since')) return route.abort();
+  // The property's first page arrives and says that there is more, which does not come.
+  let cutOff;
+  const stall = new Promise((resolve) => (cutOff = resolve));
+  await page.route(`**/api/sync/pull?scope=${property.id}*`, async (route) => {
+    if (new URL(route.request().url()).searchParams.get('since'))
+      return stall.then(() => route.abort());
     await route.fulfill({ json: { ...(await (await route.fetch()).json()), more: true } });
   });
   await signIn(page, server);
   await button(page, /Test Block A/).tap();
   await button(page, /^Settlement/).tap();
+  await button(page, 'Add item').tap();
+  await field(page, 'Item').fill('Sealing');
+  await field(page, 'Unit price').fill('10');
+  await chooseOption(page, button(page, 'Repair type: None'), 'Wide crack');
+  await button(page, 'Save').tap();
 
   await expectFigures(itemRow(page, 'Sealing'), { actual: 'Loading…', amount: 'Loading…' });
   await expect(page.getByText('Totals are still loading.').last()).toBeVisible();
   await expect(page.getByTestId('total-amount')).toHaveCount(0);
+  cutOff();
+  await expect(page.getByText(/^Not on this device/).last()).toBeVisible();
+  await expectFigures(itemRow(page, 'Sealing'), { actual: '—', amount: '—' });
   await page.unrouteAll();
   await page.reload();
   await expect(page.getByTestId('total-amount')).toHaveText('50');

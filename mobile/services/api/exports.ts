@@ -36,10 +36,6 @@ export async function runExportJob(
       if (signal.aborted || !briefOutage) throw error;
     }
   }
-  if (!job.fileRef)
-    throw new ExportError(
-      job.error ?? 'export-failed',
-      (job as { drawingName?: string }).drawingName,
-    );
+  if (!job.fileRef) throw new ExportError(job.error ?? 'export-failed', job.drawingName);
   return job.fileRef;
 }

@@ -20,6 +20,7 @@ import {
   scaleFlags,
   SWATCH_COLUMN_WIDTH,
   typeCell,
+  unscaledCell,
   type Report,
 } from './report';
 import { SETTLEMENT_WORDS } from './settlementWords';
@@ -44,7 +45,7 @@ const FIELDS = Object.keys(WIDTHS) as Field[];
 
 const wordsOf = (report: Report) => ({
   ...report.words,
-  ...SETTLEMENT_WORDS[report.words.unit.sheet === '枚' ? 'ja' : 'en'],
+  ...SETTLEMENT_WORDS[report.language],
 });
 type Words = ReturnType<typeof wordsOf>;
 
@@ -59,8 +60,6 @@ const figureCell = (shown: string | null, exact = shown) =>
 
 const changeCell = (shown: string | null, exact = shown) =>
   shown === null ? dashCell() : signedCell(shown, exact ?? shown);
-
-const unscaledCell = (words: Words) => flagCell([words.unscaled], { align: 'center' });
 
 const flagsOf = (flags: SettlementFlags, words: Words): string[] => [
   ...scaleFlags(flags.unscaledDrawingIds, words),
