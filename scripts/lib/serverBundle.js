@@ -25,7 +25,7 @@ const UNBUNDLED = [
  */
 export default async function bundleServer() {
   // Not installed yet when this file is first loaded.
-  const { buildSync } = await import('esbuild');
+  const { buildSync, stop } = await import('esbuild');
   const sources = ['package-lock.json', 'core/src', 'server/src'];
   unlessCurrent('server/dist/stamp', { sources, settings: [PROGRAMS, UNBUNDLED] }, () => {
     buildSync({
@@ -42,4 +42,6 @@ export default async function bundleServer() {
       },
     });
   });
+  // Or its process would wait beside the server for good.
+  await stop();
 }
