@@ -78,6 +78,13 @@ test('the palette neither retypes a selected plot nor drops a line that cannot b
   expect(getState()).toMatchObject({ typeId: 'Fine crack', draft: { points: [{ x: 0.3 }] } });
 });
 
+test('a patch smaller than a fingertip keeps its fourth corner', () => {
+  const { play, plots } = openCanvas();
+  play(chooseType('Hollow render'), tap(100, 100), tap(110, 99), tap(110, 108), tap(100, 106));
+  play(tap(99, 101));
+  expect(pixels(plots()[0])).toHaveLength(4);
+});
+
 test('two corners make a rectangle, which one Undo removes whole', () => {
   const { play, getState, plots } = openCanvas();
   play(chooseType('Hollow render'), tap(100, 100), tap(130, 120), finishRectangle());

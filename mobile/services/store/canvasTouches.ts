@@ -37,7 +37,9 @@ export const chosenType = ({ typeId }: Pick<CanvasState, 'typeId'>, types: reado
 /** It shrinks with the shortest edge, so that a narrow strip keeps its last corner. */
 function closingReach(corners: ScreenPoint[]): number {
   const shortest = Math.min(...corners.slice(1).map((to, i) => distance(corners[i], to)));
-  return Math.max(SAME_SPOT, Math.min(CLOSING_REACH.most, shortest * CLOSING_REACH.shareOfEdge));
+  const reach = Math.min(CLOSING_REACH.most, shortest * CLOSING_REACH.shareOfEdge);
+  // A fourth corner taken for the first would halve a tiny patch; the other mistake costs nothing.
+  return corners.length === 3 ? reach : Math.max(SAME_SPOT, reach);
 }
 
 const extendDraft =
