@@ -1,4 +1,10 @@
-import { geometryProblem, plotQuantity, type Drawing, type RepairType } from '@repair-record/core';
+import {
+  geometryProblem,
+  MIN_VERTICES,
+  plotQuantity,
+  type Drawing,
+  type RepairType,
+} from '@repair-record/core';
 import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
@@ -44,6 +50,7 @@ const Tools = memo(function Tools({
     if (!draft) return t(tracing ? 'canvas.traceHint' : `canvas.${type.shape}Hint`);
     if (crosses) return describeProblem('edges-cross');
     const count = draft.points.length;
+    if (count < MIN_VERTICES[draft.shape]) return t('canvas.vertices', { count });
     const quantity = plotQuantity(type, drawing, { points: draft.points, count: 1 });
     if (quantity === null) return `${t('canvas.vertices', { count })} · ${t('totals.unscaled')}`;
     return t('canvas.soFar', { count, quantity: quantityText(quantity, type.unit) });
