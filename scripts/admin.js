@@ -3,5 +3,5 @@ import bundleServer from './lib/serverBundle.js';
 import { installPackages } from './lib/setup.js';
 
 installPackages();
-await bundleServer();
+bundleServer();
 handOver('server/dist/admin.js', ...process.argv.slice(2));

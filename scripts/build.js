@@ -3,4 +3,4 @@ import { buildWebApp, installPackages } from './lib/setup.js';
 
 installPackages();
 buildWebApp();
-await bundleServer();
+bundleServer();

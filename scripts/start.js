@@ -4,5 +4,5 @@ import { buildWebApp, installPackages } from './lib/setup.js';
 
 installPackages();
 if (!process.argv.includes('--api-only')) buildWebApp();
-await bundleServer();
+bundleServer();
 handOver(process.argv.includes('--demo') ? 'server/dist/demo.js' : 'server/dist/main.js');

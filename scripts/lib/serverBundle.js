@@ -1,5 +1,4 @@
-import { join } from 'node:path';
-import { ROOT } from './run.js';
+import { run } from './run.js';
 import { unlessCurrent } from './stamp.js';
 
 const PROGRAMS = {
@@ -23,25 +22,16 @@ const UNBUNDLED = [
  * Writes each of the server's programs to `server/dist` as one script. Loading the modules one by
  * one takes a worker three times as long, and twice the memory.
  */
-export default async function bundleServer() {
-  // Not installed yet when this file is first loaded.
-  const { buildSync, stop } = await import('esbuild');
+export default function bundleServer() {
+  const options = [
+    ...Object.entries(PROGRAMS).map(([name, file]) => `${name}=./${file}`),
+    ...UNBUNDLED.map((name) => `--external:${name}`),
+    ...['--bundle', '--platform=node', '--format=esm', '--outdir=../dist', '--log-level=warning'],
+    // Bundled CommonJS packages ask for Node's own modules.
+    "--banner:js=const require = process.getBuiltinModule('module').createRequire(import.meta.url);",
+  ];
   const sources = ['package-lock.json', 'core/src', 'server/src'];
-  unlessCurrent('server/dist/stamp', { sources, settings: [PROGRAMS, UNBUNDLED] }, () => {
-    buildSync({
-      absWorkingDir: join(ROOT, 'server/src'),
-      entryPoints: Object.entries(PROGRAMS).map(([out, file]) => ({ in: `./${file}`, out })),
-      outdir: '../dist',
-      bundle: true,
-      platform: 'node',
-      format: 'esm',
-      external: UNBUNDLED,
-      // Bundled CommonJS packages ask for Node's own modules.
-      banner: {
-        js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);",
-      },
-    });
-  });
-  // Or its process would wait beside the server for good.
-  await stop();
+  unlessCurrent('server/dist/stamp', { sources, settings: options }, () =>
+    run('esbuild', options, { cwd: 'server/src' }),
+  );
 }
