@@ -29,6 +29,7 @@ export function OneLine({ text, role, ...look }: Props) {
 const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
+    alignItems: 'baseline',
     justifyContent: 'flex-end',
     alignSelf: 'center',
     maxWidth: '100%',
