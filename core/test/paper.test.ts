@@ -124,6 +124,13 @@ test('a sparse drawing stays one page, numbered in reading order', () => {
   expect(checkedPlan([])).toHaveLength(1);
 });
 
+test('details take a larger scale than they need, where that costs no page', () => {
+  const wall = SURVEY.filter(({ points: [{ x, y }] }) => x > 0.37 && x < 0.6 && y < 0.3);
+  const pages = checkedPlan(wall.slice(0, 45));
+  expect(pages).toHaveLength(1);
+  expect(pages[0].views[0].ratio).toBeLessThanOrEqual(75);
+});
+
 test("leaves out deleted plots, and other drawings'", () => {
   const plots = [{}, { deleted: true }, { drawingId: 'other' }].map((more) =>
     plotOf(POINT, [[9, 9]], more),

@@ -6,7 +6,7 @@ import sharp from 'sharp';
 import { afterAll, describe, expect, test } from 'vitest';
 import { ELEVATION } from '../src/demo/elevation';
 import { surveyWall } from '../src/demo/survey';
-import { pageCountOf, paperWords, planSheet, printSheet } from '../src/print';
+import { pageCountOf, paperWords, planSheet, printSheets } from '../src/print';
 import { tagsAddedUp } from '../src/print/legend';
 import { Paper, PX_PER_MM } from '../src/print/Paper';
 import { scaleBar } from '../src/print/scaleBar';
@@ -46,8 +46,7 @@ async function print(plan, { background = '#FFFFFF', channels = 3 } = {}) {
   const { widthPx: width, heightPx: height } = plan.drawing;
   const imagePath = join(folder, `${width}-${channels}-${background.slice(1)}.png`);
   await sharp({ create: { width, height, channels, background } }).toFile(imagePath);
-  const pages = [];
-  for await (const { picture } of printSheet(plan, imagePath)) pages.push(await picture);
+  const [pages] = await printSheets([{ plan, imagePath }], () => {});
   return pages;
 }
 
@@ -213,6 +212,7 @@ describe('text on paper', () => {
       'Anchor pinning',
       'with epoxy',
     ]);
+    expect(wrap('注入工法（幅）', '注入工法（')).toEqual(['注入工法', '（幅）']);
     expect(wrap('ひび割れ1.0mm以上', 'ひび割れ1.0')).toEqual(['ひび割れ', '1.0mm以上']);
   });
 });

@@ -34,23 +34,26 @@ function moved(view: PaperView, left: number, top: number): PaperView {
 /** Shares that fill a page exactly can overshoot it in floating point. */
 const SLACK = 1e-6;
 
-/** Letters the details, and sets them on pages as words are set in lines. */
+/** Where frames go when they are set on pages as words are set in lines. Pages count from 1. */
+export function arrange(frames: readonly Viewport[], room: Viewport) {
+  let [page, left, top, nextTop] = [1, 0, 0, 0];
+  return frames.map(({ width, height }) => {
+    if (left + width > room.width + SLACK) [left, top] = [0, nextTop];
+    if (top + CAPTION_MM + height > room.height + SLACK)
+      [page, left, top, nextTop] = [page + 1, 0, 0, 0];
+    const place = { page, left, top: top + CAPTION_MM };
+    left += width + GUTTER_MM;
+    nextTop = Math.max(nextTop, place.top + height + GUTTER_MM);
+    return place;
+  });
+}
+
+/** Letters the details, and puts them on pages. */
 export function fillPages(details: readonly PaperView[], room: Viewport): PaperPage[] {
   const pages: PaperView[][] = [];
-  let [left, top, nextTop] = [Infinity, Infinity, Infinity];
-  details.forEach((detail, index) => {
-    const height = CAPTION_MM + detail.frame.height;
-    if (left + detail.frame.width > room.width + SLACK) [left, top] = [0, nextTop];
-    if (top + height > room.height + SLACK) {
-      pages.push([]);
-      [left, top, nextTop] = [0, 0, 0];
-    }
-    pages[pages.length - 1].push({
-      ...moved(detail, left, top + CAPTION_MM),
-      letter: letterAt(index),
-    });
-    left += detail.frame.width + GUTTER_MM;
-    nextTop = Math.max(nextTop, top + height + GUTTER_MM);
+  const frames = details.map(({ frame }) => frame);
+  arrange(frames, room).forEach(({ page, left, top }, index) => {
+    (pages[page - 1] ??= []).push({ ...moved(details[index], left, top), letter: letterAt(index) });
   });
   return pages.map(pageOf);
 }

@@ -11,7 +11,7 @@ import {
   wholePlacement,
 } from './frames';
 import { knotsAmong } from './knots';
-import { fillPages, pageOf, type PaperPage } from './pages';
+import { arrange, fillPages, pageOf, type PaperPage } from './pages';
 import { partition } from './partition';
 import { roomyScale, roundScales, scaleBetween, type Scale } from './scales';
 import { boundsAround, type Spot } from './spots';
@@ -22,6 +22,9 @@ const FEW = 60;
 const LONGEST_LEADER_MM = 25;
 const LEAST_ENLARGEMENT = 1.4;
 const KNOT_ENLARGEMENT = 2;
+const MOST_SPARE_ENLARGEMENT = 3;
+/** Larger pixels blur the drawing, which is worth it only to part a crowd. */
+const SHARP_MM_PER_PIXEL = 0.7;
 /** Plots that take more of a detail than this leave nowhere to cut. */
 const LARGEST_SHARE = 0.6;
 
@@ -64,6 +67,8 @@ export function planDetails(
   const mostTags = Math.max(1, (room.width * room.height) / ROOM_PER_TAG);
   const largestScaleFor = ({ left, top, right, bottom }: Spot) =>
     LARGEST_SHARE * Math.min(span.width / (right - left), span.height / (bottom - top));
+  const largestScaleForAll = (spots: readonly Spot[]) =>
+    spots.reduce((limit, spot) => Math.min(limit, largestScaleFor(spot)), Infinity);
 
   function tagOnWhole(spots: readonly Spot[]): boolean {
     if (spots.length > mostTags) return false;
@@ -103,11 +108,31 @@ export function planDetails(
     });
     for (const knot of knots) {
       const least = Math.max(roomyScale(knot, scales) ?? 0, mmPerPixel * KNOT_ENLARGEMENT);
-      const most = knot.reduce((limit, spot) => Math.min(limit, largestScaleFor(spot)), Infinity);
-      const larger = scaleBetween(scales, least, most);
+      const larger = scaleBetween(scales, least, largestScaleForAll(knot));
       for (const piece of partition(knot, larger.mmPerPixel, span))
         tagInDetail(piece, piece, larger);
     }
+  }
+
+  function pageCountAt(spots: readonly Spot[], { mmPerPixel }: Scale): number {
+    const frames = partition(spots, mmPerPixel, span).map((piece) =>
+      frameFor(boundsAround(piece), piece.length, mmPerPixel, room),
+    );
+    return arrange(frames, room)[frames.length - 1].page;
+  }
+
+  /** A larger scale, where that takes no more paper. */
+  function fillingPages(spots: readonly Spot[], needed: Scale): Scale {
+    const most = Math.min(
+      needed.mmPerPixel * MOST_SPARE_ENLARGEMENT,
+      SHARP_MM_PER_PIXEL,
+      largestScaleForAll(spots),
+    );
+    const pageCount = pageCountAt(spots, needed);
+    const larger = scales.filter(
+      ({ mmPerPixel }) => mmPerPixel > needed.mmPerPixel && mmPerPixel <= most,
+    );
+    return larger.reverse().find((scale) => pageCountAt(spots, scale) <= pageCount) ?? needed;
   }
 
   /** Plots too large for the scale that the rest need are dealt with first, by the same rule. */
@@ -117,8 +142,9 @@ export function planDetails(
     const least = Math.max(roomyScale(spots, scales) ?? 0, fitted * LEAST_ENLARGEMENT);
     const scale = scaleBetween(scales, least, limits[Math.floor(limits.length / 2)]);
     const [small, large] = split(spots, (spot) => largestScaleFor(spot) >= scale.mmPerPixel);
-    if (small.length > 0) tagAll(large);
-    tagInDetails(small.length > 0 ? small : large, scale);
+    if (small.length === 0) return tagInDetails(large, scale);
+    tagAll(large);
+    tagInDetails(small, fillingPages(small, scale));
   }
 
   tagAll(tagger.spots);

@@ -7,11 +7,11 @@ import {
   type Language,
   type Plot,
 } from '@repair-record/core';
-import { pageCountOf, planSheet, renderSwatch, type SheetPlan } from '../print';
+import { pageCountOf, planSheet, printSheets, renderSwatch, type SheetPlan } from '../print';
 import type { PropertySnapshot } from '../sync/snapshot';
+import { collectGarbage } from '../workers/collectGarbage';
 import type { ReportProgress } from '../workers/protocol';
 import { exitOutOfMemory } from '../workers/serveTask';
-import { printDrawings } from './printDrawings';
 import { drawingSheet } from './sheets/drawingSheet';
 import { plotListSheet } from './sheets/plotListSheet';
 import type { Report } from './sheets/report';
@@ -93,14 +93,15 @@ export async function makeWorkbook(
     if (pageCount > MOST_PAGES) exitOutOfMemory();
   }
 
+  let finished = 0;
+  // The last step is the file itself.
+  const pages = await printSheets(printed, () => reportProgress(++finished / (pageCount + 1)));
+  await collectGarbage();
   const tables = [
     ...(request.sheets.includes('totals') ? [totalsSheet(report)] : []),
     ...(request.sheets.includes('settlement') ? [settlementSheet(report)] : []),
     ...(listsPlots ? [plotListSheet(report, plans)] : []),
   ];
-  let finished = 0;
-  // The last step is the file itself.
-  const pages = await printDrawings(printed, () => reportProgress(++finished / (pageCount + 1)));
   const names = printed.map(({ plan }) => plan.drawing.name);
   const tabs = sheetNames(
     names,

@@ -1,9 +1,9 @@
 import { createCanvas, Path2D, type Canvas, type SKRSContext2D } from '@napi-rs/canvas';
 import { STROKE_STYLE, type Box, type Scene, type Viewport } from '@repair-record/core';
-import sharp from 'sharp';
 import { fontOf, printable, type TextStyle } from './text';
 
 export const PX_PER_MM = 8;
+const JPEG_QUALITY = 88;
 export const INK = '#1A1A1A';
 export const WHITE = '#FFFFFF';
 
@@ -28,7 +28,8 @@ export class Paper {
   readonly canvas: Canvas;
   private readonly context: SKRSContext2D;
 
-  constructor({ width, height }: Viewport) {
+  constructor(readonly size: Viewport) {
+    const { width, height } = size;
     this.canvas = createCanvas(Math.round(width * PX_PER_MM), Math.round(height * PX_PER_MM));
     this.context = this.canvas.getContext('2d');
   }
@@ -112,15 +113,8 @@ export class Paper {
     context.restore();
   }
 
-  /** Takes its pixels at once, so the next page can be painted while this one is encoded. */
   async toJpeg(): Promise<PrintedImage> {
-    const { width, height } = this.canvas;
-    const image = await sharp(this.canvas.data(), { raw: { width, height, channels: 4 } })
-      .removeAlpha()
-      // Full colour resolution, which Skia's encoder lacks, keeps thin coloured strokes clean.
-      .jpeg({ quality: 88, chromaSubsampling: '4:4:4', optimiseCoding: false })
-      .toBuffer();
-    return this.printed(image, 'image/jpeg');
+    return this.printed(await this.canvas.encode('jpeg', JPEG_QUALITY), 'image/jpeg');
   }
 
   toPng(): PrintedImage {

@@ -2,13 +2,13 @@ import { readFile } from 'node:fs/promises';
 import { loadImage, type Image } from '@napi-rs/canvas';
 import { wholePlacement, type PaperPage } from '@repair-record/core';
 import { paintKeyFrames } from './detailFrames';
-import { pageCountOf, type SheetPlan } from './layout';
+import type { SheetPlan } from './layout';
 import { COLUMN_WIDTH, paintLegend } from './legend';
-import { Paper, type PrintedImage } from './Paper';
+import type { Paper } from './Paper';
 import { paintScaleBar } from './scaleBar';
 import { POINT_MM, wrapText } from './text';
 import { paintTitle } from './title';
-import { metresPerMm, paintDetail, paintOverview } from './views';
+import { metresPerMm, numbersOf, paintDetail, paintOverview } from './views';
 
 // All in millimetres.
 const NOTE = { size: 7.1 * POINT_MM };
@@ -23,6 +23,9 @@ function notesOn(page: PaperPage, plan: SheetPlan): string[] {
   return [
     ...(legendPages.length > 0 ? [words.legendGoesOn(pages.length + 1)] : []),
     ...(isOverview && pages.length > 1 ? [words.framesNote] : []),
+    ...(isOverview && pages.length > 1 && page.tags.length > 0
+      ? [words.largeNote(numbersOf(page))]
+      : []),
     words.tagNote,
     ...(page.tags.some(({ label }) => label.taped) ? [words.tapedNote] : []),
     ...(!isOverview && page.views.some(({ neighbours }) => neighbours.length > 0)
@@ -42,6 +45,11 @@ function paintNotes(paper: Paper, notes: string[], top: number): number {
   }
   return baseline;
 }
+
+type PagePainter = (paper: Paper) => void;
+
+const lettersOf = ({ views }: PaperPage): string =>
+  [...new Set([views[0].letter, views[views.length - 1].letter])].join('–');
 
 const allTags = ({ words, pages }: SheetPlan) => ({
   heading: words.allTags,
@@ -77,32 +85,25 @@ function paintDetailPage(paper: Paper, plan: SheetPlan, page: PaperPage, image: 
   });
 }
 
-/** Paints a drawing's pages in turn. Each is given as soon as it has begun to be encoded. */
-export async function* printSheet(
-  plan: SheetPlan,
-  imagePath: string,
-): AsyncGenerator<{ picture: Promise<PrintedImage> }> {
+/** For each of a drawing's pages, what paints it on a paper of the plan's size. */
+export async function pagePainters(plan: SheetPlan, imagePath: string): Promise<PagePainter[]> {
   const { words, pages, legendPages } = plan;
   const image = await loadImage(await readFile(imagePath));
-  const paper = new Paper(plan.size);
-  const count = pageCountOf(plan);
-  let number = 0;
-  function print(kind: string, paint: () => void) {
+  const contents: { kind: string; paint: PagePainter }[] = [
+    { kind: words.overview, paint: (paper) => paintOverviewPage(paper, plan, image) },
+    ...pages.slice(1).map((page) => ({
+      kind: `${words.detail} ${lettersOf(page)}`,
+      paint: (paper: Paper) => paintDetailPage(paper, plan, page, image),
+    })),
+    ...legendPages.map((columns) => ({
+      kind: words.legend,
+      paint: (paper: Paper) =>
+        paper.from(plan.room, () => paintLegend(paper, columns, allTags(plan), words)),
+    })),
+  ];
+  return contents.map(({ kind, paint }, index, { length }) => (paper) => {
     paper.wipe();
-    paintTitle(paper, plan.title, count > 1 ? `${kind}    ${++number} / ${count}` : '');
-    paint();
-    return { picture: paper.toJpeg() };
-  }
-
-  yield print(words.overview, () => paintOverviewPage(paper, plan, image));
-  for (const page of pages.slice(1)) {
-    const letters = new Set([page.views[0].letter, page.views.at(-1)?.letter]);
-    const kind = `${words.detail} ${[...letters].join('–')}`;
-    yield print(kind, () => paintDetailPage(paper, plan, page, image));
-  }
-  for (const columns of legendPages) {
-    yield print(words.legend, () =>
-      paper.from(plan.room, () => paintLegend(paper, columns, allTags(plan), words)),
-    );
-  }
+    paintTitle(paper, plan.title, length > 1 ? `${kind}    ${index + 1} / ${length}` : '');
+    paint(paper);
+  });
 }

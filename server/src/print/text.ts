@@ -34,8 +34,8 @@ export function textWidth(text: string, { size, bold }: TextStyle): number {
   return (ruler.measureText(printable(text)).width * size) / RULER_PX;
 }
 
-/** A Western word stays whole where it can; Japanese breaks anywhere but before punctuation. */
-const UNBROKEN = /(?:[!-\u1fff]+|[^])[ 、。）」ー\p{Mark}]*/gu;
+/** A Western word stays whole where it can; Japanese breaks anywhere but beside punctuation. */
+const UNBROKEN = /[（「]*(?:[!-\u1fff]+|[^])[ 、。）」ー\p{Mark}]*/gu;
 
 export function wrapText(text: string, style: TextStyle, width: number): string[] {
   const fits = (line: string) => textWidth(line.trimEnd(), style) <= width;

@@ -28,6 +28,10 @@ const CAPTION = { size: 9 * POINT_MM };
 export const metresPerMm = ({ drawing }: SheetPlan, placement: Placement): number | null =>
   drawing.metresPerPixel && (drawing.metresPerPixel * drawing.widthPx) / placement.width;
 
+/** "#1–#48". */
+export const numbersOf = ({ tags }: Pick<PaperView, 'tags'>): string =>
+  [...new Set([tags[0], tags[tags.length - 1]])].map(({ label }) => label.number).join('–');
+
 function sceneFor(plan: SheetPlan, placement: Placement, frame: Box) {
   return {
     types: plan.entries.map(({ type }) => type),
@@ -79,8 +83,7 @@ export function paintDetail(paper: Paper, plan: SheetPlan, view: PaperView, imag
   const top = frame.top - (CAPTION_MM + BADGE_HEIGHT) / 2;
   const baseline = frame.top - 1.8;
   const badgeWidth = paintBadge(paper, view.letter ?? '', { left: frame.left, top });
-  const numbers = [...new Set([tags[0], tags[tags.length - 1]])].map(({ number }) => `#${number}`);
-  const caption = [...(ratio ? [`1:${ratio}`] : []), numbers.join('–')].join('    ');
+  const caption = [...(ratio ? [`1:${ratio}`] : []), numbersOf(view)].join('    ');
   paper.write(caption, frame.left + badgeWidth + 2, baseline, CAPTION);
   const bar = {
     right: frame.left + frame.width,

@@ -14,6 +14,7 @@ export interface PaperWords {
   readonly tagsOnPage: string;
   readonly drawingTotal: string;
   readonly framesNote: string;
+  largeNote(numbers: string): string;
   readonly tagNote: string;
   readonly tapedNote: string;
   readonly neighboursNote: string;
@@ -37,6 +38,7 @@ const en: PaperWords = {
   tagsOnPage: 'Tags on this page',
   drawingTotal: 'Drawing total',
   framesNote: 'Each frame is enlarged, with its tags, on the page that it names.',
+  largeNote: (numbers) => `Too large for a detail, and tagged on this page: ${numbers}.`,
   tagNote:
     'Each repair has one tag: its mark, quantity and #number. A counted repair with no × figure is 1.',
   tapedNote: 'Underlined: measured by tape.',
@@ -65,6 +67,7 @@ const ja: PaperWords = {
   tagsOnPage: 'この頁のタグの和',
   drawingTotal: '図面合計',
   framesNote: '枠内の補修は、記載のページの詳細図にタグを付けています。',
+  largeNote: (numbers) => `詳細図に収まらない補修（${numbers}）のタグは、この頁にあります。`,
   tagNote:
     'タグは補修1件に1つで、記号・数量・#番号を示します。箇所・枚で×の表記がないものは1です。',
   tapedNote: '下線：実測値',

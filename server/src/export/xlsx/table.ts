@@ -67,7 +67,8 @@ function rowHeight(cells: CellObject[], widths: number[], { rowPaddingPt }: Form
 function numberWidth({ value, format }: CellObject = {}): number {
   if (typeof value !== 'number') return 0;
   const decimals = /\.0+/.exec(format ?? '')?.[0].length ?? 0;
-  return Math.round(value).toLocaleString('en').length + decimals + 3;
+  const { length } = value.toFixed();
+  return length + Math.floor((length - 1) / 3) + decimals + 3;
 }
 
 function choosePaper(widths: number[], headColumns: number, { widthMm }: Form) {

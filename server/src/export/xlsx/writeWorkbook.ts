@@ -10,5 +10,5 @@ export async function writeWorkbook(sheets: PrintedSheet[]): Promise<Uint8Array>
   const { feature, files } = pictures(sheets);
   const options = { ...FONT, features: [feature, printSetup(sheets)] };
   const parts = unzipSync(await writeExcelFile(sheets, options).toBuffer());
-  return zipSync({ ...parts, ...files });
+  return zipSync({ ...parts, ...files }, { level: 1 });
 }
