@@ -178,6 +178,12 @@ test.each(Object.keys(LAYOUTS))('%s', (layout) => {
   }
 });
 
+test('a total outside the name column does not undo two-row items', () => {
+  const rows = [PUBLIC_HEADER, ...job.slice(0, 2).flatMap(twoRows), ['合計', '', '', '', '99']];
+  const read = parseBreakdown(rows.map((cells) => cells.join('\t')).join('\n'));
+  expect(read.rows.map((row) => row.item)).toEqual([job[0].name, job[1].name, '合計']);
+});
+
 test('a lump sum that happens to equal its neighbour is no subtotal', () => {
   const text = '名称,数量,単位,単価,金額\n足場,1,式,,100000\nシール,250,m,400,100000';
   expect(parseBreakdown(text).rows.map((row) => row.unitPrice)).toEqual(['100000', '400']);

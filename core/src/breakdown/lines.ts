@@ -51,7 +51,8 @@ export function lineOf(cells: Cells, sheet: Sheet): Line {
   if (isNote(words[0]) && !isItem) {
     return { ...line, ...NO_FIGURES, item: joined(words), spec: '', unit: '' };
   }
-  if (line.item === '' && isTotal(line.spec)) return { ...line, item: line.spec, spec: '' };
+  // A total's name may stand in any column.
+  if (line.item === '' && isTotal(words[0])) return { ...line, item: words[0], spec: '' };
   return { ...line, inDoubt: shifted || (sheet.unsure && hasFigure(line)) };
 }
 
