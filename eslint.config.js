@@ -29,7 +29,7 @@ export default defineConfig(
   { files: ['mobile/test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   forbid(
     ['core/src/**'],
-    [...APP, ...SERVER, 'node:*', 'react', 'react-*', 'expo*'],
+    [...APP, ...SERVER, 'node:*', 'react', 'react-*', 'expo', 'expo-*'],
     'core runs on both sides, so it imports neither.',
   ),
   forbid(['server/src/**'], APP, 'The server shares code with the app through core only.'),
