@@ -260,12 +260,19 @@ describe('on screen', () => {
     }
   });
 
-  test('a tag sits on a lone point, a long line or a large area, and beside anything smaller', () => {
+  test('a tag sits on a lone point, a large area or across a long line, and else stands aside', () => {
     const sits = (...plots) => open({ plots })().tags.map(({ leaderFrom }) => !leaderFrom);
-    const large = [plotOf(LINE, level(100, 100, 300)), plotOf(AREA, square(100, 200, 200))];
+    const large = [
+      plotOf(LINE, [
+        [500, 100],
+        [500, 400],
+      ]),
+      plotOf(AREA, square(100, 200, 200)),
+    ];
     expect(sits(...large, plotOf(POINT, [[600, 300]]))).toEqual([true, true, true]);
     const small = [plotOf(LINE, level(100, 100, 30)), plotOf(AREA, square(100, 200, 20))];
     expect(sits(...small)).toEqual([false, false]);
+    expect(sits(plotOf(LINE, level(100, 100, 300)))).toEqual([false]);
     expect(sits(plotOf(POINT, [[600, 300]]), plotOf(POINT, [[600, 300]]))).toEqual([false, false]);
   });
 

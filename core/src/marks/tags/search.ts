@@ -56,6 +56,11 @@ function liesInside({ plot }: Figure, box: Box, field: Field): boolean {
   );
 }
 
+/** Lettering that lay along a line would make two cracks of one. */
+const cutsLine = (box: Box, swatchWidth: number, field: Field): boolean =>
+  box.width > swatchWidth &&
+  !field.isClear({ ...box, left: box.left + swatchWidth, width: box.width - swatchWidth }, 0, PLOT);
+
 /** A point's tag takes the place of its dot. A line or area must be large enough to still show. */
 function seatOn(loose: LooseTag, roots: readonly ScreenPoint[], field: Field): Tag | null {
   const { figure, width } = loose;
@@ -68,6 +73,7 @@ function seatOn(loose: LooseTag, roots: readonly ScreenPoint[], field: Field): T
     const left = x - (isArea ? width : pen.swatchWidth) / 2;
     const box = { left, top: y - height / 2, width, height };
     if (!holdsBox(field.bounds, box) || (isArea && !liesInside(figure, box, field))) continue;
+    if (pen.shape === 'line' && cutsLine(box, pen.swatchWidth, field)) continue;
     if (field.isClear(box, field.gap, ANYTHING, figure)) return tagAt(loose, box, null);
   }
   return null;
