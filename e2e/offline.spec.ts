@@ -40,6 +40,29 @@ const writesFinished = (page) =>
       }),
   );
 
+/** As another tab that is offline would. */
+const queueChange = (page, entity, fields, base) =>
+  page.evaluate(
+    (change) =>
+      new Promise((done) => {
+        indexedDB.open('repair-record').onsuccess = ({ target }) => {
+          const store = target.result.transaction('values', 'readwrite').objectStore('values');
+          store.getAllKeys().onsuccess = ({ target: { result } }) => {
+            const format = result.find((key) => key.endsWith('/format'));
+            store.put(JSON.stringify(change), format.replace(/format$/, `outbox/${change.id}`));
+          };
+          store.transaction.oncomplete = () => done();
+        };
+      }),
+    {
+      id: 'queued',
+      order: 1,
+      entity,
+      base,
+      payload: { ...fields, updatedAt: new Date().toISOString() },
+    },
+  );
+
 /** Runs in the page. */
 function breakStorage(method) {
   const working = IDBObjectStore.prototype[method];
@@ -224,4 +247,110 @@ test('unreadable storage is shown, and opens whole on a retry', async ({
   await page.evaluate(() => window.mendStorage());
   await button(page, 'Retry').tap();
   await plotCount(api).toBe(1);
+});
+
+const openSettings = (page) => page.getByRole('tab', { name: 'Settings' }).tap();
+
+test('a deleted property is restored from Recently deleted', async ({
+  page,
+  server,
+  api,
+  drawing,
+}) => {
+  await api.addPlots(drawing, [{ type: (await api.typesByName())[TILE], at: [[5, 5]], count: 7 }]);
+  await signIn(page, server, { path: `/properties/${drawing.propertyId}` });
+  await expect(page.getByTestId('property-totals')).toContainText('7 sheets');
+  await button(page, 'Delete property').tap();
+  await button(sheet(page), 'Delete').tap();
+  await openSettings(page);
+  await button(page, 'Recently deleted').tap();
+  await expect(sheet(page).getByRole('listitem')).toContainText('Test Block AProperty · 1 plot');
+  await button(sheet(page), 'Restore').tap();
+  await expect(sheet(page)).toContainText('Nothing has been deleted recently.');
+  await page.goto(`${server.url}/properties/${drawing.propertyId}`);
+  await expect(page.getByTestId('property-totals')).toContainText('7 sheets');
+});
+
+test('an overruled scale shows both values, and can be chosen', async ({
+  page,
+  server,
+  api,
+  drawing,
+}) => {
+  await signIn(page, server, { path: '/settings' });
+  await expect(shown(page, 'Up to date')).toBeVisible();
+  await cutOff(page);
+  await queueChange(
+    page,
+    'drawing',
+    { id: drawing.id, metresPerPixel: 0.005 },
+    { metresPerPixel: 0.01 },
+  );
+  await api.save('drawing', { id: drawing.id, metresPerPixel: 0.02 });
+  await reconnect(page);
+  await button(page, 'Sync now').tap();
+  await expect(
+    shown(page, /Now: the drawing is 20.00 m wide\s+Yours: the drawing is 5.00 m wide/),
+  ).toBeVisible();
+  await button(page, 'Use mine').tap();
+  await expect.poll(() => api.rows('drawing')).toMatchObject([{ metresPerPixel: 0.005 }]);
+  await expect(shown(page, 'Changes to check')).toHaveCount(0);
+});
+
+test('a crack and an unfinished one on a deleted drawing are listed, and return with it', async ({
+  page,
+  server,
+  api,
+  drawing,
+}) => {
+  await api.addDrawing({ id: drawing.propertyId }, { name: 'North', metresPerPixel: 0.021 });
+  const canvas = await openCanvas(page, server, drawing);
+  await cutOff(page);
+  await canvas.chooseType('Fine crack');
+  await canvas.tap([100, 100], [400, 500]);
+  await button(page, 'Done').tap();
+  await canvas.tap([600, 200], [800, 300]);
+  await api.save('drawing', { id: drawing.id, deleted: true });
+  await writesFinished(page);
+  await reconnect(page);
+  await page.goto(server.url);
+  await button(page, '2 to check').tap();
+  await expect(shown(page, 'Unfinished plot · Fine crack')).toBeVisible();
+
+  await button(page, 'Put back').tap();
+  await page.getByRole('menuitem', { name: 'Test Block A / North' }).tap();
+  await expect(sheet(page)).toContainText(/Fine crack: (4\.9|5\.0)\d m → 10\.\d\d m/);
+  await button(sheet(page), 'Cancel').tap();
+  await button(page, 'Restore the drawing').first().tap();
+  await expect(shown(page, 'Changes to check')).toHaveCount(0);
+  expect(await api.rows('plot')).toMatchObject([{ drawingId: drawing.id }]);
+});
+
+test('a property that is not on the device shows no total until it is', async ({
+  page,
+  server,
+  api,
+  drawing,
+}) => {
+  await api.addPlots(drawing, [{ type: (await api.typesByName())[TILE], at: [[5, 5]], count: 7 }]);
+  await api.push(
+    'property',
+    Array.from({ length: 20 }, (_, index) => ({ name: `Work ${index}` })),
+  );
+  await signIn(page, server, { path: '/settings' });
+  await expect(shown(page, 'Up to date')).toBeVisible();
+  await cutOff(page);
+  await page.goto(`${server.url}/properties/${drawing.propertyId}`);
+  await expect(shown(page, /Not on this device/)).toBeVisible();
+  await expect(shown(page, /1 plot/)).toBeVisible();
+  await reconnect(page);
+  await expect(page.getByTestId('property-totals')).toContainText('7 sheets');
+});
+
+test('Settings does not say "Up to date" while the server hangs', async ({ page, server }) => {
+  await signIn(page, server, { path: '/settings' });
+  await expect(shown(page, 'Up to date')).toBeVisible();
+  await page.route('**/api/sync/**', () => {});
+  await expect(shown(page, 'Syncing…')).toBeVisible();
+  await expect(shown(page, 'Up to date')).toHaveCount(0);
 });

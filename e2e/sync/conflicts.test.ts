@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { groupRefusals, putBack } from '@/services/sync/refusals';
-import { idsOf, MINUTE } from './support/device';
+import { DAY, idsOf, MINUTE } from './support/device';
 import { useSite } from './support/site';
 
 const site = useSite();
@@ -97,6 +97,8 @@ test('a deleted property stays deleted, and its unsent plots can be put back', a
 
   b.close(property);
   expect(await b.sync()).toEqual({ refused: 2 });
+  b.skew = 31 * DAY;
+  await b.sync();
   await b.restart();
   expect(b.replica.property(property.id)).toBeUndefined();
   expect([...b.disk.values.values()].join()).not.toContain(sent.id);

@@ -7,23 +7,32 @@ import { useSite } from './support/site';
 
 const site = useSite();
 
-test('a store of format 1 opens offline, and its unsent changes reach the server', async () => {
-  const { api, server, property, drawing, tile } = site;
-  const [kept, edited] = await api.push('plot', [newPlot(drawing, tile), newPlot(drawing, tile)]);
-  const { changes, cursor, epoch } = await pullAll(api);
-  const added = newPlot(drawing, tile, { shape: 'point' });
-  const unsent = [added, { ...edited, count: 5 }].map((plot, order) => {
-    const payload = { ...plot, updatedAt: new Date().toISOString() };
-    return [`outbox/${order}`, { id: String(order), entity: 'plot', payload, order }];
-  });
+/** What the first release would hold now. The returned function upgrades it, with unsent changes. */
+async function storeOfFormat1() {
+  const { changes, cursor, epoch } = await pullAll(site.api);
   const position = { cursor, epoch, downloaded: true, rowCount: changes.length };
-  const values = [['format', 1], ['rows/0', changes], ['position', position], ...unsent];
-  const disk = memoryStore(
-    Object.fromEntries(values.map(([key, value]) => [key, JSON.stringify(value)])),
-  );
-  const [since] = await api.push('plot', [newPlot(drawing, tile)]);
+  return (unsent) => {
+    const outbox = unsent.map(([entity, fields], order) => {
+      const payload = { ...fields, updatedAt: new Date().toISOString() };
+      return [`outbox/${order}`, { id: String(order), entity, payload, order }];
+    });
+    const values = [['format', 1], ['rows/0', changes], ['position', position], ...outbox];
+    const texts = values.map(([key, value]) => [key, JSON.stringify(value)]);
+    const disk = memoryStore(Object.fromEntries(texts));
+    return openDevice(site.server.url, site.colleague.token, { disk });
+  };
+}
 
-  const device = await openDevice(server.url, api.token, { disk });
+test('a store of format 1 opens offline, and its unsent changes reach the server', async () => {
+  const { api, property, drawing, tile } = site;
+  const [kept, edited] = await api.push('plot', [newPlot(drawing, tile), newPlot(drawing, tile)]);
+  const upgrade = await storeOfFormat1();
+  const [since] = await api.push('plot', [newPlot(drawing, tile)]);
+  const added = newPlot(drawing, tile, { shape: 'point' });
+  const device = await upgrade([
+    ['plot', added],
+    ['plot', { ...edited, count: 5 }],
+  ]);
   expect([device.replica.downloaded, device.replica.isReady(property.id)]).toEqual([true, true]);
   expect(device.totals(property)).toMatchObject([{ quantity: 7 }]);
   await device.open(property);
@@ -31,11 +40,31 @@ test('a store of format 1 opens offline, and its unsent changes reach the server
   await device.restart();
   expect(device.totals(property)).toMatchObject([{ quantity: 8 }]);
   expect(await site.idsOnServer()).toEqual(idsOf([kept, edited, added, since]));
-  expect([disk.values.get('format'), disk.values.has('rows/0'), device.reasons()]).toEqual([
-    '2',
-    false,
-    [],
+  const { values } = device.disk;
+  expect([values.get('format'), values.has('rows/0'), device.reasons()]).toEqual(['2', false, []]);
+});
+
+test("the unsent changes of format 1 erase none of a colleague's work", async () => {
+  const { api, property, drawing, tile } = site;
+  const [busy, idle] = [await api.addDrawing(property), await api.addDrawing(property)];
+  const [counted, gone] = await api.push(
+    'plot',
+    [drawing, drawing, idle].map((sheet) => newPlot(sheet, tile)),
+  );
+  const upgrade = await storeOfFormat1();
+  await api.push('plot', [
+    { id: counted.id, count: 3 },
+    { id: gone.id, deleted: true },
+    newPlot(busy, tile),
   ]);
+  const device = await upgrade([
+    ...[counted, gone].map((plot) => ['plot', { ...plot, note: 'Hollow' }]),
+    ...[busy, idle].map(({ id }) => ['drawing', { id, deleted: true }]),
+  ]);
+  await device.sync();
+  expect(await site.plotsOnServer()).toMatchObject([{ count: 3, note: 'Hollow' }]);
+  expect(device.reasons()).toEqual(['edited-deleted', 'work-arrived']);
+  expect(idsOf(device.replica.drawingsOf(property.id))).toEqual(idsOf([drawing, busy]));
 });
 
 test('a store of format 2 opens whole', async () => {

@@ -1,6 +1,6 @@
 import { totalsByType } from '@repair-record/core';
 import { expect, test } from 'vitest';
-import { DAY, newPlot, openDevice } from './support/device';
+import { DAY, loseReply, newPlot, openDevice } from './support/device';
 import { useSite } from './support/site';
 
 const site = useSite();
@@ -96,6 +96,16 @@ test('it leaves the device with its images 90 days after it was opened, but neve
   await b.sync();
   expect([holds(b, property), b.replica.imageRefs().has(drawing.imageRef)]).toEqual([false, false]);
   expect(b.replica.plotCountOf(drawing.id)).toBe(4);
+});
+
+test('a drawing whose plots are known of but have not arrived leaves its property unready', async () => {
+  const { a, b, property, drawing, tile } = site;
+  await a.plot(drawing, tile);
+  await a.sync();
+  b.network.pull = (send, scope) => (scope === 'company' ? send() : loseReply(send));
+  await expect(b.sync()).rejects.toMatchObject({ code: 'offline' });
+  await b.restart();
+  expect([b.replica.isReady(property.id), b.replica.plotCountOf(drawing.id)]).toEqual([false, 1]);
 });
 
 test('a property made offline is ready at once, and stays so as it is sent', async () => {

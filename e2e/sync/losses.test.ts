@@ -147,6 +147,22 @@ test('an older scale never replaces a newer one, and its author is told', async 
   expect(listed(b)).toEqual([['overruled', { id: drawing.id, ...mine }]]);
 });
 
+test('a factor never lands on a unit that it was not given for', async () => {
+  const { a, b, property, types } = site;
+  const repairTypeId = types['Hollow render'].id;
+  const item = { propertyId: property.id, item: 'Pinning', unit: 'holes', repairTypeId };
+  const { id } = await a.save('settlementItem', item);
+  await syncInTurn(a, b);
+  await b.save('settlementItem', { id, factor: '25', factorPer: 'm2' });
+  await pause();
+  await a.save('settlementItem', { id, unit: 'kg' });
+  await syncInTurn(a, b);
+  expect(b.replica.settlementItemsOf(property.id)).toMatchObject([{ unit: 'kg', factor: null }]);
+  expect(listed(b)).toEqual([
+    ['overruled', { id, unit: 'holes', repairTypeId, factor: '25', factorPer: 'm2' }],
+  ]);
+});
+
 test('all work beneath a deleted property is listed, and returns when anyone restores it', async () => {
   const { a, b, api, property, drawing, tile } = site;
   const item = await api.save('settlementItem', { propertyId: property.id, item: 'Pinning' });

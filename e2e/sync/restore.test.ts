@@ -107,14 +107,17 @@ test('a device killed while it recovers loses nothing, and revives nothing delet
   expect(await site.idsOnServer()).toEqual(idsOf(plots));
 });
 
-test('a deletion that a device resends can be restored, and no other device repeats it', async () => {
+test('a deletion that a device resends can be restored with the work since, and no other device repeats it', async () => {
   const { a, b, api, property, drawing, tile } = site;
-  const earlier = await api.addDrawing(property, { name: 'Deleted before' });
   await a.plot(drawing, tile, { count: 4 });
   await a.sync();
-  await a.plot(earlier, tile);
-  await a.sync();
   const restore = backUp();
+  const earlier = await api.addDrawing(property, { name: 'Deleted before' });
+  const since = await api.addDrawing(property, { name: 'Added since' });
+  await a.sync();
+  for (const sheet of [drawing, earlier, since]) await a.plot(sheet, tile);
+  await a.sync();
+  a.close(property);
   await a.save('drawing', { id: earlier.id, deleted: true });
   await a.save('property', { id: property.id, deleted: true });
   for (const device of [a, b]) await device.sync();
@@ -123,13 +126,14 @@ test('a deletion that a device resends can be restored, and no other device repe
   await a.sync();
   const { deleted } = await api.call('GET', '/deleted');
   expect(deleted.slice(0, 2)).toMatchObject([
-    { id: property.id, plotCount: 1 },
+    { id: property.id, plotCount: 3 },
     { id: earlier.id, plotCount: 1 },
   ]);
   await a.restore(property);
+  await a.open(property);
   for (const device of [b, a]) {
     await device.sync();
-    expect([device.totals(property), device.reasons()]).toMatchObject([[{ quantity: 4 }], []]);
+    expect([device.totals(property), device.reasons()]).toMatchObject([[{ quantity: 6 }], []]);
   }
 });
 

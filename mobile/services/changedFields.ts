@@ -1,4 +1,4 @@
-/** Under this key, changed fields carry the values that their form began with. */
+/** Under this key, changed fields carry the row that their form began with. */
 export const SEEN = Symbol('seen');
 
 /**
@@ -6,8 +6,8 @@ export const SEEN = Symbol('seen');
  * same field that arrived while the form was open is announced.
  */
 export function changedFields<Fields extends object>(opened: Fields | undefined, edited: Fields) {
-  const before = (name: string) => opened?.[name as keyof Fields];
-  const changed = Object.entries(edited).filter(([name, value]) => before(name) !== value);
-  const seen = Object.fromEntries(changed.map(([name]) => [name, before(name)]));
-  return { ...(Object.fromEntries(changed) as Partial<Fields>), [SEEN]: seen } as Partial<Fields>;
+  const changed = Object.entries(edited).filter(
+    ([name, value]) => opened?.[name as keyof Fields] !== value,
+  );
+  return { ...(Object.fromEntries(changed) as Partial<Fields>), [SEEN]: opened } as Partial<Fields>;
 }

@@ -43,6 +43,8 @@ interface Traits<Field extends PropertyKey> {
   file?: Field;
   /** A device holds such rows only for its own properties, and all others for the company. */
   heldByProperty?: true;
+  /** Fields that hold only for each other, and so are saved, merged and chosen as one. */
+  together?: readonly Field[];
   /** Fields that are merged without telling anyone. */
   quiet?: readonly Field[];
   /** A save is sent even if it changes nothing, since the server counts it. */
@@ -50,17 +52,19 @@ interface Traits<Field extends PropertyKey> {
 }
 
 const TRAITS: { [E in Entity]: Traits<keyof Row<E>> } = {
-  repairType: { quiet: ['sortOrder', 'keyIndexes'] },
+  repairType: { together: ['shape', 'unit'], quiet: ['sortOrder', 'keyIndexes'] },
   property: {},
   drawing: {
     parent: { entity: 'property', field: 'propertyId' },
     file: 'imageRef',
+    together: ['metresPerPixel', 'calibration'],
     quiet: ['sortOrder', 'calibration'],
   },
   plot: { parent: { entity: 'drawing', field: 'drawingId' }, heldByProperty: true },
   settlementItem: {
     parent: { entity: 'property', field: 'propertyId' },
     heldByProperty: true,
+    together: ['unit', 'repairTypeId', 'factor', 'factorPer'],
     quiet: ['sortOrder', 'source', 'factorPer'],
   },
   assignmentFeedback: { quiet: ['repairTypeId', 'hits'], everySaveCounts: true },

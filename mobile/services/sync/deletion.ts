@@ -1,7 +1,7 @@
-import { RESTORE_DAYS, type Deletion } from '@repair-record/core';
-import { subDays } from 'date-fns/subDays';
+import type { Deletion } from '@repair-record/core';
 import { api } from '../api/client';
 import { currentReplica, syncNow } from './current';
+import { isRestorable } from './replica/Holdings';
 import type { Replica } from './replica/Replica';
 
 /** Call it before asking. The server refuses the deletion if work arrives that was not counted. */
@@ -14,14 +14,13 @@ export function planDeletion(entity: 'property' | 'drawing', id: string) {
   };
 }
 
-export function restorableDrawingIds(replica: Replica): string[] {
-  const oldest = subDays(Date.now(), RESTORE_DAYS).toISOString();
-  return replica.rows.company
+/** With those whose deletion has not reached the server. */
+export const restorableDrawingIds = ({ rows, drawing }: Replica): string[] =>
+  rows.company
     .all()
-    .filter(({ entity, payload: { id } }) => entity === 'drawing' && !replica.drawing(id))
-    .map(({ payload: { id } }) => replica.latest('drawing', id))
-    .flatMap((row) => (row && (!row.deleted || row.updatedAt > oldest) ? row.id : []));
-}
+    .flatMap(({ payload: { id } }) => rows.get('drawing', id) ?? [])
+    .filter((row) => !drawing(row.id) && (!row.deleted || isRestorable(row, Date.now())))
+    .map(({ id }) => id);
 
 /** Syncs first, so that this device's own deletions are listed. */
 export async function fetchDeleted(): Promise<Deletion[]> {

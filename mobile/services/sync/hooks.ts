@@ -74,10 +74,12 @@ export function usePropertyState(propertyId: string): 'ready' | 'loading' | 'abs
   useOpened(propertyId);
   const { activity } = currentWorkspace().schedule;
   const isReady = useReplica((replica) => replica.isReady(propertyId));
-  const isStored = useReplica((replica) => replica.rows.isComplete(propertyId));
+  const isBeingRead = useReplica(
+    ({ rows }) => rows.isComplete(propertyId) && !rows.find(propertyId)?.isLoaded,
+  );
   const isCutOff = useSyncExternalStore(activity.subscribe, () => {
     const { online, error } = activity.get();
-    return !isReady && (!!error || (!online && !isStored));
+    return !isReady && (!!error || (!online && !isBeingRead));
   });
   if (isReady) return 'ready';
   return isCutOff ? 'absent' : 'loading';

@@ -4,6 +4,7 @@ import {
   isDeleted,
   parentIdOf,
   plotQuantity,
+  sameValue,
   type Drawing,
   type Entity,
   type Fields,
@@ -80,9 +81,9 @@ function fieldLines(replica: Replica, refusal: Refusal): string[] {
       .filter((field) => labelOf(field) && (other[field] || (isEdit && field !== 'deleted')))
       .map((field) => `${labelOf(field)}: ${text(other, field)}`);
   }
-  const kept = replica.latest(entity, payload.id) ?? refusal.row ?? {};
+  const kept: Fields = replica.latest(entity, payload.id) ?? refusal.row ?? {};
   return fields
-    .filter((field) => !quiet.includes(field))
+    .filter((field) => !quiet.includes(field) && !sameValue(kept[field], other[field]))
     .flatMap((field) => [
       `${labelOf(field) || field}`,
       i18n.t('sync.keptValue', { value: text(kept, field) }),

@@ -1,4 +1,4 @@
-import { isDeleted, type Change } from '@repair-record/core';
+import { isDeleted, RESTORE_DAYS, type Change, type Row } from '@repair-record/core';
 import type { Entry } from '../../storage/types';
 import type { Outbox } from './Outbox';
 import type { Overlay } from './Overlay';
@@ -9,6 +9,9 @@ import type { Writer } from './Writer';
 const DAY = 24 * 60 * 60 * 1000;
 const RECENT_PROPERTIES = 20;
 const KEPT_AFTER_OPENING = 90 * DAY;
+
+export const isRestorable = (row: Row | undefined, now: number): boolean =>
+  !!row && isDeleted(row) && now - Date.parse(row.updatedAt) < RESTORE_DAYS * DAY;
 
 interface Parts {
   rows: ServerRows;
@@ -99,6 +102,17 @@ export class Holdings {
     return this.wanted().filter((id) => (rows.find(id) || rows.summaryOf(id)) && rows.isBehind(id));
   }
 
+  /** Whether a drawing is known to have plots, of which none has arrived. Needs them in memory. */
+  lacksDrawing(propertyId: string): boolean {
+    const { rows, overlay } = this.parts;
+    if (!rows.isBehind(propertyId)) return false;
+    return Object.keys(rows.summaryOf(propertyId)?.plots ?? {}).some(
+      (drawingId) =>
+        overlay.liveRow('drawing', drawingId) &&
+        !overlay.view.list('plot', drawingId).some(({ id }) => rows.get('plot', id)),
+    );
+  }
+
   async load(propertyId: string): Promise<void> {
     const { rows, overlay } = this.parts;
     const log = rows.logOf(propertyId);
@@ -123,7 +137,7 @@ export class Holdings {
 
   /** Removes what has fallen out, and packs what has grown in many small steps. */
   async tidy(): Promise<void> {
-    const { rows, overlay, writer } = this.parts;
+    const { rows, overlay, writer, now } = this.parts;
     for (const log of [rows.company, ...rows.propertyLogs()].filter((each) => each.isFragmented)) {
       await overlay.load(log);
       log.compact();
@@ -131,10 +145,11 @@ export class Holdings {
     this.unloadUnused();
     if (!rows.company.position.complete) return;
     const wanted = new Set(this.wanted());
-    for (const log of rows.propertyLogs()) if (!wanted.has(log.scope)) rows.remove(log);
+    // A deleted property may be restored, from the server or, after a backup, from here.
+    const isKept = (id: string) => wanted.has(id) || isRestorable(rows.get('property', id), now());
+    for (const log of rows.propertyLogs()) if (!isKept(log.scope)) rows.remove(log);
     for (const id of this.openedAt.keys()) {
-      // A deleted property may be restored.
-      if (wanted.has(id) || isDeleted(rows.get('property', id))) continue;
+      if (isKept(id)) continue;
       this.openedAt.delete(id);
       writer.set(KEYS.opened + id, undefined);
     }

@@ -116,7 +116,9 @@ export class Replica {
 
   /** Whether all of a property's plots and items are in memory. */
   isReady = (propertyId: string): boolean =>
-    this.rows.isComplete(propertyId) && !!this.rows.find(propertyId)?.isLoaded;
+    this.rows.isComplete(propertyId) &&
+    !!this.rows.find(propertyId)?.isLoaded &&
+    !this.holdings.lacksDrawing(propertyId);
 
   /** Whether the company's types, properties and drawings are all here. */
   get downloaded(): boolean {

@@ -12,9 +12,9 @@ import type { Answer, Conflict, Refusal } from './types';
 
 /** What the member must be told of a change that was merged, each under a name within its row. */
 export function conflictsOf({ change, row, lost = [], unseen = {} }: Answer): [string, Refusal][] {
-  const { id, entity, payload, resent } = change;
+  const { id, entity, payload, base, resent } = change;
   if (resent || (hasChildren(entity) && isDeleted(payload))) return [];
-  const { parent, quiet = [] } = ENTITY_TABLE[entity];
+  const { parent, quiet = [], together = [] } = ENTITY_TABLE[entity];
   const mine: Fields = payload;
   const written = fieldsIn(entity, mine).filter((field) => field !== parent?.field);
   const replaced = written.filter(
@@ -25,16 +25,21 @@ export function conflictsOf({ change, row, lost = [], unseen = {} }: Answer): [s
     name,
     { change: { id, entity, payload: { id: payload.id, ...values } } as Change, reason, row },
   ];
-  // A quiet field goes along with the value that it was saved with.
-  const valuesOf = (source: Fields, field: string, among: string[]) =>
-    pickFields(source, [field, ...among.filter((other) => quiet.includes(other))]);
+  // Fields that belong together make one conflict, under the name of the first.
+  const leadOf = (field: string) => (together.includes(field) ? together[0] : field);
+  const leads = (fields: string[]) => [...new Set(told(fields).map(leadOf))];
+  const valuesOf = (source: Fields, lead: string) =>
+    pickFields(
+      source,
+      written.filter((field) => leadOf(field) === lead),
+    );
 
   const isNew = payload.createdAt && Object.keys(unseen).length === 0;
   if (isNew && told(lost).length > 0) return [conflict(id, 'adjusted', pickFields(mine, lost))];
   const conflicts = [
-    ...told(lost).map((field) => conflict(field, 'overruled', valuesOf(mine, field, lost))),
-    ...told(replaced).map((field) =>
-      conflict(`${field}/${id}`, 'replaced', valuesOf(unseen, field, replaced)),
+    ...leads(lost).map((lead) => conflict(lead, 'overruled', valuesOf(mine, lead))),
+    ...leads(replaced).map((lead) =>
+      conflict(`${lead}/${id}`, 'replaced', valuesOf({ ...base, ...unseen }, lead)),
     ),
   ];
   if (!isDeleted(row)) return conflicts;

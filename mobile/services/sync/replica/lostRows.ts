@@ -12,6 +12,7 @@ import {
   type PulledRow,
   type Row,
 } from '@repair-record/core';
+import * as v from 'valibot';
 import type { Stored } from './types';
 
 export type RowLookup = (entity: Entity, id: string) => Row | undefined;
@@ -23,6 +24,9 @@ export function lookupIn(rows: readonly Stored[]): RowLookup {
     return row && withDefaults(entity, row);
   };
 }
+
+/** An erased row's marker is not. */
+const isWhole = (entity: Entity, row: Row) => v.is(ENTITY_TABLE[entity].schema, row);
 
 /** Ahead of every other change: parents first, and last the deletions, which go children first. */
 export function resendOrder({ entity, payload }: PulledRow): number {
@@ -37,23 +41,33 @@ export function lostRows(rows: readonly Stored[], held: RowLookup, restored: Row
     return ours && theirs ? mergeFields(theirs, ours, fieldsIn(entity, ours)) : (ours ?? theirs);
   }
 
-  /** Whether the parent will be there when the row arrives. */
+  /** Whether the parent will be there when the row arrives. Deletions are sent last. */
   function hasHome(entity: Entity, row: Row): boolean {
     const { parent } = ENTITY_TABLE[entity];
     if (!parent) return true;
     const id = parentIdOf(entity, row) ?? '';
-    const [now, later] = [restored(parent.entity, id), merged(parent.entity, id)];
-    if (now && !isDeleted(now)) return true;
-    // It comes back with its own parent, if that does.
-    const isLive = now?.deletedWith ? !isDeleted(held(parent.entity, id)) : !isDeleted(later);
-    return later !== undefined && isLive && hasHome(parent.entity, later);
+    const [theirs, ours] = [restored(parent.entity, id), held(parent.entity, id)];
+    if (theirs && !isDeleted(theirs)) return true;
+    if (!ours || !isWhole(parent.entity, ours) || !hasHome(parent.entity, ours)) return false;
+    // It is sent, comes back with its own parent, or has been restored since.
+    return !theirs || !!theirs.deletedWith || !isDeleted(merged(parent.entity, id));
+  }
+
+  /** A row that went with a deletion, or that the server has yet to delete, is first sent live. */
+  function versionsOf({ entity, payload }: PulledRow): Row[] {
+    const { deletedWith, ...row } = payload;
+    if (deletedWith) return [{ ...row, deleted: false } as Row];
+    if (!hasChildren(entity) || !isDeleted(row) || restored(entity, row.id)) return [payload];
+    const fieldTimes = { ...row.fieldTimes, deleted: row.createdAt ?? row.updatedAt };
+    return isWhole(entity, payload) ? [{ ...row, deleted: false, fieldTimes } as Row, payload] : [];
   }
 
   return rows
     .filter((row): row is PulledRow => isEntity(row.entity))
+    .flatMap((row) => versionsOf(row).map((payload) => ({ ...row, payload }) as PulledRow))
     .filter(({ entity, payload }) => {
       const theirs = restored(entity, payload.id);
       const isNewer = !theirs || mergeFields(theirs, payload, fieldsIn(entity, payload)) !== theirs;
-      return isNewer && !payload.deletedWith && hasHome(entity, payload);
+      return isNewer && hasHome(entity, payload);
     });
 }

@@ -1,9 +1,21 @@
-import { COMPANY, seqOf, type PulledRow, type Summary } from '@repair-record/core';
+import {
+  COMPANY,
+  hasChildren,
+  isDeleted,
+  parentIdOf,
+  seqOf,
+  withDefaults,
+  type Entity,
+  type PulledRow,
+  type Row,
+  type Summary,
+} from '@repair-record/core';
 import { StorageError } from '../../storage/StorageError';
 import type { Entry, KeyValueStore } from '../../storage/types';
+import { changeFor } from './changeFor';
 import { pack } from './chunks';
 import { KEYS, parsed, SUMMARY } from './storedFormat';
-import type { Stored } from './types';
+import type { Queued, Stored } from './types';
 
 export interface Surroundings {
   store: KeyValueStore;
@@ -21,6 +33,36 @@ function summarise(id: string, rows: readonly PulledRow[]): Stored {
     byType[payload.repairTypeId] = (byType[payload.repairTypeId] ?? 0) + 1;
   }
   return { entity: SUMMARY, payload: summary };
+}
+
+/** Format 1 sent a plot whole, and no change said what its author had seen. */
+function narrowChanges(queued: Queued[], rows: readonly PulledRow[], cursor: string): Entry[] {
+  const latest = new Map(
+    rows.map(({ entity, payload }) => [payload.id, { entity, row: withDefaults(entity, payload) }]),
+  );
+  const isIn = (id: string, entity: Entity, row: Row): boolean => {
+    const parent = latest.get(parentIdOf(entity, row) ?? '');
+    return !isDeleted(row) && (row.id === id || (!!parent && isIn(id, parent.entity, parent.row)));
+  };
+  const plotsIn = (id: string) =>
+    [...latest.values()].filter(({ entity, row }) => entity === 'plot' && isIn(id, entity, row));
+
+  return queued
+    .sort((a, b) => a.order - b.order)
+    .map((change): Entry => {
+      const { entity, payload, resent } = change;
+      const before = latest.get(payload.id)?.row;
+      const narrowed = resent
+        ? change
+        : changeFor(entity, payload, before, Date.parse(payload.updatedAt ?? '') || 0);
+      const counted =
+        hasChildren(entity) && isDeleted(payload) && !resent
+          ? { plots: plotsIn(payload.id).length, cursor }
+          : undefined;
+      latest.set(payload.id, { entity, row: withDefaults(entity, { ...before, ...payload }) });
+      const text = narrowed ? JSON.stringify({ ...change, ...narrowed, counted }) : null;
+      return [KEYS.outbox + change.id, text];
+    });
 }
 
 /** Format 1 held the whole company under one cursor. Every property counts as just opened. */
@@ -56,7 +98,11 @@ async function splitByProperty({ store, now, newId }: Surroundings): Promise<Ent
     if (id && !byProperty.get(id)?.push(row)) byProperty.set(id, [row]);
   }
   for (const [id, own] of byProperty) company.push(summarise(id, own));
+  const queued = (await store.readAll(KEYS.outbox)).flatMap(
+    ([, each]) => parsed<Queued>(each) ?? [],
+  );
   return [
+    ...narrowChanges(queued, rows, position?.cursor ?? ''),
     ...['position', 'revision', ...chunks.map(([key]) => key)].map((key): Entry => [key, null]),
     ...pack(company, { scope: COMPANY, epoch, from: 0, to: 0, done }, newId),
     ...[...byProperty].flatMap(([scope, own]): Entry[] => [
