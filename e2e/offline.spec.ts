@@ -277,6 +277,16 @@ test('an overruled scale shows both values, and can be chosen', async ({
   api,
   drawing,
 }) => {
+  const type = (await api.typesByName())['Fine crack'];
+  await api.addPlots(drawing, [
+    {
+      type,
+      at: [
+        [0, 0],
+        [300, 400],
+      ],
+    },
+  ]);
   await signIn(page, server, { path: '/settings' });
   await expect(shown(page, 'Up to date')).toBeVisible();
   await cutOff(page);
@@ -293,6 +303,8 @@ test('an overruled scale shows both values, and can be chosen', async ({
     shown(page, /Now: the drawing is 20.00 m wide\s+Yours: the drawing is 5.00 m wide/),
   ).toBeVisible();
   await button(page, 'Use mine').tap();
+  await expect(sheet(page)).toContainText(/10\.00 m.*2\.50 m/);
+  await button(sheet(page), 'Change scale').tap();
   await expect.poll(() => api.rows('drawing')).toMatchObject([{ metresPerPixel: 0.005 }]);
   await expect(shown(page, 'Changes to check')).toHaveCount(0);
 });

@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { changedFields } from '@/services/changedFields';
 import { findOrphanedDrafts } from '@/services/sync/orphanedDrafts';
-import { plotsToPutBack, takeOtherValue, totalsBeforeAndAfter } from '@/services/sync/refusals';
+import {
+  plotsToPutBack,
+  putBack,
+  takeOtherValue,
+  totalsBeforeAndAfter,
+} from '@/services/sync/refusals';
 import { createObservable } from '@/services/observable';
 import { idsOf, loseReply } from './support/device';
 import { useSite } from './support/site';
@@ -214,6 +219,23 @@ test('a crack that is put on another drawing shows its length before and after',
     before: { quantity: 5 },
     after: { quantity: 10.5 },
   });
+});
+
+test('no plot counts twice through being put back and then restored', async () => {
+  const { a, b, api, property, drawing, tile } = site;
+  const other = await api.addDrawing(property);
+  const edited = await sharedPlot(tile, { count: 5 });
+  await b.save('plot', { id: edited.id, note: 'Hollow' });
+  await b.plot(drawing, tile, { count: 2 });
+  await a.save('drawing', { id: drawing.id, deleted: true });
+  await syncInTurn(a, b);
+  const tab = await site.device({ disk: b.disk }, site.colleague.token);
+  const group = b.replica.refused().filter((refusal) => plotsToPutBack([refusal]).length > 0);
+  await putBack(b.replica, group, { drawing: other, type: tile });
+  await b.sync();
+  await a.restore(drawing);
+  await syncInTurn(tab, b, a);
+  expect(a.totals(property)).toMatchObject([{ quantity: 7 }]);
 });
 
 test('two new types with one name and look both survive, with their plots', async () => {

@@ -162,3 +162,36 @@ test('what was restored or edited since the backup is so again, beside newer edi
   const authors = (await site.plotsOnServer()).map(({ createdBy }) => createdBy);
   expect(new Set(authors).size).toBe(2);
 });
+
+test('a resent deletion takes no plots made since, and plots wait for their lost type', async () => {
+  const { a, server, api, property, drawing, tile } = site;
+  const account = await addMember(server, api, { email: 'n@example.com' });
+  const member = await site.device({}, (await connect(server.url, account)).token);
+  const other = await api.addDrawing(property);
+  const restore = backUp();
+  const type = await api.save('repairType', {
+    ...tile,
+    id: crypto.randomUUID(),
+    name: 'New',
+    colour: '#AA5500',
+  });
+  await a.sync();
+  await member.sync();
+  await member.plot(other, type);
+  await member.sync();
+  a.network.pull = (send, scope) =>
+    scope === 'company' ? send() : Promise.reject(new Error('cut off'));
+  await a.save('drawing', { id: drawing.id, deleted: true });
+  await a.sync().catch((error) => expect(error.message).toBe('cut off'));
+  a.network = {};
+  restore();
+
+  await member.sync();
+  expect(member.reasons()).toEqual(['not-found']);
+  await member.plot(drawing, tile);
+  for (const device of [member, a, member]) await device.sync();
+  expect([a.reasons(), member.reasons()]).toEqual([['work-arrived'], []]);
+  expect([(await site.idsOnServer()).length, (await site.idsOnServer(other)).length]).toEqual([
+    1, 1,
+  ]);
+});

@@ -24,7 +24,7 @@ export const drawings = defineText(
     removePart: 'Remove {{name}}',
     uploading: 'Uploading',
     unfinished: 'unfinished plot',
-    notDownloaded: 'This drawing has not been downloaded. Its plots still count.',
+    notDownloaded: 'This drawing has not been downloaded. Its image appears once there is a connection.',
     actions: 'Actions for {{name}}',
     rename: 'Rename',
     deleteMessage:
@@ -88,7 +88,7 @@ export const drawings = defineText(
     removePart: '{{name}}を外す',
     uploading: 'アップロード中',
     unfinished: '描きかけあり',
-    notDownloaded: 'この図面は未ダウンロードです。プロットは集計に含まれます。',
+    notDownloaded: 'この図面は未ダウンロードです。接続すると画像を表示します。',
     actions: '{{name}}の操作',
     rename: '名称を変更',
     deleteMessage:

@@ -28,6 +28,8 @@ const CHOOSABLE: readonly RefusalReason[] = [
 /** The member can still have the value that was not kept. */
 export const offersChoice = ({ reason }: Refusal): boolean => CHOOSABLE.includes(reason);
 
+export const isEdit = ({ change }: Refusal): boolean => Object.keys(change.base ?? {}).length > 0;
+
 /** The row with the values that were not kept, as far as it is known. */
 export const rowOf = ({ row, change }: Refusal): Fields & { id: string } => ({
   ...row,
@@ -65,10 +67,11 @@ export function deletedAround(replica: Replica, entity: Entity, row: Fields): st
   return above && deletedAround(replica, parent.entity, above);
 }
 
-/** Saves the value that was not kept, as a new edit. */
-export async function takeOtherValue(replica: Replica, refusal: Refusal): Promise<void> {
+/** Saves the value that was not kept, as a new edit. `agrees` is asked with the plots at hand. */
+export function takeOtherValue(replica: Replica, refusal: Refusal, agrees = async () => true) {
   const { entity, payload } = refusal.change;
-  await withProperty(replica, replica.propertyOf(entity, rowOf(refusal)), () => {
+  return withProperty(replica, replica.propertyOf(entity, rowOf(refusal)), async () => {
+    if (!(await agrees())) return;
     // Should the plot not be on the device, its parent still tells where the change belongs.
     const field = ENTITY_TABLE[entity].parent?.field;
     replica.saveAll(entity, [{ ...payload, ...(field && { [field]: rowOf(refusal)[field] }) }]);
@@ -76,11 +79,11 @@ export async function takeOtherValue(replica: Replica, refusal: Refusal): Promis
   });
 }
 
-async function withProperty(replica: Replica, propertyId: string | undefined, work: () => void) {
+async function withProperty(replica: Replica, propertyId: string | undefined, work: () => unknown) {
   const opened = propertyId ? replica.open(propertyId) : undefined;
   try {
     await opened?.loaded;
-    work();
+    await work();
   } finally {
     opened?.release();
   }
@@ -89,6 +92,8 @@ async function withProperty(replica: Replica, propertyId: string | undefined, wo
 export const plotsToPutBack = (group: readonly Refusal[]): Plot[] =>
   group.flatMap((refusal) => {
     if (refusal.change.entity !== 'plot' || !CURABLE.includes(refusal.reason)) return [];
+    // The server keeps an edited plot with its deleted drawing, so a copy could count twice.
+    if (refusal.reason === 'parent-deleted' && isEdit(refusal)) return [];
     const plot = v.safeParse(plotSchema, rowOf(refusal));
     return plot.success && !plot.output.deleted ? plot.output : [];
   });

@@ -17,7 +17,7 @@ import {
 import * as v from 'valibot';
 import { parseOrReject, Rejection, type Batch, type IncomingChange } from './batch';
 import { checkReferences, checkRow, prepareChange } from './checks';
-import { workArrived } from './deletion';
+import { wasPlottedSince, workArrived } from './deletion';
 import type { StoredRow } from './records';
 
 export type Outcome = Pick<PushResult, 'status' | 'lost' | 'unseen'>;
@@ -64,10 +64,15 @@ function parentIsLive(batch: Batch, { entity, payload }: IncomingChange, stored:
 const isRestoredCopy = ({ resent, payload }: IncomingChange, times: Row['fieldTimes'], row: Row) =>
   resent && !isDeleted(payload) && (times?.deleted ?? '') > fieldTime(row, 'deleted');
 
+function takesUnseenWork(batch: Batch, { entity, counted, resent }: IncomingChange, row: Row) {
+  if (resent) return wasPlottedSince(batch, entity, row.id, fieldTime(row, 'deleted'));
+  return counted !== undefined && workArrived(batch, entity, row.id, counted);
+}
+
 /** Lays a change over what the server holds. The row is `stored` itself if nothing is to be written. */
 export async function decide(batch: Batch, sent: IncomingChange): Promise<Outcome & { row: Row }> {
   const change = await prepareChange(batch, sent);
-  const { entity, payload, base, counted } = change;
+  const { entity, payload, base } = change;
   const { schema, content } = ENTITY_TABLE[entity];
   const stored = batch.find(entity, payload.id);
   const times = timesOf(batch, change, stored);
@@ -95,7 +100,7 @@ export async function decide(batch: Batch, sent: IncomingChange): Promise<Outcom
     // Fields that are each valid may not be so together.
     if (stored) parseOrReject(schema, row);
     row = await checkRow(entity, { batch, change, row, stored: stored as StoredRow | undefined });
-    if (counted && isDeleted(row) && (await workArrived(batch, entity, row.id, counted))) {
+    if (isDeleted(row) && (await takesUnseenWork(batch, change, row))) {
       throw new Rejection('work-arrived');
     }
   }

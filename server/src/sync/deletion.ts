@@ -61,6 +61,16 @@ export async function workArrived(batch: Batch, entity: Entity, id: string, coun
   return plots > counted.plots;
 }
 
+/** A deletion that is resent after a backup was restored must not take plots made since. */
+export async function wasPlottedSince({ tx }: Batch, entity: Entity, id: string, time: string) {
+  for (const set of await familyOf(tx, entity, id)) {
+    if (set.entity !== 'plot') continue;
+    const live = childRecords(tx, set.parentId, set.entity).select('id').where('deleted', '=', 0);
+    if (await live.where('updatedAt', '>', time).limit(1).executeTakeFirst()) return true;
+  }
+  return false;
+}
+
 async function forgetExports(tx: Database, propertyId: string): Promise<string[]> {
   const results = tx
     .selectFrom('exportJobs')

@@ -38,7 +38,11 @@ async function questionMillimetres(drawing: Drawing, scale: Scale): Promise<Scal
 }
 
 /** Asks only when figures that were already shown would change. */
-async function confirmNewTotals(drawing: Drawing, metresPerPixel: number, plotsHeld: boolean) {
+export async function confirmNewTotals(
+  drawing: Drawing,
+  metresPerPixel: number,
+  plotsHeld: boolean,
+) {
   if (drawing.metresPerPixel === null) return true;
   const question = { title: i18n.t('drawings.rescaleTitle'), action: i18n.t('drawings.rescale') };
   if (!plotsHeld) return confirm({ ...question, message: i18n.t('drawings.rescaleUnseen') });

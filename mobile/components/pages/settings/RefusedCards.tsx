@@ -4,6 +4,7 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Inline } from '@/components/common/Inline';
 import { confirm } from '@/components/common/overlays/confirm';
+import { shieldLastTap } from '@/components/common/overlays/tapShield';
 import { toastError } from '@/components/common/overlays/toasts';
 import { Text } from '@/components/common/Text';
 import { i18n } from '@/locales';
@@ -19,6 +20,9 @@ import {
   takeOtherValue,
   type RefusalGroup,
 } from '@/services/sync/refusals';
+import type { Refusal } from '@/services/sync/replica/types';
+import { confirmUnitChange } from '../repairTypes/questions';
+import { confirmNewTotals } from '../scale/confirmScale';
 import { askAndPutBack } from './askAndPutBack';
 import { describeRefusal, placeOf } from './describeRefusal';
 import { RestoreButton } from './RestoreButton';
@@ -65,6 +69,18 @@ const OTHER_VALUE: Record<string, 'sync.useMine' | 'sync.useTheirs' | undefined>
   replaced: 'sync.useTheirs',
 };
 
+/** Another scale or unit changes totals, so it asks as its own screen does. */
+async function agreesToTotals({ change: { entity, payload } }: Refusal): Promise<boolean> {
+  const replica = currentReplica();
+  const drawing = replica.drawing(payload.id);
+  if (entity === 'drawing' && drawing && payload.metresPerPixel) {
+    return confirmNewTotals(drawing, payload.metresPerPixel, replica.isReady(drawing.propertyId));
+  }
+  const type = replica.latest('repairType', payload.id);
+  if (entity !== 'repairType' || !type || !payload.unit || payload.unit === type.unit) return true;
+  return payload.shape !== type.shape || confirmUnitChange(type, payload.unit);
+}
+
 export function RefusedCard({ group }: { group: RefusalGroup }) {
   const { t } = useTranslation();
   const replica = currentReplica();
@@ -72,14 +88,21 @@ export function RefusedCard({ group }: { group: RefusalGroup }) {
   const { reason, change } = first;
   const description = describeRefusal(replica, group);
   const why = reason === 'not-found' ? t('sync.parentMissing') : describeProblem(reason);
-  const dismiss = () => replica.dismiss(group);
+  function dismiss() {
+    // The next card's buttons move into this one's place.
+    shieldLastTap();
+    replica.dismiss(group);
+  }
   if (offersChoice(first)) {
     return (
       <Entry {...description} why={why}>
         <Button
           look="outlined"
           label={t(OTHER_VALUE[reason] ?? 'sync.bringBack')}
-          onPress={() => takeOtherValue(replica, first).catch(toastError)}
+          onPress={() => {
+            shieldLastTap();
+            takeOtherValue(replica, first, () => agreesToTotals(first)).catch(toastError);
+          }}
         />
         <Button look="outlined" label={t('sync.keep')} onPress={dismiss} />
       </Entry>

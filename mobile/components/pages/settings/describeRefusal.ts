@@ -15,7 +15,7 @@ import {
 } from '@repair-record/core';
 import { i18n } from '@/locales';
 import { quantityText, unitName } from '@/services/quantityText';
-import { knownRow, offersChoice, rowOf, type RefusalGroup } from '@/services/sync/refusals';
+import { isEdit, knownRow, rowOf, type RefusalGroup } from '@/services/sync/refusals';
 import type { Replica } from '@/services/sync/replica/Replica';
 import type { Refusal } from '@/services/sync/replica/types';
 
@@ -40,7 +40,8 @@ function drawnText(replica: Replica, plot: Plot): string {
   const drawing = knownRow(replica, 'drawing', plot.drawingId) as Drawing | undefined;
   const [{ x, y }] = plot.points;
   const spot = i18n.t('sync.spot', { x: Math.round(x * 100), y: Math.round(y * 100) });
-  if (!type || !drawing?.widthPx || type.shape === 'point') return spot;
+  if (!type || !drawing?.widthPx || type.shape === 'point' || type.shape !== plot.shape)
+    return spot;
   const quantity = plotQuantity(type, drawing, { ...plot, measured: null });
   return `${quantityText(quantity, type.unit)}, ${spot}`;
 }
@@ -76,9 +77,11 @@ function fieldLines(replica: Replica, refusal: Refusal): string[] {
     refusal.reason !== 'replaced' &&
     refusal.reason !== 'adjusted'
   ) {
-    const isEdit = Object.keys(refusal.change.base ?? {}).length > 0;
+    if (isDeleted(payload)) return [i18n.t('sync.deletion')];
     return fields
-      .filter((field) => labelOf(field) && (other[field] || (isEdit && field !== 'deleted')))
+      .filter(
+        (field) => labelOf(field) && (other[field] || (isEdit(refusal) && field !== 'deleted')),
+      )
       .map((field) => `${labelOf(field)}: ${text(other, field)}`);
   }
   const kept: Fields = replica.latest(entity, payload.id) ?? refusal.row ?? {};
@@ -95,15 +98,20 @@ function fieldLines(replica: Replica, refusal: Refusal): string[] {
 
 function plotLines(replica: Replica, group: RefusalGroup): string[] {
   const [first] = group;
-  if (first.reason === 'overruled' || first.reason === 'replaced')
-    return fieldLines(replica, first);
   const rows = group.map(rowOf);
-  const notes = rows.map(({ note }) => String(note ?? ''));
-  if (!offersChoice(first)) return isDeleted(rows[0]) ? [i18n.t('sync.deletion')] : notes;
-  const shown = ['points', rows[0].shape === 'point' ? 'count' : 'measured', 'note'];
-  return shown
-    .filter((field) => rows[0][field])
-    .map((field) => `${labelOf(field)}: ${valueText(replica, 'plot', rows[0], field)}`);
+  const lines = (...fields: string[]) =>
+    fields
+      .filter((field) => rows[0][field])
+      .map((field) => `${labelOf(field)}: ${valueText(replica, 'plot', rows[0], field)}`);
+  if (first.reason === 'overruled' || first.reason === 'replaced') {
+    return [
+      ...('points' in first.change.payload ? [] : lines('points')),
+      ...fieldLines(replica, first),
+    ];
+  }
+  if (isDeleted(rows[0])) return [i18n.t('sync.deletion')];
+  if (group.length > 1) return rows.map(({ note }) => String(note ?? ''));
+  return lines('points', rows[0].shape === 'point' ? 'count' : 'measured', 'note');
 }
 
 export function describeRefusal(replica: Replica, group: RefusalGroup) {

@@ -7,6 +7,8 @@ import {
   isEntity,
   seqOf,
   type Change,
+  type Entity,
+  type Fields,
   type PullReply,
   type Row,
 } from '@repair-record/core';
@@ -106,16 +108,24 @@ export class Intake {
     overlay.refresh([...before, ...after]);
   }
 
-  /** Queues again the work that was refused for a deletion, once what it needs has been restored. */
+  /** Queues again the work that was refused for want of a row, once that row is back. */
   retryRestored(): void {
     const { outbox, overlay, refusals, now } = this.parts;
-    const waiting = refusals.list().filter(({ reason }) => reason === 'parent-deleted');
+    const waiting = refusals
+      .list()
+      .filter(({ reason, change: { entity } }) =>
+        reason === 'not-found' ? !ENTITY_TABLE[entity].file : reason === 'parent-deleted',
+      );
     for (const entity of ENTITIES) {
       for (const refusal of waiting.filter(({ change }) => change.entity === entity)) {
         const { payload } = refusal.change;
         const row = overlay.latest(entity, payload.id);
+        const fields: Fields = { ...row, ...payload };
+        const lacks = (other: Entity, id = fields[`${other}Id`]) =>
+          typeof id === 'string' && !overlay.liveRow(other, id);
         if (hasChildren(entity) && isDeleted(row)) continue;
-        if (!overlay.hasLiveParent(entity, { ...row, ...payload })) continue;
+        if (!overlay.hasLiveParent(entity, fields) || ENTITIES.some((other) => lacks(other)))
+          continue;
         outbox.add([{ ...refusal.change, order: outbox.nextOrder(now()) }]);
         refusals.dismiss(refusal);
         overlay.refresh([refusal.change]);

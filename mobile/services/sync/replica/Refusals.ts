@@ -88,6 +88,16 @@ export class Refusals {
       if (listed === refusal) this.forget(id, key);
   }
 
+  /** Drops what another browser tab has dealt with. */
+  async dropForeignDismissals(): Promise<void> {
+    if (this.byRow.size === 0) return;
+    await this.writer.read(KEYS.refused, (stored) => {
+      for (const [rowId, own] of this.byRow) {
+        for (const key of own.keys()) if (!stored.has(key)) this.forget(rowId, key);
+      }
+    });
+  }
+
   private get(rowId: string, name: string): Refusal | undefined {
     return this.byRow.get(rowId)?.get(`${KEYS.refused}${rowId}/${name}`);
   }

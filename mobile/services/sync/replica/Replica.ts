@@ -226,6 +226,7 @@ export class Replica {
   /** Takes over what other browser tabs have left unsent, in case they are closed. */
   async adoptForeignChanges(): Promise<void> {
     // Storage that cannot be read must not keep this tab's own changes from the server.
+    await this.refusals.dropForeignDismissals().catch(() => undefined);
     const changes = await this.outbox.adopt().catch(() => []);
     if (changes.length === 0) return;
     this.overlay.refresh(changes);
