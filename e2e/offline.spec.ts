@@ -103,6 +103,8 @@ test('a month later and still offline, a restart shows the drawings and totals',
   await api.addPlots(unseen, [{ type: (await api.typesByName())[TILE], at: [[5, 5]], count: 7 }]);
   await page.goto(`${server.url}/settings`);
   await Promise.all([page.waitForResponse('**/api/session'), button(page, 'Sync now').tap()]);
+  await expect(shown(page, 'Up to date')).toBeVisible();
+  await writesFinished(page);
   await page.goto(`${server.url}/drawings/${drawing.id}`);
   await plotOffline(page, drawing);
 

@@ -24,7 +24,8 @@ export const drawings = defineText(
     removePart: 'Remove {{name}}',
     uploading: 'Uploading',
     unfinished: 'unfinished plot',
-    notDownloaded: 'This drawing has not been downloaded. Its image appears once there is a connection.',
+    notDownloaded:
+      'This drawing has not been downloaded. Its image appears once there is a connection.',
     actions: 'Actions for {{name}}',
     rename: 'Rename',
     deleteMessage:

@@ -63,13 +63,11 @@ describe('the SQLite store', () => {
   test('keeps any text, and finds keys by a prefix that holds wildcards', async () => {
     const text = JSON.stringify({ note: `𠮷 "窓" \\ '); --\n\u0000` });
     await keyValue.write([
-      [
-        ['a_%/2', '007'],
-        ['a_%/1', text],
-        ['a_%/gone', 'x'],
-        ['abc/1', 'x'],
-        ['a_%/gone', null],
-      ],
+      ['a_%/2', '007'],
+      ['a_%/1', text],
+      ['a_%/gone', 'x'],
+      ['abc/1', 'x'],
+      ['a_%/gone', null],
     ]);
     expect(await keyValue.readAll('a_%')).toEqual([
       ['a_%/1', text],
@@ -87,13 +85,11 @@ describe('the SQLite store', () => {
     };
     const outcomes = await Promise.allSettled([
       keyValue.write([
-        [
-          ['x/failed', '1'],
-          ['x/old', null],
-        ],
+        ['x/failed', '1'],
+        ['x/old', null],
       ]),
       keyValue.keys('x/'),
-      keyValue.write([[['x/kept', '1']]]),
+      keyValue.write([['x/kept', '1']]),
     ]);
     expect(outcomes).toMatchObject([{ status: 'rejected' }, { value: [] }, {}]);
     expect(await keyValue.keys('x/')).toEqual(['x/kept']);

@@ -11,8 +11,7 @@ async function queueWith(send, fields = {}) {
   const surroundings = {
     send,
     store: {
-      write: async (entries) =>
-        new Map(entries.flat()).forEach((text, key) => stored.set(key, text)),
+      write: async (entries) => new Map(entries).forEach((text, key) => stored.set(key, text)),
       readAll: async () => [...stored],
     },
     folder: { copyIn: jest.fn(), remove: jest.fn(), uriOf: async () => 'file:///kept' },

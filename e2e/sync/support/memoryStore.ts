@@ -22,11 +22,11 @@ export function memoryStore(contents = {}) {
       async readAll(prefix) {
         return this.read(await this.keys(prefix));
       },
-      async write(steps, expected) {
+      async write(entries, expected) {
         if (disk.full) throw new Error('The disk is full');
         if (expected && (values.get(expected[0]) ?? null) !== expected[1]) return false;
         if (allowance-- <= 0) throw new Error('The app was killed');
-        for (const [key, value] of steps.flat()) {
+        for (const [key, value] of entries) {
           disk.written.push([key, value]);
           if (value === null) values.delete(key);
           else values.set(key, value);

@@ -32,8 +32,8 @@ export const keyValue: KeyValueStore = {
     (await startingWith(prefix, 'key', 'value')).map(({ key, value }) => [key, value]),
 
   // A tablet runs one copy of the app, so there is no other writer to check for.
-  async write(steps) {
-    await withDatabase((db) => db.withTransactionAsync(() => putEntries(db, steps.flat())));
+  async write(entries) {
+    await withDatabase((db) => db.withTransactionAsync(() => putEntries(db, entries)));
     return true;
   },
 };

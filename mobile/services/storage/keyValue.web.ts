@@ -19,17 +19,17 @@ export const keyValue: KeyValueStore = {
     return keys.map((key, index) => [key, values[index]]);
   },
 
-  async write(steps, expected) {
+  async write(entries, expected) {
     const transaction = (await database()).transaction('values', 'readwrite', {
       durability: 'strict',
     });
     const { store, done } = transaction;
-    const writeSteps = async () => {
+    const writeEntries = async () => {
       if (expected && ((await store.get(expected[0])) ?? null) !== expected[1]) return false;
       try {
         // A request that fails aborts the transaction, which rejects `done`.
         const plain = unwrap(store);
-        for (const [key, value] of steps.flat()) {
+        for (const [key, value] of entries) {
           if (value === null) plain.delete(key);
           else plain.put(value, key);
         }
@@ -39,7 +39,7 @@ export const keyValue: KeyValueStore = {
       }
       return true;
     };
-    const [written] = await Promise.all([writeSteps(), done]);
+    const [written] = await Promise.all([writeEntries(), done]);
     return written;
   },
 };

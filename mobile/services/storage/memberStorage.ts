@@ -46,10 +46,8 @@ async function absorb(kept: MemberStorage, stranded: MemberStorage): Promise<voi
   const held = new Set(await kept.store.keys(''));
   const work = await stranded.store.read(keys.filter((key) => isOwnWork(key) && !held.has(key)));
   await keyValue.write([
-    [
-      ...work.map(([key, value]): Entry => [`${kept.scope}/${key}`, value]),
-      ...keys.map((key): Entry => [`${stranded.scope}/${key}`, null]),
-    ],
+    ...work.map(([key, value]): Entry => [`${kept.scope}/${key}`, value]),
+    ...keys.map((key): Entry => [`${stranded.scope}/${key}`, null]),
   ]);
 }
 
@@ -72,5 +70,5 @@ export async function openMemberStorage(memberId: string): Promise<MemberStorage
 /** Leaves only the member's own work, to be sent if they are ever enabled again. */
 export async function dropCompanyRows({ store }: MemberStorage): Promise<void> {
   const keys = (await store.keys('')).filter((key) => key !== 'format' && !isOwnWork(key));
-  await store.write([keys.map((key) => [key, null])]);
+  await store.write(keys.map((key) => [key, null]));
 }

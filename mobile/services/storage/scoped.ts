@@ -10,17 +10,13 @@ export function scoped(store: KeyValueStore, scope: string): KeyValueStore {
       (await store.keys(prefix + start)).map((key) => key.slice(prefix.length)),
     read: async (keys) => (await store.read(keys.map((key) => prefix + key))).map(inner),
     readAll: async (start) => (await store.readAll(prefix + start)).map(inner),
-    write: (steps, expected) =>
-      store.write(
-        steps.map((step) => step.map(outer)),
-        expected && outer(expected),
-      ),
+    write: (entries, expected) => store.write(entries.map(outer), expected && outer(expected)),
   };
 }
 
 /** Single values, under the names that react-query's persister calls. */
 export const itemsOf = (store: KeyValueStore) => ({
   getItem: async (key: string) => (await store.read([key]))[0]?.[1] ?? null,
-  setItem: async (key: string, value: string) => void (await store.write([[[key, value]]])),
-  removeItem: async (key: string) => void (await store.write([[[key, null]]])),
+  setItem: async (key: string, value: string) => void (await store.write([[key, value]])),
+  removeItem: async (key: string) => void (await store.write([[key, null]])),
 });

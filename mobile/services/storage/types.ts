@@ -7,11 +7,8 @@ export interface KeyValueStore {
   keys(prefix: string): Promise<string[]>;
   read(keys: readonly string[]): Promise<Entry[]>;
   readAll(prefix: string): Promise<Entry[]>;
-  /**
-   * No step is stored before the one ahead of it is complete. Resolves false, having written
-   * nothing, if another browser tab has changed `expected`.
-   */
-  write(steps: readonly (readonly Entry[])[], expected?: Entry): Promise<boolean>;
+  /** All or nothing. Resolves false, having written nothing, if another tab changed `expected`. */
+  write(entries: readonly Entry[], expected?: Entry): Promise<boolean>;
 }
 
 /** Files are known by folder and name, never by address: iOS moves the app's folder on update. */

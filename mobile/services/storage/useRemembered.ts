@@ -11,7 +11,7 @@ const store = () => scoped(currentWorkspace().store, STORAGE_KEYS.member.remembe
 export async function remember<Value>(name: RememberedName, value: Value | null): Promise<void> {
   queryClient.setQueryData(['remembered', name], value);
   try {
-    await store().write([[[name, value === null ? null : JSON.stringify(value)]]]);
+    await store().write([[name, value === null ? null : JSON.stringify(value)]]);
   } catch (error) {
     throw new StorageError('device-storage-failed', error);
   }

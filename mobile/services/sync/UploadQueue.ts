@@ -77,7 +77,7 @@ export class UploadQueue {
     const upload = { ...drawing, mimeType };
     try {
       await folder.copyIn(upload.id, uri);
-      await store.write([[[upload.id, JSON.stringify(upload)]]]);
+      await store.write([[upload.id, JSON.stringify(upload)]]);
     } catch (error) {
       throw new StorageError('device-storage-failed', error);
     }
@@ -125,7 +125,7 @@ export class UploadQueue {
     const { folder, store } = this.surroundings;
     this.attempts.get(id)?.abort.abort();
     this.unlist(id);
-    await store.write([[[id, null]]]);
+    await store.write([[id, null]]);
     await folder.remove(id);
   }
 

@@ -48,7 +48,7 @@ export class Writer {
   private async write(isDue: (entry: Entry) => boolean): Promise<void> {
     const entries = [...this.pending].filter(isDue);
     if (entries.length === 0) return;
-    await this.store.write([entries]);
+    await this.store.write(entries);
     for (const [key, text] of entries) if (this.pending.get(key) === text) this.pending.delete(key);
   }
 

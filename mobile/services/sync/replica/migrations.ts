@@ -127,6 +127,6 @@ export async function migrate(surroundings: Surroundings): Promise<Entry | undef
     if (format > FORMAT) throw new StorageError('app-too-old');
     const writes = await MIGRATIONS[format - 1](surroundings);
     // Nothing is written if another browser tab has been quicker.
-    await store.write([[...writes, [KEYS.format, String(format + 1)]]], entry);
+    await store.write([...writes, [KEYS.format, String(format + 1)]], entry);
   }
 }
