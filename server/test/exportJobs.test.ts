@@ -77,6 +77,11 @@ test('a job that fails for a missing image names its drawing, and the next one r
   expect(await run()).toMatchObject({ status: 'done', error: null });
 });
 
+test('more than 200 pages are refused before any is painted', async () => {
+  const job = await awaitJob(api, await startExport(api, ...(await propertyWith(api, 201))));
+  expect(job).toMatchObject({ status: 'failed', error: 'export-too-large', progress: 0 });
+});
+
 test.each(['SIGKILL', 'SIGTERM'])('a job outlasts %s and a restart', async (signal) => {
   const own = await serverProcess();
   onTestFinished(() => own.remove());

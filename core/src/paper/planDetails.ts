@@ -20,7 +20,7 @@ import { Tagger } from './Tagger';
 /** More plots than this can be a muddle on the whole drawing, even where their tags fit. */
 const FEW = 60;
 const LONGEST_LEADER_MM = 25;
-const LEAST_ENLARGEMENT = 1.4;
+const LEAST_ENLARGEMENT = 1.2;
 const KNOT_ENLARGEMENT = 2;
 const MOST_SPARE_ENLARGEMENT = 3;
 /** Larger pixels blur the drawing, which is worth it only to part a crowd. */
