@@ -32,7 +32,9 @@ export function SyncCard() {
   const { t } = useTranslation();
   const status = useSyncStatus();
   const damaged = useReplica((replica) => replica.damagedCount);
-  const isBehind = useReplica((replica) => replica.holdings.behind().length > 0);
+  const isBehind = useReplica(
+    ({ waiting, holdings }) => waiting === 0 && holdings.behind().length > 0,
+  );
   const sync = useMutation({ mutationFn: sendEverything, onError: toastError });
   const state = sync.isPending ? 'syncing' : stateOf(status, isBehind);
   return (
