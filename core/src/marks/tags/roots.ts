@@ -15,10 +15,10 @@ const middleFirst = <Item>(items: readonly Item[]): Item[] => {
 function usualRoots({ plot: { points }, pen, isLarge }: Figure, { framing }: Field): ScreenPoint[] {
   const { placement } = framing;
   if (pen.shape === 'point') return [toScreen(points[0], placement)];
-  if (pen.shape === 'line')
-    return middleFirst(
-      isLarge ? symbolPlaces(points, framing) : placesAlong(LINE_SHARES, points, placement),
-    );
+  if (pen.shape === 'line') {
+    const symbols = isLarge ? symbolPlaces(points, framing) : [];
+    return middleFirst(symbols.length > 1 ? symbols : placesAlong(LINE_SHARES, points, placement));
+  }
   const centre = visualCentre(points, placement);
   const step = Math.ceil(points.length / 6);
   const towardCorners = points

@@ -18,6 +18,8 @@ const CLOSE = 1.5;
 const WIDE = 7;
 /** With more plots than this in the wide squares around, their tags would bury the wall. */
 const MOST_TAGGED = 40;
+/** Up to this many plots, the view has room for longer leaders. */
+const FEW_IN_VIEW = 80;
 
 /** Whether a tag hides no plot, other than the one that it sits on. */
 export const canStay = (tag: Tag, figure: Figure | undefined, field: Field): boolean =>
@@ -64,6 +66,7 @@ export function addTags(
 ): Tag[] {
   const { activePlotId, focusTypeId } = input;
   const { near, far, crossingLeaders, anywhere, overPlots } = EFFORTS;
+  const efforts = all.length <= FEW_IN_VIEW ? [near, far] : [near];
   const loosen = (figures: readonly Figure[]) => figures.map((figure) => looseTag(figure, input));
   const inFront = ({ type }: Figure) => type.id === focusTypeId;
   const active = wanted.filter(({ plot }) => plot.id === activePlotId);
@@ -72,7 +75,7 @@ export function addTags(
   const rest = withRoom(focusTypeId ? others.filter((f) => !inFront(f)) : others, all, field);
   return [
     ...findPlaces(loosen(active), field, [far, crossingLeaders, anywhere, overPlots]),
-    ...findPlaces(loosen(front), field, [near]),
-    ...findPlaces(loosen(rest), field, [near]),
+    ...findPlaces(loosen(front), field, efforts),
+    ...findPlaces(loosen(rest), field, efforts),
   ];
 }
