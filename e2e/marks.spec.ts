@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { SHAPES, SYMBOLS, SUGGESTED_COLOURS, UNITS_BY_SHAPE } from '@repair-record/core';
 import sharp from 'sharp';
-import { paperWords, planSheet, printSheet } from '../server/src/print';
+import { paperWords, planSheet, printSheets } from '../server/src/print';
 import { blankImage } from './support/api';
 import { button, expect, test } from './support/app';
 import { openCanvas } from './support/canvas';
@@ -67,7 +67,7 @@ async function paperInk(sheet, imagePath) {
     dateText: '1 May',
     words: paperWords('en'),
   });
-  const { image } = await (await printSheet(plan, imagePath).next()).value.picture;
+  const [[{ image }]] = await printSheets([{ plan, imagePath }], () => {});
   const { placement } = plan.pages[0].views[0];
   const onPage = {
     ...placement,
