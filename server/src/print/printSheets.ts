@@ -3,8 +3,8 @@ import type { SheetPlan } from './layout';
 import { Paper, type PrintedImage } from './Paper';
 import { pagePainters } from './sheet';
 
-/** One is painted while the others are encoded on other threads. Each takes 28 MB. */
-const PAPERS = 3;
+/** One is painted while the other is encoded. A third is a little quicker, but takes 60 MB more. */
+const PAPERS = 2;
 
 /** Each drawing's pages, as pictures. */
 export async function printSheets(
