@@ -158,3 +158,23 @@ test('the open property comes first, and large downloads ahead of need wait a mo
     ahead,
   ]);
 });
+
+test('a property that was whole is whole again by the end of a round, even if another is due', async () => {
+  const { api, property, drawing, tile } = site;
+  const device = await site.device({ quietMs: 60_000 });
+  device.close(property);
+  await api.push(
+    'plot',
+    Array.from({ length: 1200 }, () => newPlot(drawing, tile)),
+  );
+  device.network.pull = (send, scope) => {
+    if (scope === property.id) {
+      device.network = {};
+      void device.engine.sync();
+    }
+    return send();
+  };
+  await device.engine.sync();
+  expect(device.replica.rows.isBehind(property.id)).toBe(false);
+  await device.engine.idle();
+});

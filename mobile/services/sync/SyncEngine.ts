@@ -25,6 +25,8 @@ export class SyncEngine {
   private running: Promise<unknown> = Promise.resolve();
   private next: Promise<{ refused: number }> | undefined;
   private quietUntil: number | undefined;
+  /** Properties that were whole before a download that is now part done. */
+  private readonly updating = new Set<string>();
   private stopped = false;
 
   constructor(
@@ -71,7 +73,9 @@ export class SyncEngine {
     await holdings.loadInUse();
     await this.download(() => {
       const inUse = holdings.inUse();
-      return holdings.behind().find((id) => inUse.includes(id) || rows.isComplete(id));
+      return holdings
+        .behind()
+        .find((id) => inUse.includes(id) || rows.isComplete(id) || this.updating.has(id));
     });
     await holdings.tidy();
     replica.markSynced();
@@ -92,10 +96,9 @@ export class SyncEngine {
     await this.download(() => (this.next ? undefined : holdings.behind()[0]));
   }
 
-  /** Chooses again after each page, so that a property that has just been opened comes first. */
+  /** Chooses again when a round is asked for, as it is when a property has just been opened. */
   private async download(choose: () => string | undefined): Promise<void> {
     for (let scope = choose(); scope; scope = choose()) {
-      // The rest of a download that was whole before is as urgent as its start.
       do await this.pullPage(scope);
       while (!this.next && this.replica.rows.isBehind(scope));
       await this.pushAll();
@@ -112,6 +115,8 @@ export class SyncEngine {
     const { epoch, seq, complete } = replica.rows.logOf(scope).position;
     const page = await this.call(() => this.transport.pull(scope, cursorOf(epoch, seq)));
     if (replica.rows.isFromAnotherEpoch(page.epoch)) return this.recover();
+    if (!page.more) this.updating.delete(scope);
+    else if (complete) this.updating.add(scope);
     replica.takeAuthors(page);
     // Screens hear when a download begins and ends, and are not redrawn for each page between.
     if (replica.intake.takePage(scope, seq, page) && (complete || !page.more)) replica.publish();
