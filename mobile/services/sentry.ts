@@ -1,7 +1,7 @@
 import { makeFetchTransport } from '@sentry/browser';
 import { onConnectionChange } from './api/connection';
 import { newId } from './newId';
-import { STORAGE_KEYS } from './storage/keys';
+import { KEPT_UNDER } from './storage/keys';
 import { keyValue } from './storage/keyValue';
 import { itemsOf, scoped } from './storage/scoped';
 
@@ -10,7 +10,7 @@ export { captureException, init, setUser, type ErrorEvent } from '@sentry/react-
 const MOST_KEPT = 30;
 const RETRY_MS = 60_000;
 
-const store = scoped(keyValue, STORAGE_KEYS.device.crashReports);
+const store = scoped(keyValue, KEPT_UNDER.device.crashReports);
 const reports = itemsOf(store);
 
 /**

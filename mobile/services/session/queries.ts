@@ -1,7 +1,7 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
-import { STORAGE_KEYS } from '../storage/keys';
+import { KEPT_UNDER } from '../storage/keys';
 import { itemsOf } from '../storage/scoped';
 import type { KeyValueStore } from '../storage/types';
 
@@ -23,7 +23,7 @@ export function persistQueries(store: KeyValueStore): () => void {
     persister: createAsyncStoragePersister({
       // The persister writes a second late, when a disabled member's data may have been dropped.
       storage: { ...items, setItem: async (key, value) => stopped || items.setItem(key, value) },
-      key: STORAGE_KEYS.member.queries,
+      key: KEPT_UNDER.member.queries,
     }),
     maxAge: Infinity,
     dehydrateOptions: {

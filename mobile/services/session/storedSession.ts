@@ -1,9 +1,9 @@
 import type { Session } from '@repair-record/core';
-import { STORAGE_KEYS } from '../storage/keys';
+import { KEPT_UNDER } from '../storage/keys';
 import { readSecret, removeSecret, writeSecret } from '../storage/secrets';
 import { parsed } from '../sync/replica/storedFormat';
 
-const KEY = STORAGE_KEYS.session;
+const KEY = KEPT_UNDER.session;
 
 export interface ServerSession extends Session {
   serverUrl: string;

@@ -1,5 +1,5 @@
 /** Where everything is kept. The replica names its own records, inside a member's scope. */
-export const STORAGE_KEYS = {
+export const KEPT_UNDER = {
   /** In the keychain. */
   session: 'session.1',
   device: {

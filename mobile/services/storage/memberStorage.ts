@@ -1,10 +1,10 @@
 import { fileFolder } from './fileFolder';
-import { STORAGE_KEYS } from './keys';
+import { KEPT_UNDER } from './keys';
 import { keyValue } from './keyValue';
 import { itemsOf, scoped } from './scoped';
 import type { Entry, FileFolder } from './types';
 
-const { remembered, uploads, images } = STORAGE_KEYS.member;
+const { remembered, uploads, images } = KEPT_UNDER.member;
 
 /** Records of the member's own work, which no server can give back. */
 const OWN_WORK = ['outbox/', 'refused/', `${uploads}/`, `${remembered}/`];
@@ -56,7 +56,7 @@ async function absorb(kept: MemberStorage, stranded: MemberStorage): Promise<voi
  * outlasts a restored backup and a new address.
  */
 export async function openMemberStorage(memberId: string): Promise<MemberStorage> {
-  const scopes = itemsOf(scoped(keyValue, STORAGE_KEYS.device.scopes));
+  const scopes = itemsOf(scoped(keyValue, KEPT_UNDER.device.scopes));
   const known = await scopes.getItem(memberId);
   if (known) return storageAt(known);
 

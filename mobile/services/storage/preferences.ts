@@ -1,4 +1,4 @@
-import { STORAGE_KEYS } from './keys';
+import { KEPT_UNDER } from './keys';
 import { keyValue } from './keyValue';
 import { itemsOf } from './scoped';
 
@@ -9,7 +9,7 @@ const items = itemsOf(keyValue);
 
 /** An unreadable preference falls back to its default. */
 export const readPreference = (name: Preference) =>
-  items.getItem(STORAGE_KEYS.device[name]).catch(() => null);
+  items.getItem(KEPT_UNDER.device[name]).catch(() => null);
 
 export const writePreference = (name: Preference, value: string) =>
-  items.setItem(STORAGE_KEYS.device[name], value);
+  items.setItem(KEPT_UNDER.device[name], value);

@@ -2,11 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { queryClient } from '../session/queries';
 import { currentWorkspace } from '../sync/current';
-import { STORAGE_KEYS, type RememberedName } from './keys';
+import { KEPT_UNDER, type RememberedName } from './keys';
 import { itemsOf, scoped } from './scoped';
 import { StorageError } from './StorageError';
 
-const store = () => scoped(currentWorkspace().store, STORAGE_KEYS.member.remembered);
+const store = () => scoped(currentWorkspace().store, KEPT_UNDER.member.remembered);
 
 export async function remember<Value>(name: RememberedName, value: Value | null): Promise<void> {
   queryClient.setQueryData(['remembered', name], value);

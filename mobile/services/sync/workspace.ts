@@ -7,7 +7,7 @@ import { reportFailure } from '../crashReports';
 import { newId } from '../newId';
 import { createObservable } from '../observable';
 import { persistQueries } from '../session/queries';
-import { STORAGE_KEYS } from '../storage/keys';
+import { KEPT_UNDER } from '../storage/keys';
 import { dropCompanyRows, emptyFolder, openMemberStorage } from '../storage/memberStorage';
 import { askToPersist } from '../storage/persistence';
 import { scoped } from '../storage/scoped';
@@ -58,7 +58,7 @@ export async function openWorkspace(
   }
 
   const uploadQueue = new UploadQueue({
-    store: scoped(store, STORAGE_KEYS.member.uploads),
+    store: scoped(store, KEPT_UNDER.member.uploads),
     folder: uploadFolder,
     replica,
     send: (file, options) =>
