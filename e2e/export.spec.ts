@@ -106,11 +106,16 @@ test('acceptance 11: the file has a marked sheet per drawing, and the figures on
     const [{ buffer }] = picturesOf(workbook.getWorksheet(drawing.name));
     const around = await coloursAround(buffer, drawing);
     for (const { type, at } of drawing.plots) {
-      const wanted = rgbOf(type.colour);
-      const distances = around(at[0]).map((colour) =>
-        Math.hypot(...colour.map((level, n) => level - wanted[n])),
-      );
-      expect(Math.min(...distances), `${type.name} on ${drawing.name}`).toBeLessThan(30);
+      const gapTo = ({ colour }) =>
+        Math.min(
+          ...around(at[0]).map((ink) =>
+            Math.hypot(...rgbOf(colour).map((level, n) => level - ink[n])),
+          ),
+        );
+      // A JPEG blends a thin outline with the yellow ground, but never into another type's colour.
+      const [nearest] = Object.values(types).toSorted((a, b) => gapTo(a) - gapTo(b));
+      expect(nearest.name, `on ${drawing.name}`).toBe(type.name);
+      expect(gapTo(type), `${type.name} on ${drawing.name}`).toBeLessThan(50);
     }
   }
 
