@@ -40,8 +40,8 @@ export function run(command, args, settings) {
  * @type {(...args: string[]) => void}
  */
 export function handOver(...args) {
-  // Otherwise glibc keeps each thread's freed bitmaps: about 130 MB after an export.
-  const env = { MALLOC_MMAP_THRESHOLD_: '1048576' };
+  // Otherwise glibc keeps each thread's freed bitmaps, and the buffers that uploads arrived in.
+  const env = { MALLOC_MMAP_THRESHOLD_: '32768' };
   const child = spawn(process.execPath, args, options({ env }));
   for (const name of ['SIGINT', 'SIGTERM']) process.on(name, (signal) => child.kill(signal));
   child.on('exit', (code) => process.exit(code ?? 1));
