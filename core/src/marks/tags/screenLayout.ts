@@ -6,7 +6,10 @@ import { Field } from './field';
 import { addTags, canStay, keepTags, type ScreenTagsInput } from './screenTags';
 import { moveTags, type Tag } from './tag';
 
-export type LayoutInput = ScreenTagsInput & SceneInput;
+export interface LayoutInput extends ScreenTagsInput, SceneInput {
+  /** A tag under a new plot may stay there until the next layout that is not hurried. */
+  readonly hurried?: boolean;
+}
 
 /** What is in view and where its tags stand. Each layout grows out of the last, so tags stay put. */
 export interface Layout {
@@ -17,6 +20,8 @@ export interface Layout {
   readonly field: Field;
   /** The drawing's width when the tags were last placed afresh. */
   readonly placedAtWidth: number;
+  /** A tag has yet to give way to a new plot. */
+  readonly isUntidy?: boolean;
 }
 
 /** Two fingers never pan without a little zoom, so within this ratio tags keep their places. */
@@ -63,14 +68,15 @@ function extend(last: Layout, input: LayoutInput): Layout | null {
     return isNear && !canStay(tag, figureOf(tag.plotId), field);
   };
   const activeTag = last.tags.find(({ plotId }) => plotId === input.activePlotId);
-  if (last.tags.some(isCovered) || (activeTag && !field.shows(activeTag))) return null;
+  const isUntidy = last.isUntidy || last.tags.some(isCovered);
+  if ((isUntidy && !input.hurried) || (activeTag && !field.shows(activeTag))) return null;
 
   const figures = last.figures.concat(added);
   const active = !activeTag && figureOf(input.activePlotId);
   const tags = last.tags.concat(
     addTags(active ? [active, ...added] : added, figures, field, input),
   );
-  return { ...last, input, figures, tags };
+  return { ...last, input, figures, tags, isUntidy };
 }
 
 /**

@@ -5,7 +5,7 @@ import {
   type MarkSize,
   type Tag,
 } from '@repair-record/core';
-import { memo, useLayoutEffect, useState, type RefObject } from 'react';
+import { memo, useDeferredValue, useLayoutEffect, useState, type RefObject } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SceneView } from './SceneView';
 
@@ -18,7 +18,9 @@ interface Props extends Omit<CanvasMarksInput, 'metrics'> {
 /** The marks of a drawing. It stays the size of the viewport, which Android backs with a bitmap. */
 export const MarksLayer = memo(function MarksLayer({ markSize, shownTags, ...input }: Props) {
   const [marksOf] = useState(createCanvasMarks);
-  const { tags, settled, fresh } = marksOf({ ...input, metrics: MARK_SIZES[markSize] });
+  // A new plot is painted first, and the tags that must give way to it follow.
+  const hurried = useDeferredValue(input.plots) !== input.plots;
+  const { tags, settled, fresh } = marksOf({ ...input, hurried, metrics: MARK_SIZES[markSize] });
   useLayoutEffect(() => {
     if (shownTags) shownTags.current = tags;
   }, [shownTags, tags]);
