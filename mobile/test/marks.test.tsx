@@ -38,3 +38,21 @@ test('a new point is drawn on a viewport-sized surface of its own, and its tag c
   ]);
   expect(shownTags.current.map(({ swatchAt }) => swatchAt.x)).toEqual([200, 400]);
 });
+
+test('a tag gives way to a point that is plotted on it', () => {
+  const plot = (id, type, ...points) => ({ id, repairTypeId: type.id, points, count: 1 });
+  const crack = plot('crack', types[0], { x: 0.5, y: 0.5 }, { x: 0.52, y: 0.52 });
+  const shownTags = { current: [] };
+  const crackTag = () => shownTags.current.find(({ plotId }) => plotId === crack.id);
+  render(<MarksLayer {...frame} plots={[crack]} shownTags={shownTags} />);
+  const { x, y } = crackTag().swatchAt;
+
+  const tile = plot('tile', point, { x: x / viewport.width, y: y / viewport.height });
+  screen.rerender(
+    <MarksLayer {...frame} plots={[crack, tile]} activePlotId={tile.id} shownTags={shownTags} />,
+  );
+  const { left, top, width, height } = crackTag().box;
+  expect(x < left || x > left + width || y < top || y > top + height).toBe(true);
+  const tileTag = shownTags.current.find(({ plotId }) => plotId === tile.id);
+  expect(tileTag.leaderFrom).toBeNull();
+});

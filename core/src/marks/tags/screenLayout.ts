@@ -7,7 +7,7 @@ import { addTags, canStay, keepTags, type ScreenTagsInput } from './screenTags';
 import { moveTags, type Tag } from './tag';
 
 export interface LayoutInput extends ScreenTagsInput, SceneInput {
-  /** A tag under a new plot may stay there until the next layout that is not hurried. */
+  /** Where a tag must give way to a new plot, both tags wait for a layout that is not hurried. */
   readonly hurried?: boolean;
 }
 
@@ -68,15 +68,15 @@ function extend(last: Layout, input: LayoutInput): Layout | null {
     return isNear && !canStay(tag, figureOf(tag.plotId), field);
   };
   const activeTag = last.tags.find(({ plotId }) => plotId === input.activePlotId);
-  const isUntidy = last.isUntidy || last.tags.some(isCovered);
-  if ((isUntidy && !input.hurried) || (activeTag && !field.shows(activeTag))) return null;
-
   const figures = last.figures.concat(added);
+  if (last.isUntidy || last.tags.some(isCovered) || (activeTag && !field.shows(activeTag)))
+    return input.hurried ? { ...last, input, figures, isUntidy: true } : null;
+
   const active = !activeTag && figureOf(input.activePlotId);
   const tags = last.tags.concat(
     addTags(active ? [active, ...added] : added, figures, field, input),
   );
-  return { ...last, input, figures, tags, isUntidy };
+  return { ...last, input, figures, tags };
 }
 
 /**
