@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colours } from '@/constants/theme';
 import { useCanvas } from '@/services/store/canvasStore';
+import { AfterDrawing } from './AfterDrawing';
 import { barHeight, BarRoom, BarRows, roomIn, type Room } from './bar/BarRows';
 import { DrawingTools } from './bar/DrawingTools';
 import { ModeLabel } from './bar/ModeLabel';
@@ -46,7 +47,9 @@ export function ModeBar({ drawing }: { drawing: Drawing }) {
       }}
     >
       <BarRoom value={room}>
-        <Mode drawing={drawing} />
+        <AfterDrawing>
+          <Mode drawing={drawing} />
+        </AfterDrawing>
       </BarRoom>
     </View>
   );

@@ -17,6 +17,7 @@ import { colours, sizes } from '@/constants/theme';
 import { activePlotId } from '@/services/store/canvasSlice';
 import { useCanvas } from '@/services/store/canvasStore';
 import { useReplica } from '@/services/sync/hooks';
+import { AfterDrawing } from '../AfterDrawing';
 import { useCanvasPreferences } from '../canvasPreferences';
 import { FocusBar } from './FocusBar';
 import { LegendOptions } from './LegendOptions';
@@ -91,49 +92,51 @@ export function Panel({ drawing, place }: { drawing: Drawing; place: PanelPlace 
       aria-label={t(totalsShown && legendShown ? 'legend.withTotals' : title)}
       style={[styles.panel, beside ? { width: Math.min(columnWidth, width / 2) } : styles[place]]}
     >
-      <View style={styles.head}>
-        {totalsShown ? (
-          <Segmented
-            hideLabel
-            label={t(title)}
-            options={[
-              { value: 'drawing', label: t('totals.thisDrawing') },
-              { value: 'property', label: t('totals.property') },
-            ]}
-            value={scope}
-            onChange={(chosen) => {
-              setScope(chosen);
-              setOptionsOpen(false);
-            }}
-            style={styles.share}
-          />
-        ) : (
-          <Text role="heading" weight="medium" style={styles.share}>
-            {t(title)}
-          </Text>
-        )}
-        {legendShown && toolsInHead && <FocusBar drawingId={drawing.id} style={styles.tools} />}
-        {legendShown && (
-          <IconButton
-            icon={optionsOpen ? 'close' : 'tune-variant'}
-            tone="primary"
-            label={t('legend.options')}
-            onPress={() => setOptionsOpen(!optionsOpen)}
-            style={styles.options}
-          />
-        )}
-      </View>
-      <ScrollList>
-        {!legendShown && (
-          <Rows
-            {...rows}
-            renderRow={(figures) => <TotalRow key={figures.type.id} {...figures} half={half} />}
-          />
-        )}
-        {legendShown &&
-          (optionsOpen ? <LegendOptions /> : <LegendRows {...rows} showAll={legendListsAll} />)}
-      </ScrollList>
-      {legendShown && !toolsInHead && <FocusBar drawingId={drawing.id} style={styles.foot} />}
+      <AfterDrawing>
+        <View style={styles.head}>
+          {totalsShown ? (
+            <Segmented
+              hideLabel
+              label={t(title)}
+              options={[
+                { value: 'drawing', label: t('totals.thisDrawing') },
+                { value: 'property', label: t('totals.property') },
+              ]}
+              value={scope}
+              onChange={(chosen) => {
+                setScope(chosen);
+                setOptionsOpen(false);
+              }}
+              style={styles.share}
+            />
+          ) : (
+            <Text role="heading" weight="medium" style={styles.share}>
+              {t(title)}
+            </Text>
+          )}
+          {legendShown && toolsInHead && <FocusBar drawingId={drawing.id} style={styles.tools} />}
+          {legendShown && (
+            <IconButton
+              icon={optionsOpen ? 'close' : 'tune-variant'}
+              tone="primary"
+              label={t('legend.options')}
+              onPress={() => setOptionsOpen(!optionsOpen)}
+              style={styles.options}
+            />
+          )}
+        </View>
+        <ScrollList>
+          {!legendShown && (
+            <Rows
+              {...rows}
+              renderRow={(figures) => <TotalRow key={figures.type.id} {...figures} half={half} />}
+            />
+          )}
+          {legendShown &&
+            (optionsOpen ? <LegendOptions /> : <LegendRows {...rows} showAll={legendListsAll} />)}
+        </ScrollList>
+        {legendShown && !toolsInHead && <FocusBar drawingId={drawing.id} style={styles.foot} />}
+      </AfterDrawing>
     </View>
   );
 }

@@ -4,7 +4,7 @@ import {
   shortLabels,
   type RepairType,
 } from '@repair-record/core';
-import { memo, useDeferredValue, useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,6 +18,7 @@ import { spokenType } from '@/services/quantityText';
 import { chooseType } from '@/services/store/canvasSteps';
 import { useCanvas, useCanvasDispatch } from '@/services/store/canvasStore';
 import { useRepairTypes } from '@/services/sync/hooks';
+import { AfterDrawing } from '../AfterDrawing';
 import { chooseAmongAll } from './AllTypes';
 import { paletteGrid, TILE, type PaletteGrid } from './paletteGrid';
 import { usePaletteOrder, withChosen } from './usePaletteOrder';
@@ -124,8 +125,6 @@ export function Palette({ propertyId, maxHeight }: { propertyId: string; maxHeig
   const { left, right } = useSafeAreaInsets();
   const landscape = windowWidth > height;
   const width = windowWidth - left - right - 2 * sizes.gap;
-  // The drawing is painted first, with the palette's room kept, and the tiles follow.
-  const drawingShown = useDeferredValue(true, false);
 
   const listed = useMemo(
     () => ids.flatMap((id) => types.find((type) => type.id === id) ?? []),
@@ -146,7 +145,9 @@ export function Palette({ propertyId, maxHeight }: { propertyId: string; maxHeig
       aria-label={t('legend.palette')}
       style={[styles.palette, { height: grid.height }]}
     >
-      {drawingShown && <Tiles listed={listed} types={types} chosenId={chosenId} grid={grid} />}
+      <AfterDrawing>
+        <Tiles listed={listed} types={types} chosenId={chosenId} grid={grid} />
+      </AfterDrawing>
     </View>
   );
 }
