@@ -18,6 +18,10 @@ test(
     const image = await blankImage(1000, 700);
     const storedImage = await fileBytes(api, site.drawing.imageRef);
 
+    // The traffic heaps thousands of plots on one spot, which would take long to print.
+    const exported = await newSite(api);
+    await plottingDevice(api, exported).push(50);
+
     const device = plottingDevice(api, site);
     const [imageRefs, jobs, failures] = [[], [], []];
     async function repeatUntilKilled(work) {
@@ -29,7 +33,7 @@ test(
     }
 
     for (let kill = 0; kill < KILLS; kill++) {
-      if (kill % 5 === 4) jobs.push(await startExport(api, site.property, [site.drawing]));
+      if (kill % 5 === 4) jobs.push(await startExport(api, exported.property, [exported.drawing]));
       const uploadsWanted = imageRefs.length + 1 + (kill % 3);
       const traffic = Promise.all([
         repeatUntilKilled(() => device.push(20)),
