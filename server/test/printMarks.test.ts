@@ -1,14 +1,15 @@
 import { SHAPES, SYMBOLS } from '@repair-record/core';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { renderSwatch } from '../src/print';
+import { Paper, PX_PER_MM } from '../src/print/Paper';
+import { paintSwatch, SWATCH_MM } from '../src/print/swatch';
 
 const LOOKS = SHAPES.flatMap((shape) => SYMBOLS.map((symbol) => ({ shape, symbol })));
-const PX_PER_MM = 8;
 
 async function grey(look, { ground = '#FFFFFF', keyLetter = null } = {}) {
-  const { image } = renderSwatch(look, keyLetter);
-  return sharp(image).flatten({ background: ground }).greyscale().raw().toBuffer();
+  const paper = new Paper(SWATCH_MM);
+  paintSwatch(paper, look, keyLetter);
+  return sharp(paper.toPng().image).flatten({ background: ground }).greyscale().raw().toBuffer();
 }
 
 /** The area in mm² over which two grey pictures plainly differ. */

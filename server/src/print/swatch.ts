@@ -9,9 +9,10 @@ export const SWATCH_MM = { width: width / PX_PER_MM, height: height / PX_PER_MM 
 export const paintSwatch = (paper: Paper, look: MarkLook, keyLetter: string | null): void =>
   paper.marks(swatchScene(look, METRICS, keyLetter));
 
-/** A type's mark at print size, on a clear ground. */
+/** A type's mark at print size, on white: a clear ground prints with a grey fringe. */
 export function renderSwatch(look: MarkLook, keyLetter: string | null): PrintedImage {
   const paper = new Paper(SWATCH_MM);
+  paper.wipe();
   paintSwatch(paper, look, keyLetter);
   return paper.toPng();
 }
